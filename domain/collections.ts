@@ -1,0 +1,24 @@
+export function sumBy<Item>(items: Iterable<Item>, getValue: (item: Item) => number): number {
+  let sum = 0;
+  for (const item of items) sum += getValue(item);
+  return sum;
+}
+
+export function appendToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
+
+/** `Map.groupBy`, which Node 20 lacks. */
+export function groupBy<Key, Item>(items: Iterable<Item>, getKey: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) appendToGroup(groups, getKey(item), item);
+  return groups;
+}
+
+/** Orders by code unit, which is the same on every phone, unlike `localeCompare`. */
+export function compareStrings(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

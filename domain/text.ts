@@ -1,0 +1,22 @@
+const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const INVISIBLE_MARKS = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+
+/** Converts Arabic-Indic and Persian digits to ASCII. Both ranges start at a multiple of 16. */
+export function normalizeDigits(text: string): string {
+  return text.replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
+/** Removes bidirectional and zero-width marks, which pasted and exported text often carries. */
+export function removeInvisibleMarks(text: string): string {
+  return text.replace(INVISIBLE_MARKS, '');
+}
+
+/** Keeps an amount or a phone number in left-to-right order inside Arabic text. Display only. */
+export function isolateLeftToRight(text: string): string {
+  return `\u2066${text}\u2069`;
+}
+
+/** Keeps a user's text, in either script, from reordering the sentence around it. Display only. */
+export function isolateUserText(text: string): string {
+  return `\u2068${text}\u2069`;
+}
