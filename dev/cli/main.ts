@@ -3,7 +3,9 @@ import { parseArgs } from 'node:util';
 import { UsageError, type Command } from './command';
 
 /** Each command is imported on demand, so that it pays only for its own dependencies. */
-const COMMAND_LOADERS: Record<string, () => Promise<{ runCommand: Command }>> = {};
+const COMMAND_LOADERS: Record<string, () => Promise<{ runCommand: Command }>> = {
+  reconcile: () => import('./reconcile'),
+};
 
 async function runCli(): Promise<void> {
   const { positionals, values } = parseArgs({
