@@ -5,8 +5,6 @@ from pydantic import Field, SkipValidation
 from wislat.schemas import Schema, Timestamp
 from wislat.sync import records
 
-CURSOR_PATTERN = r"^[0-9a-f.]{1,64}$"
-
 TableName = Literal[
     "merchants",
     "customers",
@@ -22,7 +20,7 @@ TableName = Literal[
 
 RecordT = TypeVar("RecordT", bound=records.Record)
 
-# Items are typed for OpenAPI but validated one by one in `push`, so that an invalid record
+# Items are typed for OpenAPI but validated one by one in `validation`, so that an invalid record
 # gets its own result instead of failing the request.
 RecordList = Annotated[
     list[SkipValidation[RecordT | records.Tombstone]],
@@ -46,9 +44,7 @@ class RecordSet(Schema):
 
 
 class PushRequest(Schema):
-    since: Annotated[str, Field(pattern=CURSOR_PATTERN)] | None = Field(
-        description="The phone's cursor, or null if it has none."
-    )
+    since: str | None = Field(description="The phone's cursor, or null if it has none.")
     records: RecordSet
 
 
