@@ -1,0 +1,73 @@
+import { groupBy, sumBy } from '../collections';
+import { compareSalesByAge, getRemainingAmount, getUnallocatedAmount } from '../ledger/balances';
+import { resolveCustomerId } from '../ledger/customerIdentity';
+import { memoizeByRevision, type Ledger } from '../ledger/ledger';
+import type { BankLine, Match, Sale } from '../ledger/records';
+
+/** A bank line and the sales that it probably pays. */
+export interface Suggestion {
+  line: BankLine;
+  /** One for each sale. They share their score, reasons and `createdAt`. */
+  matches: [Match, ...Match[]];
+  /** Oldest first. */
+  sales: Sale[];
+}
+
+/** Two phones can each suggest something for one line. The newer suggestion replaces the older. */
+function selectNewestMatches(matches: Match[]): Match[] {
+  if (matches.length < 2) return matches;
+  const newestTime = Math.max(...matches.map((match) => match.createdAt));
+  return matches.filter((match) => match.createdAt === newestTime);
+}
+
+/** Null if the line or one of the sales no longer holds the amount that was suggested for it. */
+function buildSuggestion(ledger: Ledger, bankLineId: string, suggestedMatches: Match[]): Suggestion | null {
+  const line = ledger.bankLines.get(bankLineId);
+  const matches = selectNewestMatches(suggestedMatches);
+  const [firstMatch, ...otherMatches] = matches;
+  if (!line || line.ignored || !firstMatch) return null;
+  const suggestedAmount = sumBy(matches, (match) => match.allocatedAmount);
+  if (getUnallocatedAmount(ledger, line.id) < Math.max(1, suggestedAmount)) return null;
+
+  const sales: Sale[] = [];
+  for (const { saleId, allocatedAmount } of matches) {
+    const sale = ledger.sales.get(saleId);
+    if (!sale || getRemainingAmount(ledger, saleId) < Math.max(1, allocatedAmount)) return null;
+    sales.push(sale);
+  }
+  return { line, matches: [firstMatch, ...otherMatches], sales: sales.sort(compareSalesByAge) };
+}
+
+/** Every stored suggestion of the line, including stale and replaced ones. */
+export function listSuggestedMatches(ledger: Ledger, bankLineId: string): Match[] {
+  return ledger.matches.listBy('bankLineId', bankLineId).filter((match) => match.state === 'Suggested');
+}
+
+export function getPendingSuggestion(ledger: Ledger, bankLineId: string): Suggestion | null {
+  return buildSuggestion(ledger, bankLineId, listSuggestedMatches(ledger, bankLineId));
+}
+
+/** The suggestions that wait for the merchant, by bank line id. Settled history adds no cost. */
+export const getPendingSuggestions = memoizeByRevision((ledger): ReadonlyMap<string, Suggestion> => {
+  const suggestions = new Map<string, Suggestion>();
+  groupBy(ledger.matches.listBy('state', 'Suggested'), (match) => match.bankLineId).forEach(
+    (matches, bankLineId) => {
+      const suggestion = buildSuggestion(ledger, bankLineId, matches);
+      if (suggestion) suggestions.set(bankLineId, suggestion);
+    },
+  );
+  return suggestions;
+});
+
+export function countPendingSuggestions(ledger: Ledger): number {
+  return getPendingSuggestions(ledger).size;
+}
+
+/** The ids, after merges, of the customers who may already have paid. */
+export const getCustomerIdsWithSuggestions = memoizeByRevision((ledger): ReadonlySet<string> => {
+  const customerIds = new Set<string>();
+  getPendingSuggestions(ledger).forEach(({ sales }) => {
+    for (const sale of sales) customerIds.add(resolveCustomerId(ledger, sale.customerId));
+  });
+  return customerIds;
+});
