@@ -4,7 +4,8 @@ import { normalizeDigits, removeInvisibleMarks } from './text';
 export type PhonePrefix = '+970' | '+972';
 
 const PREFIX_LENGTH = 4;
-const SEPARATORS = /[\s\-–.()/]/g;
+/** A number copied from the contacts app can hold typographic hyphens. */
+const SEPARATORS = /[\s\-\u2010-\u2015\u2212.()/]/g;
 /** An optional country code, an optional trunk zero, then a mobile number or a landline. */
 const PHONE_NUMBER = /^(?:(?:\+|00)?(97[02]))?(0?)(5\d{8}|[23489]\d{7})$/;
 /** Jawwal (059), Ooredoo (056) and Palestinian landlines exist under both country codes. */

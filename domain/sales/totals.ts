@@ -1,0 +1,72 @@
+import { sumBy } from '../collections';
+import { addMonths, getMonth } from '../dates';
+import {
+  getBankLineStatus,
+  getRemainingAmount,
+  groupOpenSalesByCustomer,
+  listOpenSales,
+  sumRemainingAmounts,
+} from '../ledger/balances';
+import type { Ledger } from '../ledger/ledger';
+import { LIMITS } from '../ledger/limits';
+import type { Agorot, CalendarDate, CalendarMonth } from '../ledger/records';
+import { getAgeBand, getAgeInDays, type AgeBand } from './ageBands';
+
+export interface MonthTotals {
+  /** The month's sales that are not cancelled. Always `collectedAmount + outstandingAmount`. */
+  salesAmount: Agorot;
+  /** Payments, transfers and write-offs against the month's sales, whenever they arrived. */
+  collectedAmount: Agorot;
+  outstandingAmount: Agorot;
+  unmatchedLineCount: number;
+}
+
+/** What is outstanding from every month. */
+export interface Ageing {
+  outstandingAmount: Agorot;
+  customerCount: number;
+  amountsByBand: Record<AgeBand, Agorot>;
+}
+
+export function getMonthTotals(ledger: Ledger, month: CalendarMonth): MonthTotals {
+  const sales = ledger.sales.listBy('month', month).filter((sale) => !sale.cancelled);
+  const salesAmount = sumBy(sales, (sale) => sale.amount);
+  const outstandingAmount = sumRemainingAmounts(ledger, sales);
+  const unmatchedLines = ledger.bankLines
+    .listBy('month', month)
+    .filter((line) => getBankLineStatus(ledger, line) === 'Unmatched');
+  return {
+    salesAmount,
+    collectedAmount: salesAmount - outstandingAmount,
+    outstandingAmount,
+    unmatchedLineCount: unmatchedLines.length,
+  };
+}
+
+export function getAgeing(ledger: Ledger, today: CalendarDate): Ageing {
+  const amountsByDate = new Map<CalendarDate, Agorot>();
+  for (const { id, date } of listOpenSales(ledger)) {
+    amountsByDate.set(date, (amountsByDate.get(date) ?? 0) + getRemainingAmount(ledger, id));
+  }
+  const amountsByBand = { withinWeek: 0, withinMonth: 0, older: 0 };
+  amountsByDate.forEach((amount, date) => {
+    amountsByBand[getAgeBand(getAgeInDays(date, today))] += amount;
+  });
+  return {
+    outstandingAmount: sumBy(amountsByDate.values(), (amount) => amount),
+    customerCount: groupOpenSalesByCustomer(ledger).size,
+    amountsByBand,
+  };
+}
+
+/** The latest month, up to `lastMonth`, that has a record in one of `tableNames`. */
+export function findLatestActiveMonth(
+  ledger: Ledger,
+  tableNames: readonly ('sales' | 'bankLines')[],
+  lastMonth: CalendarMonth,
+): CalendarMonth | undefined {
+  for (let month = lastMonth; month >= getMonth(LIMITS.minimumDate); month = addMonths(month, -1)) {
+    if (tableNames.some((tableName) => ledger[tableName].listBy('month', month).length > 0)) return month;
+  }
+  return undefined;
+}
