@@ -5,6 +5,7 @@ import { UsageError, type Command } from './command';
 /** Each command is imported on demand, so that it pays only for its own dependencies. */
 const COMMAND_LOADERS: Record<string, () => Promise<{ runCommand: Command }>> = {
   reconcile: () => import('./reconcile'),
+  link: () => import('./link'),
 };
 
 async function runCli(): Promise<void> {

@@ -2,7 +2,9 @@ import { groupBy, sumBy } from '../collections';
 import { compareSalesByAge, getRemainingAmount, getUnallocatedAmount } from '../ledger/balances';
 import { resolveCustomerId } from '../ledger/customerIdentity';
 import { memoizeByRevision, type Ledger } from '../ledger/ledger';
-import type { BankLine, Match, Sale } from '../ledger/records';
+import { getSettings } from '../ledger/merchant';
+import type { Agorot, BankLine, Match, Sale } from '../ledger/records';
+import type { MatchReason } from '../matching/reasons';
 
 /** A bank line and the sales that it probably pays. */
 export interface Suggestion {
@@ -20,14 +22,25 @@ function selectNewestMatches(matches: Match[]): Match[] {
   return matches.filter((match) => match.createdAt === newestTime);
 }
 
+/** A suggested sum loses a match when one of its sales is cancelled or deleted. */
+function isIncompleteSum(ledger: Ledger, { reasons }: Match, excessAmount: Agorot): boolean {
+  const hasReason = (reason: MatchReason): boolean => reasons.includes(reason);
+  return (
+    hasReason('sum_of_sales') &&
+    !hasReason('overpayment') &&
+    excessAmount > getSettings(ledger).amountTolerance
+  );
+}
+
 /** Null if the line or one of the sales no longer holds the amount that was suggested for it. */
 function buildSuggestion(ledger: Ledger, bankLineId: string, suggestedMatches: Match[]): Suggestion | null {
   const line = ledger.bankLines.get(bankLineId);
   const matches = selectNewestMatches(suggestedMatches);
   const [firstMatch, ...otherMatches] = matches;
   if (!line || line.ignored || !firstMatch) return null;
-  const suggestedAmount = sumBy(matches, (match) => match.allocatedAmount);
-  if (getUnallocatedAmount(ledger, line.id) < Math.max(1, suggestedAmount)) return null;
+  const excessAmount =
+    getUnallocatedAmount(ledger, line.id) - sumBy(matches, (match) => match.allocatedAmount);
+  if (excessAmount < 0 || isIncompleteSum(ledger, firstMatch, excessAmount)) return null;
 
   const sales: Sale[] = [];
   for (const { saleId, allocatedAmount } of matches) {
