@@ -114,7 +114,7 @@ export class LedgerStore {
 
   private async write(changes: ChangeSet, sync: SyncMetadata): Promise<void> {
     await this.ledgerStorage.write(this.ledger, changes, sync);
-    applyChanges(this.ledger, changes);
+    if (!isEmptyChangeSet(changes)) applyChanges(this.ledger, changes);
     this.state.setState({ sync });
   }
 }

@@ -7,10 +7,14 @@ export const LEDGER_KEY_PREFIX = 'wislat/ledger/';
 export const INDEX_KEY = `${LEDGER_KEY_PREFIX}index`;
 
 const syncMetadataSchema = z.object({
-  /** The account that this phone's data belongs to, or null before the first sign-in. */
-  merchantId: z.nullable(z.string()),
-  /** The server version up to which records have been pulled. */
-  cursor: z.number(),
+  /** The account that this phone's data belongs to, or null before sign-in. */
+  account: z.nullable(z.object({ merchantId: z.string(), identity: z.string() })),
+  /** True once the merchant has chosen to use the app without an account. */
+  hasSkippedSignIn: z.boolean(),
+  /** The server's opaque position in the account's changes. */
+  cursor: z.nullable(z.string()),
+  /** The phone's time at the end of the last complete sync. */
+  lastSyncedAt: z.nullable(z.number()),
   /** Server time less phone time, in milliseconds. */
   clockOffset: z.number(),
 });
@@ -34,7 +38,7 @@ export function createEmptyIndex(generation: number): StorageIndex {
     formatVersion: FORMAT_VERSION,
     generation,
     shards: shards as StorageIndex['shards'],
-    sync: { merchantId: null, cursor: 0, clockOffset: 0 },
+    sync: { account: null, hasSkippedSignIn: false, cursor: null, lastSyncedAt: null, clockOffset: 0 },
   };
 }
 

@@ -1,0 +1,38 @@
+import { mapChanges } from '@/domain/ledger/changes';
+import type { StoredRecord } from '@/domain/ledger/records';
+import { iterateBatches, selectCurrentRecords } from '@/domain/sync/batches';
+import { isPurgeable, toTombstone } from '@/domain/sync/purge';
+import type { LedgerStore } from '@/services/storage/ledgerStore';
+import { createThreadYielder } from '@/services/yieldThread';
+
+const RECORDS_PER_WRITE = 1000;
+
+/** Writes in batches, so that the merchant's own changes do not wait for the whole ledger. */
+async function rewriteRecords(
+  store: LedgerStore,
+  predicate: (record: StoredRecord) => boolean,
+  transform: (record: StoredRecord) => StoredRecord,
+): Promise<void> {
+  const yieldThread = createThreadYielder();
+  for (const batch of iterateBatches(store.ledger, predicate, RECORDS_PER_WRITE)) {
+    await store.commitUnstamped(({ ledger }) => ({
+      changes: mapChanges(selectCurrentRecords(ledger, batch), (records) => records.map(transform)),
+    }));
+    await yieldThread();
+  }
+}
+
+export function markAllPending(store: LedgerStore): Promise<void> {
+  return rewriteRecords(
+    store,
+    (record) => record.syncState === 'Synced',
+    (record) => ({ ...record, syncState: 'Pending' }),
+  );
+}
+
+/** Removes the content of records that were deleted 30 days ago or more. */
+export function purgeDeletedRecords(store: LedgerStore): Promise<void> {
+  const { now } = store.createContext();
+  const hasAccount = store.state.getState().sync.account !== null;
+  return rewriteRecords(store, (record) => isPurgeable(record, now, hasAccount), toTombstone);
+}
