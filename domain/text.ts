@@ -20,3 +20,9 @@ export function isolateLeftToRight(text: string): string {
 export function isolateUserText(text: string): string {
   return `\u2068${text}\u2069`;
 }
+
+/** At most `maximumLength` code units, without splitting a surrogate pair. */
+export function truncateText(text: string, maximumLength: number): string {
+  if (text.length <= maximumLength) return text;
+  return text.slice(0, maximumLength).replace(/[\ud800-\udbff]$/, '');
+}
