@@ -29,11 +29,11 @@ export function createCustomerFilter(query: string): (customer: Customer) => boo
   };
 }
 
-export function compareCustomersByName(first: Customer, second: Customer): number {
+function compareCustomersByName(first: Customer, second: Customer): number {
   return compareStrings(first.normalizedName, second.normalizedName) || compareStrings(first.id, second.id);
 }
 
-const listCustomersByName = memoizeByRevision((ledger): readonly Customer[] =>
+export const listCustomersByName = memoizeByRevision((ledger): readonly Customer[] =>
   listCustomers(ledger).sort(compareCustomersByName),
 );
 

@@ -1,0 +1,33 @@
+import * as z from 'zod/mini';
+
+import type { ReminderQueue } from '@/domain/reminders/reminderQueue';
+import type { KeyValueStorage } from '@/services/adapters/types';
+
+/** "Delete my data" removes every key under `wislat/account/`. */
+const QUEUE_KEY = 'wislat/account/reminderQueue';
+const FORMAT_VERSION = 1;
+
+const storedQueueSchema = z.object({
+  version: z.literal(FORMAT_VERSION),
+  queue: z.object({
+    customerIds: z.array(z.string()),
+    skippedIds: z.array(z.string()),
+    startedAt: z.number(),
+  }),
+});
+
+/** An unreadable queue counts as none: it holds only a selection, and sent reminders are in the ledger. */
+export async function readReminderQueue(storage: KeyValueStorage): Promise<ReminderQueue | null> {
+  try {
+    const [entry] = await storage.multiGet([QUEUE_KEY]);
+    return entry?.[1] ? storedQueueSchema.parse(JSON.parse(entry[1])).queue : null;
+  } catch {
+    return null;
+  }
+}
+
+/** Null removes the stored queue. */
+export function writeReminderQueue(storage: KeyValueStorage, queue: ReminderQueue | null): Promise<void> {
+  if (!queue) return storage.multiRemove([QUEUE_KEY]);
+  return storage.multiSet([[QUEUE_KEY, JSON.stringify({ version: FORMAT_VERSION, queue })]]);
+}
