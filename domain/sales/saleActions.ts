@@ -11,8 +11,13 @@ export interface ClassificationInput {
   isReceived: boolean;
 }
 
+/** Removes the sale's matches and the payer aliases that only they support. */
+export function releaseSale(ledger: Ledger, saleId: string): ChangeSet {
+  return releaseSaleMatches(ledger, [saleId]);
+}
+
 function removeSettlements(ledger: Ledger, saleId: string): ChangeSet {
-  return mergeChanges(releaseSaleMatches(ledger, [saleId]), removeSalePayments(ledger, [saleId]));
+  return mergeChanges(releaseSale(ledger, saleId), removeSalePayments(ledger, [saleId]));
 }
 
 /** Also releases the sale's bank lines and removes its payments. */

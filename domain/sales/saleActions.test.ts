@@ -1,0 +1,81 @@
+import {
+  buildBankLine,
+  buildCustomer,
+  buildLedger,
+  buildMatch,
+  buildPayment,
+  buildSale,
+} from '@/dev/testing/builders';
+import { createTestContext } from '@/dev/testing/testStore';
+
+import { getBankLineStatus, getCustomerBalance, getRemainingAmount } from '../ledger/balances';
+import { applyChanges } from '../ledger/ledger';
+import { cancelSale, classifySale, deleteSale, restoreSale } from './saleActions';
+
+const customer = buildCustomer();
+const sale = buildSale(customer);
+const line = buildBankLine(undefined, { amount: 6000 });
+
+/** ₪60 of the ₪100 sale is paid by transfer and ₪10 in cash. */
+function createLedger() {
+  return buildLedger({
+    customers: [customer],
+    sales: [sale],
+    bankLines: [line],
+    matches: [buildMatch(sale, line)],
+    payments: [buildPayment(sale, { amount: 1000 })],
+  });
+}
+
+describe.each([
+  ['cancelSale', cancelSale],
+  ['deleteSale', deleteSale],
+])('%s', (_, action) => {
+  function runAction(ledger = createLedger()) {
+    applyChanges(ledger, action(ledger, sale.id));
+    return ledger;
+  }
+
+  test('takes the sale out of the balance', () => {
+    expect(getCustomerBalance(runAction(), customer.id)).toBe(0);
+  });
+
+  test('releases the bank line', () => {
+    const ledger = runAction();
+    expect(ledger.matches.list()).toEqual([]);
+    expect(getBankLineStatus(ledger, line)).toBe('Unmatched');
+  });
+
+  test('removes the payments', () => {
+    expect(runAction().payments.list()).toEqual([]);
+  });
+
+  test('changes nothing for a missing sale', () => {
+    expect(action(buildLedger(), sale.id)).toEqual({});
+  });
+});
+
+test('restoreSale reopens a cancelled sale for its whole amount', () => {
+  const ledger = createLedger();
+  applyChanges(ledger, cancelSale(ledger, sale.id));
+  applyChanges(ledger, restoreSale(ledger, sale.id));
+  expect(getRemainingAmount(ledger, sale.id)).toBe(10_000);
+});
+
+describe('classifySale', () => {
+  function classify(isReceived) {
+    return classifySale(
+      createLedger(),
+      { saleId: sale.id, method: 'Wallet', isReceived },
+      createTestContext(),
+    );
+  }
+
+  test('only changes the method when the money was not received', () => {
+    expect(classify(false)).toEqual({ sales: [{ ...sale, method: 'Wallet' }], payments: [] });
+  });
+
+  test('records the remaining amount when the money was received', () => {
+    expect(classify(true).payments).toMatchObject([{ amount: 3000, method: 'Wallet', date: sale.date }]);
+  });
+});
