@@ -10,6 +10,7 @@ import { createTestContext } from '@/dev/testing/testStore';
 
 import { getBankLineStatus, getCustomerBalance, getRemainingAmount } from '../ledger/balances';
 import { applyChanges } from '../ledger/ledger';
+import { linkBankLines } from '../review/linkActions';
 import { cancelSale, classifySale, deleteSale, restoreSale } from './saleActions';
 
 const customer = buildCustomer();
@@ -44,6 +45,14 @@ describe.each([
     const ledger = runAction();
     expect(ledger.matches.list()).toEqual([]);
     expect(getBankLineStatus(ledger, line)).toBe('Unmatched');
+  });
+
+  test('removes the payer alias that the released link taught', async () => {
+    const ledger = buildLedger({ customers: [customer], sales: [sale], bankLines: [line] });
+    const links = [{ bankLineId: line.id, saleIds: [sale.id] }];
+    applyChanges(ledger, await linkBankLines(ledger, links, createTestContext()));
+    expect(ledger.payerAliases.list()).toHaveLength(1);
+    expect(runAction(ledger).payerAliases.list()).toEqual([]);
   });
 
   test('removes the payments', () => {

@@ -2,6 +2,7 @@ import { getRemainingAmount } from '../ledger/balances';
 import { markDeleted, mergeChanges, type ActionContext } from '../ledger/changes';
 import type { ChangeSet, Ledger } from '../ledger/ledger';
 import { releaseSaleMatches, removeSalePayments } from '../ledger/release';
+import { removeUnsupportedAliases } from '../review/payerAliases';
 import { createPayment } from './payments';
 
 export interface ClassificationInput {
@@ -13,7 +14,8 @@ export interface ClassificationInput {
 
 /** Removes the sale's matches and the payer aliases that only they support. */
 export function releaseSale(ledger: Ledger, saleId: string): ChangeSet {
-  return releaseSaleMatches(ledger, [saleId]);
+  const release = releaseSaleMatches(ledger, [saleId]);
+  return mergeChanges(release, removeUnsupportedAliases(ledger, release));
 }
 
 function removeSettlements(ledger: Ledger, saleId: string): ChangeSet {
