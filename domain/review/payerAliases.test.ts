@@ -1,0 +1,122 @@
+import { buildBankLine, buildCustomer, buildSale } from '@/dev/testing/builders';
+import { buildSuggestedMatch, openSeededStore } from '@/dev/testing/reviewScenario';
+
+import { mergeChanges } from '../ledger/changes';
+import { releaseSaleMatches } from '../ledger/release';
+import { linkBankLines, unlinkBankLines } from './linkActions';
+import { removePayerAlias, removeUnsupportedAliases } from './payerAliases';
+import { countPendingSuggestions } from './suggestions';
+
+const customer = buildCustomer('سامي يوسف');
+const otherCustomer = buildCustomer('لينا حسن');
+const sales = [buildSale(customer), buildSale(customer), buildSale(otherCustomer, { amount: 7_000 })];
+const lines = [buildBankLine('HANI DARWISH'), buildBankLine('HANI DARWISH', { date: '2026-03-05' })];
+const cashDeposit = buildBankLine('إيداع نقدي', { amount: 3_000 });
+
+function openStore() {
+  return openSeededStore({ customers: [customer, otherCustomer], sales, bankLines: [...lines, cashDeposit] });
+}
+
+function linkLine(store, line, sale) {
+  const links = [{ bankLineId: line.id, saleIds: [sale.id] }];
+  return store.commit((ledger, context) => linkBankLines(ledger, links, context));
+}
+
+function unlinkLine(store, line) {
+  return store.commit((ledger, context) => unlinkBankLines(ledger, [line.id], context));
+}
+
+function listAliasCustomerIds(store) {
+  return store.ledger.payerAliases.list().map(({ customerId }) => customerId);
+}
+
+describe('learning an alias', () => {
+  it('stores a payer once for a customer', async () => {
+    const store = await openStore();
+    await linkLine(store, lines[0], sales[0]);
+    await linkLine(store, lines[1], sales[1]);
+    expect(listAliasCustomerIds(store)).toEqual([customer.id]);
+  });
+
+  it('stores a shared payer for each customer', async () => {
+    const store = await openStore();
+    await linkLine(store, lines[0], sales[0]);
+    await linkLine(store, lines[1], sales[2]);
+    expect(listAliasCustomerIds(store)).toEqual([customer.id, otherCustomer.id]);
+  });
+
+  it('learns nothing from a description with no payer', async () => {
+    const store = await openStore();
+    await linkLine(store, cashDeposit, sales[0]);
+    expect(listAliasCustomerIds(store)).toEqual([]);
+  });
+
+  it('is reverted by undo', async () => {
+    const store = await openStore();
+    await store.undo(await linkLine(store, lines[0], sales[0]));
+    expect(listAliasCustomerIds(store)).toEqual([]);
+  });
+});
+
+describe('removing an alias', () => {
+  it('follows unlinking the only match that supports it', async () => {
+    const store = await openStore();
+    await linkLine(store, lines[0], sales[0]);
+    await unlinkLine(store, lines[0]);
+    expect(listAliasCustomerIds(store)).toEqual([]);
+  });
+
+  it('does not follow an unlink while another confirmed match supports it', async () => {
+    const store = await openStore();
+    await linkLine(store, lines[0], sales[0]);
+    await linkLine(store, lines[1], sales[1]);
+    await unlinkLine(store, lines[0]);
+    expect(listAliasCustomerIds(store)).toEqual([customer.id]);
+  });
+
+  it("keeps another customer's alias for the same payer", async () => {
+    const store = await openStore();
+    await linkLine(store, lines[0], sales[0]);
+    await linkLine(store, lines[1], sales[2]);
+    await unlinkLine(store, lines[0]);
+    expect(listAliasCustomerIds(store)).toEqual([otherCustomer.id]);
+  });
+
+  it('follows releasing all of its matches in one action', async () => {
+    const store = await openStore();
+    await linkLine(store, lines[0], sales[0]);
+    await linkLine(store, lines[1], sales[1]);
+    await store.commit((ledger) => {
+      const release = releaseSaleMatches(ledger, [sales[0].id, sales[1].id]);
+      return mergeChanges(release, removeUnsupportedAliases(ledger, release));
+    });
+    expect(listAliasCustomerIds(store)).toEqual([]);
+  });
+
+  it('follows an unlink after the customer was merged into another', async () => {
+    const store = await openStore();
+    await linkLine(store, lines[0], sales[0]);
+    await store.commit(() => ({ customers: [{ ...customer, mergedIntoId: otherCustomer.id }] }));
+    await unlinkLine(store, lines[0]);
+    expect(listAliasCustomerIds(store)).toEqual([]);
+  });
+
+  it('withdraws the suggestions that rest on it', async () => {
+    const store = await openStore();
+    await linkLine(store, lines[0], sales[0]);
+    await store.commit(() => ({
+      matches: [buildSuggestedMatch(sales[1], lines[1], { reasons: ['known_payer'] })],
+    }));
+    await store.commit((ledger) => removePayerAlias(ledger, ledger.payerAliases.list()[0].id));
+    expect(countPendingSuggestions(store.ledger)).toBe(0);
+  });
+
+  it('removes the copy that another phone learned', async () => {
+    const store = await openStore();
+    await linkLine(store, lines[0], sales[0]);
+    const [alias] = store.ledger.payerAliases.list();
+    await store.commit((_, context) => ({ payerAliases: [{ ...alias, id: context.createId() }] }));
+    await store.commit((ledger) => removePayerAlias(ledger, alias.id));
+    expect(listAliasCustomerIds(store)).toEqual([]);
+  });
+});

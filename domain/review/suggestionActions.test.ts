@@ -1,0 +1,112 @@
+import { buildBankLine, buildCustomer, buildLedger, buildSale } from '@/dev/testing/builders';
+import { buildSuggestedMatch, openSeededStore } from '@/dev/testing/reviewScenario';
+
+import { getMonthPeriod } from '../dates';
+import { getBankLineStatus, getSaleStatus } from '../ledger/balances';
+import { updateSettings } from '../ledger/merchant';
+import { runMatching } from '../matching/runMatching';
+import { confirmSuggestions, rejectSuggestion, selectStrongSuggestions } from './suggestionActions';
+import { countPendingSuggestions, getPendingSuggestion, getPendingSuggestions } from './suggestions';
+
+const customer = buildCustomer('سامي يوسف');
+const sale = buildSale(customer);
+const otherSale = buildSale(buildCustomer('لينا حسن'));
+const line = buildBankLine('SAMI YOUSEF');
+const otherLine = buildBankLine('LINA HASAN');
+const match = buildSuggestedMatch(sale, line);
+const base = {
+  customers: [customer],
+  sales: [sale, otherSale],
+  bankLines: [line, otherLine],
+  matches: [match],
+};
+
+const listPending = (ledger) => [...getPendingSuggestions(ledger).values()];
+
+function confirmShown(store, shown = listPending(store.ledger)) {
+  return store.commit((ledger, context) => confirmSuggestions(ledger, shown, context));
+}
+
+function rejectLine(store) {
+  return store.commit((ledger, context) =>
+    rejectSuggestion(ledger, getPendingSuggestion(ledger, line.id), context),
+  );
+}
+
+describe('confirmSuggestions', () => {
+  it('makes the match Manual and keeps its score and reasons', async () => {
+    const store = await openSeededStore(base);
+    await confirmShown(store);
+    expect(store.ledger.matches.get(match.id)).toMatchObject({
+      state: 'Confirmed',
+      matchedBy: 'Manual',
+      score: match.score,
+      reasons: match.reasons,
+    });
+  });
+
+  it('applies the tolerance of the time of confirmation', async () => {
+    const shortLine = buildBankLine('SAMI YOUSEF', { amount: 9_900 });
+    const store = await openSeededStore({
+      ...base,
+      bankLines: [shortLine],
+      matches: [buildSuggestedMatch(sale, shortLine)],
+    });
+    await store.commit((ledger, context) => updateSettings(ledger, { amountTolerance: 100 }, context));
+    await confirmShown(store);
+    expect(getSaleStatus(store.ledger, sale)).toBe('Paid');
+  });
+
+  it('confirms nothing when the suggestion changed after it was shown', async () => {
+    const store = await openSeededStore(base);
+    const shown = listPending(store.ledger);
+    await store.commit(() => ({ matches: [buildSuggestedMatch(otherSale, line, { createdAt: 1 })] }));
+    expect((await confirmShown(store, shown)).changes).toEqual({});
+  });
+
+  it('gives a sale that is suggested for two lines to the first only', async () => {
+    const store = await openSeededStore({ ...base, matches: [match, buildSuggestedMatch(sale, otherLine)] });
+    await confirmShown(store);
+    expect([line, otherLine].map((row) => getBankLineStatus(store.ledger, row))).toEqual([
+      'Matched',
+      'Unmatched',
+    ]);
+  });
+
+  it('confirms two part payments of one sale together', async () => {
+    const halves = [line, otherLine].map((row) => ({ ...row, amount: 5_000 }));
+    const matches = halves.map((half) => buildSuggestedMatch(sale, half));
+    const store = await openSeededStore({ ...base, bankLines: halves, matches });
+    await confirmShown(store);
+    expect(getSaleStatus(store.ledger, sale)).toBe('Paid');
+  });
+});
+
+describe('selectStrongSuggestions', () => {
+  it('leaves out a suggestion that rests on the family name alone', () => {
+    const weakMatch = buildSuggestedMatch(otherSale, otherLine, { reasons: ['same_family', 'same_amount'] });
+    const ledger = buildLedger({ ...base, matches: [match, weakMatch] });
+    expect(selectStrongSuggestions(ledger, listPending(ledger))).toMatchObject([{ line }]);
+  });
+});
+
+describe('rejectSuggestion', () => {
+  it('keeps the pair from returning in the next run', async () => {
+    const store = await openSeededStore(base);
+    await rejectLine(store);
+    await store.commit(
+      (ledger, context) => runMatching(ledger, getMonthPeriod('2026-03'), context),
+      'automatic',
+    );
+    expect(store.ledger.matches.get(match.id)?.state).toBe('Rejected');
+  });
+
+  it('does not bring back the suggestion that the rejected one replaced', async () => {
+    const store = await openSeededStore({
+      ...base,
+      matches: [match, buildSuggestedMatch(otherSale, line, { createdAt: 1 })],
+    });
+    await rejectLine(store);
+    expect(countPendingSuggestions(store.ledger)).toBe(0);
+  });
+});
