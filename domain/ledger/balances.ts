@@ -58,6 +58,20 @@ export const listOpenSales = memoizeByRevision((ledger): readonly Sale[] => {
   return openSales;
 });
 
+/** Every Unmatched bank line, unordered. The cost depends on the lines with an unallocated amount only. */
+export const listUnmatchedBankLines = memoizeByRevision((ledger): readonly BankLine[] => {
+  const bankLineIds = new Set([
+    ...ledger.bankLineNetAmounts.amountsById.keys(),
+    ...ledger.conflicts.bankLineRefunds.keys(),
+  ]);
+  const unmatchedLines: BankLine[] = [];
+  for (const bankLineId of bankLineIds) {
+    const line = ledger.bankLines.get(bankLineId);
+    if (line && getBankLineStatus(ledger, line) === 'Unmatched') unmatchedLines.push(line);
+  }
+  return unmatchedLines;
+});
+
 /** Open sales, unordered, by the id of the customer who owes them after merges. */
 export const groupOpenSalesByCustomer = memoizeByRevision((ledger): ReadonlyMap<string, readonly Sale[]> =>
   groupBy(listOpenSales(ledger), (sale) => resolveCustomerId(ledger, sale.customerId)),

@@ -1,0 +1,49 @@
+import { sumBy } from '../collections';
+import { addDays, getMonthPeriod, isInPeriod, type Period } from '../dates';
+import { listOpenSales, listUnmatchedBankLines, sumRemainingAmounts } from '../ledger/balances';
+import type { Ledger } from '../ledger/ledger';
+import { getSettings } from '../ledger/merchant';
+import { listInPeriod } from '../ledger/periods';
+import type { Agorot } from '../ledger/records';
+import { countLinesInOtherMonths, type MonthCount } from './results';
+
+/** What a matching run of one period would work on. */
+export interface RunPreview {
+  /** The period's lines in any status. */
+  lineCount: number;
+  unmatchedLineCount: number;
+  unmatchedAmount: Agorot;
+  /** The Open Bank and Wallet sales, from any month, that a transfer of the period could pay. */
+  openSaleCount: number;
+  openAmount: Agorot;
+  /** The unmatched lines that the run would leave out, newest month first. */
+  otherMonths: MonthCount[];
+}
+
+export function getRunPreview(ledger: Ledger, period: Period): RunPreview {
+  const allUnmatchedLines = listUnmatchedBankLines(ledger);
+  const unmatchedLines = allUnmatchedLines.filter((line) => isInPeriod(line.date, period));
+  const lastSaleDate = addDays(period.endDate, getSettings(ledger).dateWindowDays);
+  const openSales = listOpenSales(ledger).filter(
+    (sale) => sale.method !== 'Cash' && sale.date <= lastSaleDate,
+  );
+  return {
+    lineCount: listInPeriod(ledger.bankLines, period).length,
+    unmatchedLineCount: unmatchedLines.length,
+    unmatchedAmount: sumBy(unmatchedLines, (line) => line.amount),
+    openSaleCount: openSales.length,
+    openAmount: sumRemainingAmounts(ledger, openSales),
+    otherMonths: countLinesInOtherMonths(allUnmatchedLines, period),
+  };
+}
+
+/** The shortest period that covers `period` and every month of `monthCounts`. */
+export function extendPeriod(period: Period, monthCounts: readonly MonthCount[]): Period {
+  let { startDate, endDate } = period;
+  for (const { month } of monthCounts) {
+    const monthPeriod = getMonthPeriod(month);
+    if (monthPeriod.startDate < startDate) startDate = monthPeriod.startDate;
+    if (monthPeriod.endDate > endDate) endDate = monthPeriod.endDate;
+  }
+  return { startDate, endDate };
+}
