@@ -29,7 +29,7 @@ export class MemoryServer implements TestServer {
   private readonly tokens = new Map<string, { merchantId: string; isExpired: boolean }>();
   private readonly codes = new Map<string, { code: string; attemptCount: number; expiresAt: number }>();
 
-  constructor(private readonly clock: Clock = { getTime: Date.now }) {}
+  constructor(private readonly clock: Clock = { getTime: () => Date.now() }) {}
 
   readonly fetch = async (request: Request): Promise<Response> => {
     try {

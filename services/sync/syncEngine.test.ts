@@ -1,0 +1,161 @@
+import { MemoryServer } from '@/dev/server/memoryServer';
+import { buildCustomer } from '@/dev/testing/builders';
+import { TestPhone } from '@/dev/testing/testPhone';
+import { REQUEST_TIMEOUT_MILLISECONDS } from '@/services/api/apiClient';
+
+const MINUTE = 60_000;
+const invalidCustomer = buildCustomer('');
+
+let server;
+let phone;
+let stopService;
+
+const saveCustomer = () => phone.save({ customers: [buildCustomer()] });
+const countRequests = (path) => phone.requestPaths.filter((requestPath) => requestPath === path).length;
+const neverRespond = () => new Promise(() => {});
+
+beforeEach(async () => {
+  jest.useFakeTimers({ doNotFake: ['performance', 'nextTick', 'queueMicrotask'], advanceTimers: true });
+  server = new MemoryServer();
+  phone = await TestPhone.openSignedIn(server);
+  stopService = phone.service.start();
+  await jest.advanceTimersByTimeAsync(1000);
+  phone.requestPaths.length = 0;
+});
+afterEach(() => {
+  stopService();
+  jest.useRealTimers();
+});
+
+describe('scheduling', () => {
+  it('pushes a series of changes in one request, within a second', async () => {
+    await saveCustomer();
+    await saveCustomer();
+    expect(phone.backupStatus).toBe('pending');
+    await jest.advanceTimersByTimeAsync(1000);
+    expect([phone.backupStatus, countRequests('/sync/push')]).toEqual(['synced', 1]);
+  });
+
+  it('sends no request while nothing changes', async () => {
+    await jest.advanceTimersByTimeAsync(10 * MINUTE);
+    expect(phone.requestPaths).toEqual([]);
+  });
+
+  it('pushes a change that was made during a run', async () => {
+    phone.runDuringRequest('/sync/pull', saveCustomer);
+    await phone.sync();
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(phone.ledger.customers.list()).toMatchObject([{ syncState: 'Synced' }]);
+  });
+
+  it('starts no second run while one is in flight', async () => {
+    phone.interceptRequest = neverRespond;
+    void phone.sync();
+    await jest.advanceTimersByTimeAsync(1000);
+    void phone.sync();
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(phone.requestPaths).toHaveLength(1);
+  });
+
+  it('saves a change while a request hangs', async () => {
+    phone.interceptRequest = neverRespond;
+    void phone.sync();
+    await jest.advanceTimersByTimeAsync(1000);
+    await saveCustomer();
+    expect(phone.service.syncEngine.state.getState().isRunning).toBe(true);
+    expect(phone.ledger.customers.list()).toHaveLength(1);
+  });
+});
+
+describe('failures', () => {
+  it('backs off while the server fails', async () => {
+    phone.interceptRequest = async () => new Response('Bad Gateway', { status: 502 });
+    await saveCustomer();
+    await jest.advanceTimersByTimeAsync(10 * MINUTE);
+    expect(phone.backupStatus).toBe('server');
+    expect(countRequests('/sync/push')).toBeGreaterThanOrEqual(10);
+    expect(countRequests('/sync/push')).toBeLessThanOrEqual(16);
+  });
+
+  it('syncs at once on reconnecting, however long the backoff has grown', async () => {
+    phone.setOnline(false);
+    await saveCustomer();
+    await jest.advanceTimersByTimeAsync(60 * MINUTE);
+    expect(phone.backupStatus).toBe('network');
+    phone.setOnline(true);
+    await jest.advanceTimersByTimeAsync(100);
+    expect(phone.backupStatus).toBe('synced');
+  });
+
+  it('gives up a request after 15 seconds and keeps its records Pending', async () => {
+    phone.interceptRequest = neverRespond;
+    await saveCustomer();
+    await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MILLISECONDS + 600);
+    expect([phone.backupStatus, phone.ledger.pendingCount]).toEqual(['network', 1]);
+  });
+
+  it('sends smaller batches over a connection too slow for full ones', async () => {
+    phone.interceptRequest = async (request, send) =>
+      (await request.clone().text()).length > 10_000 ? neverRespond() : send();
+    await phone.save({ customers: Array.from({ length: 300 }, () => buildCustomer()) });
+    await jest.advanceTimersByTimeAsync(MINUTE);
+    expect(phone.backupStatus).toBe('synced');
+  });
+
+  it('reports a full disk', async () => {
+    await saveCustomer();
+    phone.storage.writeLimit = 0;
+    await phone.sync();
+    expect(phone.backupStatus).toBe('storage');
+  });
+
+  it('still shows a complete backup as synced when offline', async () => {
+    phone.setOnline(false);
+    await phone.sync();
+    expect(phone.backupStatus).toBe('synced');
+  });
+});
+
+describe('an expired token', () => {
+  beforeEach(async () => {
+    server.expireTokens();
+    await saveCustomer();
+    await jest.advanceTimersByTimeAsync(10 * MINUTE);
+  });
+
+  it('asks for sign-in and is not retried', () => {
+    expect([phone.backupStatus, phone.requestPaths]).toEqual(['unauthorized', ['/sync/push']]);
+  });
+
+  it('leaves the pending records for the next sign-in', async () => {
+    await phone.signIn();
+    expect(phone.ledger.customers.list()).toMatchObject([{ syncState: 'Synced' }]);
+  });
+});
+
+describe('a record that the server refuses', () => {
+  beforeEach(async () => {
+    await phone.save({ customers: [invalidCustomer, buildCustomer()] });
+    await jest.advanceTimersByTimeAsync(1000);
+  });
+
+  it('does not hold up the others', () => {
+    expect(phone.ledger.customers.list()).toMatchObject([{ syncState: 'Pending' }, { syncState: 'Synced' }]);
+  });
+
+  it('shows in the backup status', () => {
+    expect(phone.backupStatus).toBe('rejected');
+  });
+
+  it('is not sent again unchanged', async () => {
+    await phone.sync();
+    await jest.advanceTimersByTimeAsync(10 * MINUTE);
+    expect(countRequests('/sync/push')).toBe(1);
+  });
+
+  it('is sent again once corrected', async () => {
+    await phone.save({ customers: [{ ...invalidCustomer, name: 'سامي' }] });
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(phone.backupStatus).toBe('synced');
+  });
+});
