@@ -1,18 +1,17 @@
 import { LIMITS } from './ledger/limits';
 import type { Agorot } from './ledger/records';
 import type { Result } from './result';
-import { normalizeDigits, removeInvisibleMarks } from './text';
+import { formatCount, normalizeDigits, removeInvisibleMarks } from './text';
 
 export type AmountError = 'empty' | 'not_a_number' | 'too_many_decimals' | 'not_positive' | 'too_large';
 
-const THOUSANDS_POSITIONS = /\B(?=(\d{3})+$)/g;
 const GROUPED_THOUSANDS = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 const DECIMAL_NUMBER = /^(-?)(\d*)(?:[.,](\d*))?$/;
 
 /** Formats 125000 as `1,250.00`. */
 export function formatDecimal(amount: Agorot): string {
   const magnitude = Math.abs(amount);
-  const shekels = String(Math.floor(magnitude / 100)).replace(THOUSANDS_POSITIONS, ',');
+  const shekels = formatCount(Math.floor(magnitude / 100));
   return `${amount < 0 ? '-' : ''}${shekels}.${String(magnitude % 100).padStart(2, '0')}`;
 }
 

@@ -1,4 +1,5 @@
 const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const THOUSANDS_POSITIONS = /\B(?=(\d{3})+$)/g;
 const INVISIBLE_MARKS = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 
 /** Converts Arabic-Indic and Persian digits to ASCII. Both ranges start at a multiple of 16. */
@@ -25,4 +26,9 @@ export function isolateUserText(text: string): string {
 export function truncateText(text: string, maximumLength: number): string {
   if (text.length <= maximumLength) return text;
   return text.slice(0, maximumLength).replace(/[\ud800-\udbff]$/, '');
+}
+
+/** Formats the integer 20000 as `20,000`. */
+export function formatCount(count: number): string {
+  return String(count).replace(THOUSANDS_POSITIONS, ',');
 }

@@ -33,6 +33,7 @@ export interface FilePicker {
 export interface FileSharer {
   sharePdf(file: { fileName: string; html: string }): Promise<void>;
   shareWorkbook(file: { fileName: string; bytes: Uint8Array }): Promise<void>;
+  removeSharedFiles(): void;
 }
 
 export interface FontReader {

@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import type { Period } from '@/domain/dates';
+import type { CalendarMonth, ImportKind, SaleStatus } from '@/domain/ledger/records';
+
+export type TabParamList = {
+  Home: undefined;
+  Sales: { month?: CalendarMonth; status?: SaleStatus } | undefined;
+  Customers: undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  SaleForm: { saleId?: string; customerId?: string } | undefined;
+
+  Import: { kind?: ImportKind } | undefined;
+  ImportHistory: undefined;
+
+  Reconcile: { period?: Period } | undefined;
+  Results: { period: Period; tab?: 'matched' | 'suggested' | 'unmatchedSales' | 'unmatchedLines' };
+
+  Customer: { customerId: string };
+  Reminders: undefined;
+
+  Settings: undefined;
+  DeleteData: undefined;
+};
+
+declare global {
+  // React Navigation types `useNavigation` through this interface.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,33 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Fragment } from 'react';
+import { Platform } from 'react-native';
+
+import { App } from '@/app/App';
+import { createDeviceAdapters } from '@/services/adapters/deviceAdapters';
+import type { AppConfig } from '@/services/adapters/types';
+
+import { createBrowserAdapters } from './browser/browserAdapters';
+import { PreviewFrame } from './browser/PreviewFrame';
+
+const isBrowser = Platform.OS === 'web';
+
+/** The development server runs on the computer that serves the bundle. */
+const serverHost = isBrowser ? window.location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
+
+const config: AppConfig = {
+  serverUrl: `http://${serverHost}:${process.env.EXPO_PUBLIC_SERVER_PORT ?? 8000}`,
+  supportPhone: '+970590000000',
+  version: Constants.expoConfig?.version ?? '',
+};
+
+const adapters = isBrowser ? createBrowserAdapters(config) : createDeviceAdapters(config);
+const Frame = isBrowser ? PreviewFrame : Fragment;
+
+registerRootComponent(() => (
+  <Frame>
+    <App adapters={adapters} />
+  </Frame>
+));

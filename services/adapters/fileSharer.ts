@@ -1,0 +1,52 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import type { FileSharer } from './types';
+
+/** In points. iOS ignores the page's CSS margins, and Android ignores these. */
+const A4_PAGE = { width: 595, height: 842, margins: { top: 36, right: 36, bottom: 36, left: 36 } };
+const PDF_TYPE = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
+const WORKBOOK_TYPE = {
+  mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  UTI: 'org.openxmlformats.spreadsheetml.sheet',
+};
+/** Keeps a name of two-byte letters within the 255 bytes that file systems allow. */
+const MAXIMUM_FILE_NAME_LENGTH = 100;
+
+function getShareDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
+
+function removeSharedFiles(): void {
+  const directory = getShareDirectory();
+  if (directory.exists) directory.delete();
+}
+
+/**
+ * On Android the receiving app may read the file after the share sheet has closed. So a shared
+ * file is removed before the next share and at the next launch, not right after sharing.
+ */
+function createSharedFile(fileName: string): File {
+  removeSharedFiles();
+  const directory = getShareDirectory();
+  directory.create();
+  const safeName = fileName.replace(/[^0-9A-Za-z\u0621-\u064a.-]+/g, '_').slice(-MAXIMUM_FILE_NAME_LENGTH);
+  return new File(directory, safeName);
+}
+
+export const deviceFileSharer: FileSharer = {
+  async sharePdf({ fileName, html }) {
+    const printedFile = new File((await printToFileAsync({ html, ...A4_PAGE })).uri);
+    const file = createSharedFile(fileName);
+    await printedFile.move(file);
+    await shareAsync(file.uri, PDF_TYPE);
+  },
+  async shareWorkbook({ fileName, bytes }) {
+    const file = createSharedFile(fileName);
+    file.create();
+    file.write(bytes);
+    await shareAsync(file.uri, WORKBOOK_TYPE);
+  },
+  removeSharedFiles,
+};
