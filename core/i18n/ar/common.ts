@@ -1,5 +1,6 @@
 export const common = {
   appName: 'وصلت',
+  currencySign: '₪',
   defaultBusinessName: 'متجري',
   save: 'حفظ',
   cancel: 'إلغاء',

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AmountText } from '@/components/ui/AmountText';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { METHOD_ICONS } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { formatInlineAmount, joinCaption } from '@/core/i18n/format';
+import { t } from '@/core/i18n/translate';
+import type { SaleSummary } from '@/domain/sales/saleList';
+import { isolateUserText } from '@/domain/text';
+
+import { SALE_STATUS_TONES } from './tones';
+
+interface SaleRowProps extends SaleSummary {
+  /** Replaces the customer's name, for example with the date in a list of one customer's sales. */
+  title?: string;
+  /** Shown below the caption. */
+  footnote?: ReactNode;
+  onPress: (saleId: string) => void;
+}
+
+/** Spread `summarizeSale(ledger, sale)` into it. */
+export function SaleRow({
+  sale,
+  customerName,
+  status,
+  remainingAmount,
+  title = customerName ?? t('sales.unknownCustomer'),
+  footnote,
+  onPress,
+}: SaleRowProps): ReactNode {
+  const isPartlyPaid = status === 'Open' && remainingAmount < sale.amount;
+  const caption = joinCaption(
+    t(`common.methods.${sale.method}`),
+    isPartlyPaid && t('sales.remaining', { amount: formatInlineAmount(remainingAmount) }),
+    sale.reference && isolateUserText(sale.reference),
+  );
+  return (
+    <ListRow
+      title={title}
+      titleColor={sale.cancelled ? 'muted' : undefined}
+      leading={<IconTile icon={METHOD_ICONS[sale.method]} tone={sale.cancelled ? 'neutral' : 'info'} />}
+      subtitle={
+        <>
+          <AppText variant="caption" color="muted" numberOfLines={2}>
+            {caption}
+          </AppText>
+          {footnote}
+        </>
+      }
+      trailing={
+        <>
+          <AmountText
+            amount={sale.amount}
+            color={sale.cancelled ? 'muted' : 'text'}
+            style={sale.cancelled && styles.cancelled}
+          />
+          <Badge label={t(`common.saleStatuses.${status}`)} tone={SALE_STATUS_TONES[status]} />
+        </>
+      }
+      onPress={() => onPress(sale.id)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ cancelled: { textDecorationLine: 'line-through' } });
