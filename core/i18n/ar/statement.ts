@@ -1,1 +1,32 @@
-export const statement = {};
+export const statement = {
+  title: 'كشف الحساب',
+  share: 'شارك الكشف',
+  shareFailed: 'تعذّر تجهيز كشف الحساب. اختر فترة أقصر أو حاول مرة أخرى.',
+  fileName: 'كشف الحساب %{name} %{date}.pdf',
+  period: 'فترة الكشف',
+  periods: {
+    all: 'كل الحركات',
+    twelveMonths: 'آخر 12 شهرًا',
+    threeMonths: 'آخر 3 أشهر',
+    thisMonth: 'هذا الشهر',
+  },
+  since: 'من %{date}',
+  columns: { date: 'التاريخ', description: 'البيان', debit: 'عليه', credit: 'له', balance: 'الرصيد' },
+  entries: {
+    opening: 'رصيد سابق',
+    sale: 'فاتورة',
+    transfer: 'حوالة',
+    writeOff: 'فرق مسموح',
+    payments: { Cash: 'دفعة نقدية', Bank: 'دفعة عبر البنك', Wallet: 'دفعة عبر المحفظة' },
+  },
+  total: 'المجموع',
+  balance: 'المتبقي',
+  document: {
+    customer: 'الزبون',
+    period: 'الفترة من %{startDate} إلى %{endDate}',
+    currency: 'المبالغ بالشيكل (₪)',
+    balance: 'المتبقي على الحساب',
+    footer: 'صدر عبر تطبيق وصلت',
+    page: 'صفحة %{pageNumber} من %{pageCount}',
+  },
+};

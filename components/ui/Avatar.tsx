@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/core/theme/ThemeProvider';
+import type { Tone } from '@/core/theme/tokens';
+
+import { AppText } from './AppText';
+
+const SIZE = 40;
+
+/** The first character of a name in a tinted circle. Decorative: the name stands beside it. */
+export function Avatar({ name, tone = 'info' }: { name: string; tone?: Tone }): ReactNode {
+  const { tones } = useTheme();
+  const [initial = ''] = name;
+  return (
+    <View aria-hidden style={[styles.circle, { backgroundColor: tones[tone].fill }]}>
+      <AppText variant="heading" color={tone} allowFontScaling={false}>
+        {initial.toUpperCase()}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    width: SIZE,
+    height: SIZE,
+    borderRadius: SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
