@@ -4,6 +4,8 @@ import { UsageError, type Command } from './command';
 
 /** Each command is imported on demand, so that it pays only for its own dependencies. */
 const COMMAND_LOADERS: Record<string, () => Promise<{ runCommand: Command }>> = {
+  parse: () => import('./parse'),
+  import: () => import('./import'),
   reconcile: () => import('./reconcile'),
   link: () => import('./link'),
 };

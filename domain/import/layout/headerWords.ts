@@ -1,0 +1,166 @@
+import type { ImportKind } from '../../ledger/records';
+import { containsPhrase, listPhrases, toPhrase } from '../../words';
+import type { ImportField } from './fields';
+
+/** What a header cell can name: a field, or a column that must not be taken for one. */
+export type HeaderRole = ImportField | 'other';
+
+export interface HeaderMatch {
+  role: HeaderRole;
+  /** Of two columns with one role, the lower rank is preferred. */
+  rank: number;
+}
+
+/** Each role's vocabularies, the most preferred first. */
+type Vocabulary = Partial<Record<HeaderRole, string[]>>;
+
+const DATE = [
+  'التاريخ الفعلي|تاريخ الحركة|تاريخ العملية|تاريخ المعاملة|تاريخ الحوالة|تاريخ التحويل|تاريخ البيع|' +
+    'تاريخ الفاتورة|تاريخ الطلب|transaction date|trans date|txn date|trx date|actual date|sale date|' +
+    'invoice date|order date|תאריך פעולה|תאריך עסקה',
+  'التاريخ|date|datetime|timestamp|created at|תאריך',
+  'التاريخ البنكي|تاريخ القيد|تاريخ الترحيل|posting date|post date|booking date|posted',
+  'تاريخ الحق|تاريخ الاستحقاق|تاريخ القيمة|تاريخ التسليم|تاريخ الدفع|value date|due date|delivery date|' +
+    'payment date|תאריך ערך|יום ערך',
+  'اليوم|الوقت|day|time',
+];
+const CURRENCY = ['العملة|عملة الحساب|عملة الحركة|رمز العملة|currency|ccy|curr|cur|מטבע'];
+const PHONE =
+  'الجوال|الهاتف|الموبايل|تلفون|تليفون|المحمول|واتساب|واتس|رقم الزبون|رقم التواصل|phone|mobile|tel|' +
+  'telephone|whatsapp|טלפון|נייד';
+const BALANCE = 'الرصيد|الأرصدة|balance|bal|יתרה|היתרה';
+
+const BANK_VOCABULARY: Vocabulary = {
+  date: DATE,
+  payerName: [
+    'الدافع|المرسل|المحول|المودع|اسم المحول|payer|sender|remitter|counterparty|שם המעביר',
+    'الاسم|اسم الزبون|اسم العميل|name|payee|from|من|שם',
+  ],
+  payerText: [
+    'البيان|الإيضاحات|الإيضاح|الوصف|التفاصيل|الشرح|البيانات|description|details|narrative|narration|' +
+      'particulars|desc|תיאור|תאור|פרטים',
+    'ملاحظات|ملاحظة|memo|remarks|remark|notes|note|הפעולה|הערות',
+  ],
+  credit: [
+    'دائن|دائنة|داين|مستلمة|المستلم|إيداع|إيداعات|الوارد|واردة|مقبوضات|المقبوض|قبض|له|credit|credits|cr|' +
+      'deposit|deposits|paid in|money in|amount in|received|inflow|incoming|זכות|בזכות',
+  ],
+  debit: [
+    'مدين|مدينة|مدفوعة|مدفوعات|سحب|سحوبات|مسحوبات|المسحوب|الصادر|صادرة|منه|عليه|debit|debits|dr|' +
+      'withdrawal|withdrawals|paid out|money out|amount out|outflow|outgoing|חובה|בחובה',
+  ],
+  amount: ['المبلغ|المبالغ|amount|amt|סכום', 'القيمة|value|sum'],
+  direction: ['نوع الحركة|نوع العملية|نوع القيد|النوع|الاتجاه|type|direction|d c|c d|dc|drcr|indicator|סוג'],
+  balance: [BALANCE],
+  reference: [
+    'المرجع|المرجعي|مرجعي|reference|ref|אסמכתא|אסמכתה',
+    'رقم الحركة|رقم العملية|رقم الحوالة|رقم المعاملة|رقم القيد|رقم السند|رقم المستند|transaction id|' +
+      'transaction no|transaction number|txn id|document no',
+  ],
+  bank: ['البنك|المصرف|اسم البنك|bank|bank name|בנק'],
+  currency: CURRENCY,
+  status: ['الحالة|حالة الحركة|حالة العملية|status|סטטוס'],
+  other: [
+    `${PHONE}|العمولة|الرسوم|الفرع|اسم الفرع|رقم الحساب|اسم الحساب|سعر الصرف|المستفيد|اسم المستفيد|` +
+      'اسم المستلم|بنك المرسل|البنك المحول|البنك المراسل|المبلغ الأصلي|العملة الأصلية|fee|fees|commission|' +
+      'branch|branch name|account|account name|iban|rate|beneficiary|beneficiary name|sender bank|' +
+      'payer bank|original amount|original currency|foreign amount|credit card|debit card|עמלה',
+  ],
+};
+
+const SALES_VOCABULARY: Vocabulary = {
+  date: DATE,
+  customerName: [
+    'الزبون|الزبونة|الزبائن|العميل|المشتري|customer|client|buyer|לקוח|הלקוח',
+    'الاسم|المستلم|name|recipient|שם',
+  ],
+  amount: [
+    'الصافي|المبلغ الإجمالي|إجمالي المبلغ|المبلغ الكلي|السعر الإجمالي|المبلغ النهائي|grand total|' +
+      'total amount|total price|net amount',
+    'الإجمالي|المجموع|total|סה כ',
+    'المبلغ|القيمة|amount|amt|value|sum|סכום',
+    'السعر|الثمن|الحساب|التحصيل|price|מחיר',
+  ],
+  phone: [PHONE],
+  method: [
+    'طريقة الدفع|وسيلة الدفع|نوع الدفع|طريقة السداد|الطريقة|payment method|payment type|method|אמצעי תשלום',
+    'الدفع|payment|תשלום',
+  ],
+  reference: [
+    'المرجع|المرجعي|رقم الفاتورة|رقم الطلب|رقم الطلبية|رقم الطرد|رقم الشحنة|رقم الوصل|رقم البوليصة|' +
+      'reference|ref|invoice no|invoice number|invoice id|order no|order number|order id|tracking|' +
+      'אסמכתא|מספר הזמנה|מספר חשבונית',
+    'الفاتورة|invoice|order',
+  ],
+  note: [
+    'ملاحظات|ملاحظة|note|notes|remarks|comment|comments|הערות',
+    'البيان|الوصف|التفاصيل|description|details',
+  ],
+  currency: CURRENCY,
+  status: ['الحالة|حالة الطلب|حالة الدفع|حالة الفاتورة|status|payment status|order status|סטטוס'],
+  other: [
+    `${BALANCE}|الكمية|العدد|الصنف|المنتج|اسم الصنف|اسم المنتج|اسم المندوب|اسم السائق|اسم البائع|سعر الوحدة|` +
+      'سعر القطعة|الخصم|الضريبة|التوصيل|المدفوع|المتبقي|الباقي|العنوان|المدينة|رقم الحساب|quantity|qty|item|' +
+      'product|item name|product name|unit price|discount|tax|vat|shipping|paid|remaining|address|city|' +
+      'email|customer id|subtotal',
+  ],
+};
+
+/** A word of these roles decides a header wherever it stands: "customer phone", «مبلغ الرصيد». */
+const ROLE_PRECEDENCE: readonly HeaderRole[] = [
+  'balance',
+  'date',
+  'phone',
+  'other',
+  'reference',
+  'method',
+  'status',
+  'credit',
+  'debit',
+  'direction',
+  'amount',
+  'currency',
+];
+const MAXIMUM_HEADER_LENGTH = 60;
+
+interface Term extends HeaderMatch {
+  phrase: string;
+}
+
+function listTerms(vocabulary: Vocabulary): Term[] {
+  return Object.entries(vocabulary).flatMap(([role, ranks]) =>
+    ranks.flatMap((words, rank) =>
+      listPhrases(words).map((phrase) => ({ role: role as HeaderRole, rank, phrase })),
+    ),
+  );
+}
+
+const termsByKind: Partial<Record<ImportKind, Term[]>> = {};
+
+function getPrecedence({ role, phrase }: Term): number {
+  // «اليوم» and "time" are common words, so they decide nothing beside another term.
+  const index =
+    role === 'date' && listPhrases(DATE.at(-1) ?? '').includes(phrase) ? -1 : ROLE_PRECEDENCE.indexOf(role);
+  return index < 0 ? ROLE_PRECEDENCE.length : index;
+}
+
+/** The role that a header cell names. A term that is part of a longer matching term does not count. */
+export function matchHeader(label: string, kind: ImportKind): HeaderMatch | null {
+  if (label === '' || label.length > MAXIMUM_HEADER_LENGTH) return null;
+  const phrase = toPhrase(label.replace(/([a-z])([A-Z])/g, '$1 $2'));
+  const terms = (termsByKind[kind] ??= listTerms(kind === 'Bank' ? BANK_VOCABULARY : SALES_VOCABULARY));
+  const candidates = terms.filter(
+    (term) => phrase.includes(term.phrase) && containsPhrase(phrase, term.phrase),
+  );
+  const matches = candidates.filter(
+    (term) =>
+      !candidates.some((other) => other.phrase !== term.phrase && containsPhrase(other.phrase, term.phrase)),
+  );
+  const roles = matches.map(({ role }) => role);
+  // «مدين/دائن» heads either signed amounts or direction marks. The cells tell which.
+  if (roles.includes('credit') && roles.includes('debit')) return { role: 'amount', rank: 2 };
+  const [best] = matches.sort(
+    (first, second) => getPrecedence(first) - getPrecedence(second) || first.rank - second.rank,
+  );
+  return best ? { role: best.role, rank: best.rank } : null;
+}

@@ -1,0 +1,139 @@
+import type { ImportKind } from '../../ledger/records';
+import { createAmountTokenizer, type AmountToken } from '../cells/amounts';
+import { findCurrency } from '../cells/currency';
+import { isDateCell } from '../cells/dates';
+import { findDirection } from '../cells/direction';
+import { getCellText, isBlankCell, isBlankRow, type Cell, type Row, type Sheet } from '../workbook';
+import { FIELDS_BY_KIND, getNameColumn, type ColumnMap, type ImportField } from './fields';
+import { hasDataCell, listHeaderLabels } from './header';
+import { matchHeader, type HeaderMatch } from './headerWords';
+
+const SAMPLE_ROW_COUNT = 40;
+const AMOUNT_FIELDS: readonly ImportField[] = ['credit', 'debit', 'amount', 'balance'];
+const TEXT_FIELDS: readonly ImportField[] = ['payerText', 'payerName', 'customerName'];
+const LETTERS = /[a-z\u05d0-\u05ea\u0621-\u064a\ufb50-\ufefc]{2}/i;
+
+interface Column {
+  index: number;
+  label: string;
+  header: HeaderMatch | null;
+  /** The sampled cells that are not blank. */
+  cells: Cell[];
+}
+
+interface CellReaders {
+  isDate: (cell: Cell) => boolean;
+  tokenizeAmount: (cell: Cell) => AmountToken;
+}
+
+/** The first rows below the header that hold a date or a number. */
+export function sampleDataRows(sheet: Sheet, headerRowIndex: number): Row[] {
+  return sheet.rows
+    .slice(headerRowIndex + 1, headerRowIndex + 1 + 5 * SAMPLE_ROW_COUNT)
+    .filter((row) => !isBlankRow(row) && (hasDataCell(row) || /\d|[٠-٩۰-۹]/.test(row.join())))
+    .slice(0, SAMPLE_ROW_COUNT);
+}
+
+function getShare(cells: readonly Cell[], isOfType: (cell: Cell) => boolean): number {
+  return cells.length === 0 ? 0 : cells.filter(isOfType).length / cells.length;
+}
+
+function isText(cell: Cell): boolean {
+  return typeof cell === 'string' && LETTERS.test(cell);
+}
+
+function isDirection(cell: Cell): boolean {
+  return typeof cell === 'string' && !/\d/.test(cell) && findDirection(cell) !== null;
+}
+
+/** False if the cells contradict the header. The share is low because footers and typing errors count. */
+function canHoldField({ cells }: Column, field: ImportField, readers: CellReaders): boolean {
+  if (cells.length === 0) return field !== 'direction';
+  if (field === 'date') return getShare(cells, readers.isDate) >= 0.25;
+  if (field === 'direction') return getShare(cells, isDirection) > 0;
+  if (TEXT_FIELDS.includes(field)) return getShare(cells, isText) >= 0.25;
+  if (!AMOUNT_FIELDS.includes(field)) return true;
+  return getShare(cells, (cell) => readers.tokenizeAmount(cell) !== 'invalid' && !isDirection(cell)) >= 0.25;
+}
+
+/** Lower is better: a filled column, then one in shekels, then the header's own rank. */
+function rankColumn({ cells, label, header }: Column, field: ImportField): number {
+  const isForeign = AMOUNT_FIELDS.includes(field) && findCurrency(label) === 'foreign';
+  const isEmpty = cells.length === 0 && field !== 'credit';
+  return (isForeign ? 100 : 0) + (isEmpty ? 10 : 0) + (header?.rank ?? 0);
+}
+
+function findOnlyColumn(columns: Column[], isOfType: (cell: Cell) => boolean): number | undefined {
+  const matches = columns.filter(({ cells }) => getShare(cells, isOfType) >= 0.75);
+  return matches.length === 1 ? matches[0]?.index : undefined;
+}
+
+/**
+ * Maps what the header leaves open, where only one column fits. The amount is never guessed, since
+ * debits, credits and balances look alike.
+ */
+function completeFromCells(
+  columnMap: ColumnMap,
+  columns: Column[],
+  kind: ImportKind,
+  readers: CellReaders,
+): void {
+  const assign = (field: ImportField, candidates: Column[], isOfType: (cell: Cell) => boolean): void => {
+    const unmapped = candidates.filter(({ index }) => !Object.values(columnMap).includes(index));
+    const columnIndex = columnMap[field] ?? findOnlyColumn(unmapped, isOfType);
+    if (columnIndex !== undefined) columnMap[field] = columnIndex;
+  };
+  const unnamedColumns = columns.filter(({ header }) => header === null);
+  assign('date', unnamedColumns, readers.isDate);
+  assign(
+    'currency',
+    unnamedColumns,
+    (cell) => /^\D{1,6}$/.test(getCellText(cell)) && !!findCurrency(String(cell)),
+  );
+  if (kind === 'Bank' && columnMap.amount !== undefined) assign('direction', columns, isDirection);
+  if (getNameColumn(columnMap) !== undefined) return;
+  if (kind === 'Sales') assign('customerName', unnamedColumns, isText);
+  else
+    assign(
+      'payerText',
+      columns.filter(({ header }) => !header || header.role === 'direction'),
+      isText,
+    );
+}
+
+/** Proposes a mapping from the header's words, checked against the cells below it. */
+export function proposeColumns(
+  sheet: Sheet,
+  headerRowIndex: number,
+  kind: ImportKind,
+  isDate1904: boolean,
+): ColumnMap {
+  const labels = listHeaderLabels(sheet, headerRowIndex, kind);
+  const rows = sampleDataRows(sheet, headerRowIndex);
+  const columnCount = Math.max(labels.length, ...rows.map((row) => row.length));
+  const columns = Array.from({ length: columnCount }, (_, index): Column => {
+    const label = labels[index] ?? '';
+    const cells = rows.map((row) => row[index]).filter((cell) => !isBlankCell(cell));
+    return { index, label, header: matchHeader(label, kind), cells };
+  });
+  const readers: CellReaders = {
+    isDate: (cell) => isDateCell(cell, isDate1904),
+    tokenizeAmount: createAmountTokenizer(),
+  };
+
+  const columnMap: ColumnMap = {};
+  for (const field of FIELDS_BY_KIND[kind]) {
+    const [best, runnerUp] = columns
+      .filter((column) => column.header?.role === field && canHoldField(column, field, readers))
+      .sort((first, second) => rankColumn(first, field) - rankColumn(second, field));
+    const isTie = best && runnerUp && rankColumn(best, field) === rankColumn(runnerUp, field);
+    const needsChoice = isTie && (field === 'amount' || field === 'credit');
+    if (best && !needsChoice) columnMap[field] = best.index;
+  }
+  if (columnMap.credit !== undefined) {
+    delete columnMap.amount;
+    delete columnMap.direction;
+  }
+  completeFromCells(columnMap, columns, kind, readers);
+  return columnMap;
+}

@@ -1,0 +1,118 @@
+import { appendToGroup } from '../../collections';
+import { createMetadata, type ActionContext } from '../../ledger/changes';
+import { getCustomer } from '../../ledger/customerIdentity';
+import { deriveIdFromHash } from '../../ledger/ids';
+import type { Ledger } from '../../ledger/ledger';
+import type { Customer } from '../../ledger/records';
+import { getNationalNumber } from '../../phones';
+import type { SaleRow } from '../rows/parsedRows';
+import { hashInSlices, visitInSlices } from '../slices';
+
+/** A name with one phone number, or with none. The first row that has both gives the spelling. */
+interface Person {
+  row: SaleRow;
+  nationalNumber: string;
+  /** The id that this person gets as a new customer, on any phone. */
+  derivedId: string;
+}
+
+export interface CustomerResolution {
+  getCustomerId: (row: SaleRow) => string;
+  /** The customers to create, and existing ones with a phone number added, by id. */
+  changedCustomers: ReadonlyMap<string, Customer>;
+}
+
+function getNumber(phone: string | null): string {
+  return phone === null ? '' : getNationalNumber(phone);
+}
+
+function getPersonKey(row: SaleRow): string {
+  return `customer|${row.normalizedName}|${getNumber(row.phone)}`;
+}
+
+async function listPeople(rows: readonly SaleRow[], context: ActionContext): Promise<Person[]> {
+  const firstRows = new Map<string, SaleRow>();
+  await visitInSlices(rows, context, (row) => {
+    const key = getPersonKey(row);
+    if (!firstRows.has(key)) firstRows.set(key, row);
+  });
+  const hashes = await hashInSlices([...firstRows.keys()], context);
+  const people: Person[] = [];
+  await visitInSlices([...firstRows.values()], context, (row, index) => {
+    people.push({
+      row,
+      nationalNumber: getNumber(row.phone),
+      derivedId: deriveIdFromHash(hashes[index] ?? ''),
+    });
+  });
+  return people;
+}
+
+function createCustomer({ row, derivedId }: Person, context: ActionContext): Customer {
+  const { name, normalizedName, phone } = row;
+  return {
+    ...createMetadata(derivedId),
+    name,
+    normalizedName,
+    phone,
+    mergedIntoId: null,
+    createdAt: context.now,
+  };
+}
+
+/** The customer of each of the people who share one name. It never chooses between two namesakes. */
+function resolveNamesakes(ledger: Ledger, people: Person[], context: ActionContext): Map<Person, Customer> {
+  const records = ledger.customers.listBy('normalizedName', people[0]?.row.normalizedName ?? '');
+  const customerByNumber = new Map<string, Customer>();
+  const namesakes = new Map<string, Customer>();
+  for (const record of records) {
+    const customer = getCustomer(ledger, record.id) ?? record;
+    namesakes.set(customer.id, customer);
+    customerByNumber.set(getNumber(customer.phone), customer);
+    if (record.phone) customerByNumber.set(getNumber(record.phone), customer);
+  }
+  // The derived id finds a customer whom the merchant has renamed, or given another number, since.
+  const findKnown = (person: Person): Customer | undefined =>
+    customerByNumber.get(person.nationalNumber) ?? getCustomer(ledger, person.derivedId);
+
+  const withPhone = people.filter(({ nationalNumber }) => nationalNumber !== '');
+  const withoutPhone = people.find(({ nationalNumber }) => nationalNumber === '');
+  const hasOneNewNumber = withPhone.filter((person) => !findKnown(person)).length === 1;
+  const resolved = new Map<Person, Customer>();
+  for (const person of withPhone) {
+    const phoneless = hasOneNewNumber && namesakes.size === 1 ? customerByNumber.get('') : undefined;
+    const customer =
+      findKnown(person) ??
+      (phoneless ? { ...phoneless, phone: person.row.phone } : createCustomer(person, context));
+    resolved.set(person, customer);
+  }
+  for (const customer of resolved.values()) namesakes.set(customer.id, customer);
+  if (withoutPhone) {
+    const known = findKnown(withoutPhone);
+    const onlyNamesake = namesakes.size === 1 ? [...namesakes.values()][0] : undefined;
+    const customer = known ? (namesakes.get(known.id) ?? known) : onlyNamesake;
+    resolved.set(withoutPhone, customer ?? createCustomer(withoutPhone, context));
+  }
+  return resolved;
+}
+
+/** Finds or creates each row's customer, by normalized name and then by phone number. */
+export async function resolveCustomers(
+  ledger: Ledger,
+  rows: readonly SaleRow[],
+  context: ActionContext,
+): Promise<CustomerResolution> {
+  const peopleByName = new Map<string, Person[]>();
+  await visitInSlices(await listPeople(rows, context), context, (person) =>
+    appendToGroup(peopleByName, person.row.normalizedName, person),
+  );
+  const customerIdByKey = new Map<string, string>();
+  const changedCustomers = new Map<string, Customer>();
+  await visitInSlices([...peopleByName.values()], context, (people) => {
+    resolveNamesakes(ledger, people, context).forEach((customer, person) => {
+      customerIdByKey.set(getPersonKey(person.row), customer.id);
+      if (ledger.customers.get(customer.id) !== customer) changedCustomers.set(customer.id, customer);
+    });
+  });
+  return { getCustomerId: (row) => customerIdByKey.get(getPersonKey(row)) ?? '', changedCustomers };
+}

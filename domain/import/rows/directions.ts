@@ -1,0 +1,94 @@
+import { memoize } from '../../collections';
+import type { Agorot } from '../../ledger/records';
+import { createAmountTokenizer, readAmount, type DecimalStyle } from '../cells/amounts';
+import { findDirection, type Direction } from '../cells/direction';
+import type { ColumnMap } from '../layout/fields';
+import { visitInSlices, type Yielder } from '../slices';
+import { getCell, getCellText } from '../workbook';
+import type { Entry } from './collectEntries';
+
+/** The direction of an entry whose amount is positive. Null if the file does not show it. */
+export type DirectionReader = (entry: Entry) => Direction | null;
+
+function isNegative({ amount }: Entry): boolean {
+  return typeof amount === 'number' ? amount < 0 : typeof amount === 'object' && amount.isNegative;
+}
+
+function hasSign({ amount }: Entry): boolean {
+  return typeof amount === 'object' && amount.isSigned;
+}
+
+interface BalanceStep {
+  entry: Entry;
+  amount: Agorot | null;
+  balance: Agorot;
+}
+
+/** The direction of each step whose amount explains the change from the balance before it. */
+function explainSteps(steps: readonly BalanceStep[]): Map<Entry, Direction> {
+  const directions = new Map<Entry, Direction>();
+  steps.forEach(({ entry, amount, balance }, index) => {
+    const change = balance - (steps[index - 1]?.balance ?? NaN);
+    if (amount && Math.abs(change) === amount) directions.set(entry, change > 0 ? 'credit' : 'debit');
+  });
+  return directions;
+}
+
+/** Some statements print every amount without a sign, and only the running balance tells them apart. */
+async function readBalanceDirections(
+  entries: readonly Entry[],
+  balanceColumn: number,
+  style: DecimalStyle,
+  yielder: Yielder,
+): Promise<Map<Entry, Direction>> {
+  const tokenizeAmount = createAmountTokenizer();
+  const steps: BalanceStep[] = [];
+  await visitInSlices(entries, yielder, (entry) => {
+    const balance = readAmount(tokenizeAmount(entry.row[balanceColumn]), style);
+    const amount = readAmount(entry.amount, style);
+    if (typeof balance === 'number')
+      steps.push({ entry, balance, amount: typeof amount === 'number' ? amount : null });
+  });
+  const oldestFirst = explainSteps(steps);
+  await yielder.yieldThread();
+  const newestFirst = explainSteps([...steps].reverse());
+  if (oldestFirst.size !== newestFirst.size)
+    return oldestFirst.size > newestFirst.size ? oldestFirst : newestFirst;
+  const [firstDate = '', lastDate = ''] = [steps[0], steps.at(-1)].map(
+    (step) => step?.entry.dateReadings.dayFirst ?? step?.entry.dateReadings.monthFirst ?? undefined,
+  );
+  return firstDate > lastDate ? newestFirst : oldestFirst;
+}
+
+/** Decides, once for the table, what tells money in from money out. */
+export async function createDirectionReader(
+  entries: readonly Entry[],
+  columnMap: ColumnMap,
+  style: DecimalStyle,
+  yielder: Yielder,
+): Promise<DirectionReader> {
+  if (columnMap.credit !== undefined) return () => 'credit';
+  const transactions = entries.filter(({ defect }) => defect === null);
+  const negativeCount = transactions.filter(isNegative).length;
+
+  if (columnMap.direction !== undefined) {
+    const findCachedDirection = memoize(findDirection);
+    const readMark: DirectionReader = ({ row }) =>
+      findCachedDirection(getCellText(getCell(row, columnMap.direction)));
+    let unsignedDebitCount = 0;
+    await visitInSlices(transactions, yielder, (entry) => {
+      if (readMark(entry) === 'debit' && !isNegative(entry)) unsignedDebitCount += 1;
+    });
+    const isSignedColumn = negativeCount > 0 && unsignedDebitCount === 0;
+    return (entry) => readMark(entry) ?? (isSignedColumn || hasSign(entry) ? 'credit' : null);
+  }
+  if (negativeCount > 0 || columnMap.debit !== undefined) return () => 'credit';
+  // Only the credits are marked, so an amount without a mark may be a debit.
+  if (transactions.some(hasSign)) return (entry) => (hasSign(entry) ? 'credit' : null);
+  if (columnMap.balance === undefined) return () => 'credit';
+
+  const directions = await readBalanceDirections(entries, columnMap.balance, style, yielder);
+  return [...directions.values()].includes('debit')
+    ? (entry) => directions.get(entry) ?? null
+    : () => 'credit';
+}

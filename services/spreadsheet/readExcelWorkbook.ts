@@ -1,0 +1,79 @@
+import type { CellObject, ParsingOptions, WorkBook, WorkSheet } from 'xlsx';
+
+import { memoize } from '@/domain/collections';
+import { findCurrency } from '@/domain/import/cells/currency';
+import { IMPORT_LIMITS } from '@/domain/import/refusals';
+import { visitInSlices, type Yielder } from '@/domain/import/slices';
+import type { Cell, Row, Sheet, Workbook } from '@/domain/import/workbook';
+
+/** SheetJS's defaults guess dates and numbers in text, and format every cell, which is slow. */
+export const PARSING_OPTIONS: ParsingOptions = {
+  dense: true,
+  raw: true,
+  cellNF: true,
+  cellText: false,
+  cellHTML: false,
+  cellStyles: false,
+  cellFormula: false,
+};
+
+const BLANK_ROW: Row = [];
+const CELL_ERROR = '#ERROR';
+
+/** The foreign currency that a number format displays, such as `$` or `JOD`, or an empty string. */
+function findForeignLabel(format: string): string {
+  // `[$-409]` only selects a locale, and `[$₪-40D]` displays what precedes the hyphen.
+  const displayed = (format.split(';')[0] ?? '')
+    .replace(/\[\$([^\]-]*)[^\]]*\]/g, ' $1 ')
+    .replace(/\[[^\]]*\]|[_*].|[\\"#0?,()]|\.(?=[0#])/g, '')
+    .trim();
+  return findCurrency(displayed) === 'foreign' ? displayed : '';
+}
+
+function createCellConverter(): (cell: CellObject | undefined) => Cell {
+  const getForeignLabel = memoize(findForeignLabel);
+  return (cell) => {
+    if (!cell) return undefined;
+    const { t: type, v: value, z: format } = cell;
+    if (type === 'e') return CELL_ERROR;
+    if (typeof value !== 'number') return value === undefined || value === null ? undefined : String(value);
+    const foreignLabel = typeof format === 'string' && format !== 'General' ? getForeignLabel(format) : '';
+    return foreignLabel === '' ? value : `${value.toFixed(2)} ${foreignLabel}`;
+  };
+}
+
+/** Reads the cells that exist, since the range that a sheet declares can be wrong. */
+async function convertRows(worksheet: WorkSheet | undefined, yielder: Yielder): Promise<Row[]> {
+  const sourceRows: (CellObject[] | undefined)[] = worksheet?.['!data'] ?? [];
+  const convertCell = createCellConverter();
+  const rows: Row[] = [];
+  await visitInSlices(sourceRows, yielder, (sourceRow, rowIndex) => {
+    const row: Cell[] = [];
+    const columnCount = Math.min(sourceRow?.length ?? 0, IMPORT_LIMITS.columnCount);
+    for (let index = 0; index < columnCount; index++) row.push(convertCell(sourceRow?.[index]));
+    rows.push(sourceRow ? row : BLANK_ROW);
+    // Releases SheetJS's cell objects as they are converted.
+    if (sourceRow) sourceRows[rowIndex] = undefined;
+  });
+  return rows;
+}
+
+export async function convertWorkbook(workbook: WorkBook, yielder: Yielder): Promise<Workbook> {
+  const sheets: Sheet[] = [];
+  for (const [sheetIndex, name] of workbook.SheetNames.entries()) {
+    const worksheet = workbook.Sheets[name];
+    sheets.push({
+      name,
+      isHidden: Boolean(workbook.Workbook?.Sheets?.[sheetIndex]?.Hidden),
+      isDelimited: false,
+      rows: await convertRows(worksheet, yielder),
+      mergedRanges: (worksheet?.['!merges'] ?? []).map(({ s: start, e: end }) => ({
+        startRow: start.r,
+        endRow: end.r,
+        startColumn: start.c,
+        endColumn: end.c,
+      })),
+    });
+  }
+  return { sheets, isDate1904: Boolean(workbook.Workbook?.WBProps?.date1904) };
+}
