@@ -21,5 +21,5 @@ test('retry opens the app once storage is readable again', async () => {
   await renderApp({ adapters: { storage } });
   storage.values.delete(INDEX_KEY);
   fireEvent.press(screen.getByRole('button', { name: 'حاول مرة أخرى' }));
-  expect(await screen.findByLabelText('الرئيسية')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'استخدم التطبيق بدون حساب' })).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AppFrame } from '@/components/shell/AppFrame';
 import { LoadingScreen, RenderErrorScreen, StorageErrorScreen } from '@/components/shell/StatusScreens';
 import { AdaptersProvider } from '@/core/adapters/AdaptersProvider';
+import { AuthProvider } from '@/core/auth/AuthProvider';
 import { ConfirmProvider } from '@/core/feedback/ConfirmProvider';
 import { ToastProvider } from '@/core/feedback/ToastProvider';
 import { LedgerProvider } from '@/core/ledger/LedgerProvider';
@@ -33,9 +34,11 @@ export function App({ adapters, initialNavigationState }: AppProps): ReactNode {
                     loadingScreen={<LoadingScreen />}
                     renderErrorScreen={(error, retry) => <StorageErrorScreen error={error} onRetry={retry} />}
                   >
-                    <ErrorBoundary FallbackComponent={RenderErrorScreen}>
-                      <RootNavigator initialState={initialNavigationState} />
-                    </ErrorBoundary>
+                    <AuthProvider>
+                      <ErrorBoundary FallbackComponent={RenderErrorScreen}>
+                        <RootNavigator initialState={initialNavigationState} />
+                      </ErrorBoundary>
+                    </AuthProvider>
                   </LedgerProvider>
                 </AppFrame>
               </ConfirmProvider>

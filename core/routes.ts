@@ -10,6 +10,8 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
+  /** Sign-in as the only screen, while signed out. */
+  Welcome: undefined;
   SignIn: undefined;
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

@@ -2,8 +2,12 @@ import { DefaultTheme, NavigationContainer, type InitialState } from '@react-nav
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 
+import { DeleteDataScreen } from '@/app/account/DeleteDataScreen';
+import { SignInScreen } from '@/app/account/SignInScreen';
+import { SignInPrompt } from '@/components/account/SignInPrompt';
 import { ConfirmHost } from '@/components/shell/ConfirmHost';
 import { OverlayHost } from '@/components/ui/Overlay';
+import { useAccountMode } from '@/core/auth/AuthProvider';
 import { t } from '@/core/i18n/translate';
 import type { RootStackParamList } from '@/core/routes';
 import { useTheme } from '@/core/theme/ThemeProvider';
@@ -14,6 +18,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactNode {
   const { colors, colorScheme } = useTheme();
+  const isSignedOut = useAccountMode() === 'signedOut';
   const navigationTheme = useMemo(
     () => ({ ...DefaultTheme, dark: colorScheme === 'dark', colors: { ...DefaultTheme.colors, ...colors } }),
     [colors, colorScheme],
@@ -23,8 +28,17 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
     <NavigationContainer direction="rtl" theme={navigationTheme} initialState={initialState}>
       <OverlayHost>
         <Stack.Navigator screenOptions={{ headerShown: false, title: t('common.appName') }}>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {isSignedOut ? (
+            <Stack.Screen name="Welcome" component={SignInScreen} />
+          ) : (
+            <Stack.Group>
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="SignIn" component={SignInScreen} />
+              <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+            </Stack.Group>
+          )}
         </Stack.Navigator>
+        <SignInPrompt />
         <ConfirmHost />
       </OverlayHost>
     </NavigationContainer>

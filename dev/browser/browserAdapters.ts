@@ -38,7 +38,7 @@ const browserConnectivity: Connectivity = {
 export function createBrowserAdapters(config: AppConfig): Adapters {
   const controls = installPreviewControls();
   return {
-    config,
+    config: { ...config, serverUrl: controls.serverUrl ?? config.serverUrl },
     storage: createBrowserStorage(controls),
     tokenStore: {
       read: async (key) => localStorage.getItem(key),

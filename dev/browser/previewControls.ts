@@ -7,6 +7,8 @@ export interface PreviewControls {
   /** Added to the browser's time, in milliseconds. */
   clockOffset: number;
   failStorageWrites: boolean;
+  /** Replaces the development server's address. */
+  serverUrl?: string;
 }
 
 declare global {

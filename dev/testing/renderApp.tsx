@@ -7,6 +7,7 @@ import type { Adapters } from '@/services/adapters/types';
 import { LedgerStore } from '@/services/storage/ledgerStore';
 
 import { createTestAdapters } from './testAdapters';
+import { storeSkippedSignIn } from './testStore';
 
 type Route = {
   [Name in keyof RootStackParamList]: { name: Name; params?: RootStackParamList[Name] };
@@ -18,6 +19,8 @@ interface RenderAppOptions {
   /** Opened above the tabs. A `Tabs` route selects a tab. */
   route?: Route;
   adapters?: Partial<Adapters>;
+  /** Starts on Sign-in. By default the merchant has chosen to use the app without an account. */
+  isFirstLaunch?: boolean;
 }
 
 interface RenderedApp {
@@ -31,10 +34,12 @@ export async function renderApp({
   records,
   route,
   adapters: overrides,
+  isFirstLaunch,
 }: RenderAppOptions = {}): Promise<RenderedApp> {
   const adapters = createTestAdapters(overrides);
   if (records) await (await LedgerStore.open(adapters)).commit(() => records);
 
+  if (!isFirstLaunch) await storeSkippedSignIn(adapters.storage);
   const routes = route?.name === 'Tabs' ? [route] : [{ name: 'Tabs' }, ...(route ? [route] : [])];
   render(<App adapters={adapters} initialNavigationState={{ routes }} />);
   await waitFor(() => expect(screen.queryAllByRole('button').length).toBeGreaterThan(0), { timeout: 20_000 });

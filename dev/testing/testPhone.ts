@@ -125,6 +125,7 @@ export class TestPhone {
     return {
       config: { serverUrl: this.server.url, supportPhone: '', version: '' },
       storage: this.storage,
+      fileSharer: { removeSharedFiles() {} },
       clock: { getTime: () => Date.now() + this.clockError },
       tokenStore: {
         read: async (key) => this.keychain.get(key) ?? null,

@@ -5,7 +5,8 @@ import { nodeCryptography } from '@/dev/standIns/nodeCryptography';
 import { toLocalDate } from '@/domain/dates';
 import type { ActionContext } from '@/domain/ledger/changes';
 import { deriveIdFromHash } from '@/domain/ledger/ids';
-import type { Clock, Cryptography } from '@/services/adapters/types';
+import type { Clock, Cryptography, KeyValueStorage } from '@/services/adapters/types';
+import { getAccountMode } from '@/services/auth/accountMode';
 import { LedgerStore, type LedgerStoreAdapters } from '@/services/storage/ledgerStore';
 
 export const TEST_TODAY = '2026-03-28';
@@ -46,4 +47,11 @@ export function openTestStore(overrides: Partial<LedgerStoreAdapters> = {}): Pro
     cryptography: testCryptography,
     ...overrides,
   });
+}
+
+/** Stores "use without account", so that the app opens on Home. Storage that a test has damaged stays as it is. */
+export async function storeSkippedSignIn(storage: KeyValueStorage): Promise<void> {
+  const store = await openTestStore({ storage }).catch(() => null);
+  if (!store || getAccountMode(store.state.getState()) !== 'signedOut') return;
+  await store.commitUnstamped(({ sync }) => ({ changes: {}, sync: { ...sync, hasSkippedSignIn: true } }));
 }

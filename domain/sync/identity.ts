@@ -1,6 +1,6 @@
 import { formatPhone, getNationalNumber, parsePhone } from '../phones';
 import type { Result } from '../result';
-import { normalizeDigits, removeInvisibleMarks } from '../text';
+import { isolateLeftToRight, normalizeDigits, removeInvisibleMarks } from '../text';
 
 export type IdentityKind = 'phone' | 'email';
 
@@ -27,8 +27,13 @@ export function parseIdentity(kind: IdentityKind, text: string): Result<string, 
     : phone;
 }
 
+export function getIdentityKind(identity: string): IdentityKind {
+  return identity.includes('@') ? 'email' : 'phone';
+}
+
+/** Display only: the text carries direction marks. */
 export function formatIdentity(identity: string): string {
-  return identity.includes('@') ? identity : formatPhone(identity);
+  return isolateLeftToRight(getIdentityKind(identity) === 'email' ? identity : formatPhone(identity));
 }
 
 /** The digits of a typed code, or the code within a pasted message. */

@@ -2,7 +2,7 @@ import { test as base, expect, type Locator, type Page } from '@playwright/test'
 
 import type { PreviewControls } from '@/dev/browser/previewControls';
 import { MemoryStorage } from '@/dev/standIns/memoryStorage';
-import { openTestStore, TEST_TODAY } from '@/dev/testing/testStore';
+import { openTestStore, storeSkippedSignIn, TEST_TODAY } from '@/dev/testing/testStore';
 import type { ChangeSet } from '@/domain/ledger/ledger';
 
 interface OpenOptions {
@@ -10,6 +10,8 @@ interface OpenOptions {
   records?: ChangeSet;
   /** Raw storage entries, for data that no change set can produce. */
   storage?: MemoryStorage;
+  /** Starts on Sign-in. By default the merchant has chosen to use the app without an account. */
+  isFirstLaunch?: boolean;
   today?: string;
   controls?: Partial<PreviewControls>;
 }
@@ -44,8 +46,15 @@ export class Phone {
     });
   }
 
-  async open({ records, storage = new MemoryStorage(), today = TEST_TODAY, controls }: OpenOptions = {}) {
+  async open({
+    records,
+    storage = new MemoryStorage(),
+    isFirstLaunch,
+    today = TEST_TODAY,
+    controls,
+  }: OpenOptions = {}) {
     if (records) await (await openTestStore({ storage })).commit(() => records);
+    if (!isFirstLaunch) await storeSkippedSignIn(storage);
     await writeStorage(this.page, [...storage.values]);
     const clockOffset = Date.parse(`${today}T10:00:00Z`) - Date.now();
     await this.page.addInitScript((preview) => Object.assign(window, { wislatPreview: preview }), {

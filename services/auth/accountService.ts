@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Adapters } from '@/services/adapters/types';
+import type { Adapters, FileSharer } from '@/services/adapters/types';
 import { ApiClient, type Schemas } from '@/services/api/apiClient';
 import { hasApiErrorCode } from '@/services/api/apiError';
 import type { LedgerStore } from '@/services/storage/ledgerStore';
@@ -18,7 +18,7 @@ const ACCOUNT_KEY_PREFIX = 'wislat/account/';
 export type AccountAdapters = Pick<
   Adapters,
   'config' | 'fetch' | 'storage' | 'tokenStore' | 'connectivity' | 'clock'
->;
+> & { fileSharer: Pick<FileSharer, 'removeSharedFiles'> };
 
 export type Session = Schemas['VerifyCodeResponse'];
 
@@ -135,7 +135,8 @@ export class AccountService {
 
   /** Removes the merchant's data from this phone, including changes that are still Pending. */
   async signOut(): Promise<void> {
-    const { storage } = this.adapters;
+    const { storage, fileSharer } = this.adapters;
+    fileSharer.removeSharedFiles();
     const accountKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(ACCOUNT_KEY_PREFIX));
     if (accountKeys.length > 0) await storage.multiRemove(accountKeys);
     await this.store.clear();

@@ -69,7 +69,13 @@ export class SyncEngine {
     return this.scheduler.runNow();
   }
 
-  /** Forgets the last failure and the rejected records, so that the next run tries everything. */
+  /** Like `syncNow`, and also sends the rejected records again. */
+  retryAll(): Promise<void> {
+    this.state.setState({ rejectedRecords: new Map() });
+    return this.syncNow();
+  }
+
+  /** Forgets the previous account's failure and rejected records. */
   resetState(): void {
     this.state.setState({ failure: null, rejectedRecords: new Map() });
   }
