@@ -85,6 +85,7 @@ def upgrade() -> None:
         "bank_aliases",
         ["merchant_id", "version"],
         unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_index(
         op.f("ix_bank_aliases_stored_at"),
@@ -136,6 +137,7 @@ def upgrade() -> None:
         "bank_lines",
         ["merchant_id", "version"],
         unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_index(
         op.f("ix_bank_lines_stored_at"),
@@ -195,6 +197,7 @@ def upgrade() -> None:
         "customers",
         ["merchant_id", "version"],
         unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_index(
         op.f("ix_customers_stored_at"),
@@ -252,6 +255,7 @@ def upgrade() -> None:
         "import_batches",
         ["merchant_id", "version"],
         unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_index(
         op.f("ix_import_batches_stored_at"),
@@ -305,7 +309,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("merchant_id", "id", name=op.f("pk_matches")),
     )
     op.create_index(
-        op.f("ix_matches_merchant_id_version"), "matches", ["merchant_id", "version"], unique=False
+        op.f("ix_matches_merchant_id_version"),
+        "matches",
+        ["merchant_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_index(
         op.f("ix_matches_stored_at"),
@@ -355,6 +363,7 @@ def upgrade() -> None:
         "merchants",
         ["merchant_id", "version"],
         unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_index(
         op.f("ix_merchants_stored_at"),
@@ -397,6 +406,7 @@ def upgrade() -> None:
         "payer_aliases",
         ["merchant_id", "version"],
         unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_index(
         op.f("ix_payer_aliases_stored_at"),
@@ -444,6 +454,7 @@ def upgrade() -> None:
         "payments",
         ["merchant_id", "version"],
         unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_index(
         op.f("ix_payments_stored_at"),
@@ -489,6 +500,7 @@ def upgrade() -> None:
         "reminders",
         ["merchant_id", "version"],
         unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_index(
         op.f("ix_reminders_stored_at"),
@@ -538,7 +550,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("merchant_id", "id", name=op.f("pk_sales")),
     )
     op.create_index(
-        op.f("ix_sales_merchant_id_version"), "sales", ["merchant_id", "version"], unique=False
+        op.f("ix_sales_merchant_id_version"),
+        "sales",
+        ["merchant_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_index(
         op.f("ix_sales_stored_at"),

@@ -15,16 +15,18 @@ from sqlalchemy import (
     Date,
     Executable,
     Numeric,
+    Result,
     Select,
+    Table,
     Text,
     Uuid,
-    any_,
     bindparam,
     cast,
     column,
     func,
     literal,
     select,
+    true,
     union_all,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSON, insert
@@ -34,20 +36,22 @@ from wislat.sync.records import Record, Tombstone
 
 AGOROT_PER_SHEKEL = 100
 
+AnySelect = Select[*tuple[Any, ...]]
+
 
 def load_by_ids(
     connection: Connection, entity: Entity, merchant_id: UUID, ids: Sequence[str]
 ) -> list[Record]:
-    # One array literal, which the driver need not convert element by element.
-    id_array = cast(literal("{" + ",".join(ids) + "}", Text), ARRAY(Uuid))
-    return load_records(connection, entity, merchant_id, entity.table.c.id == any_(id_array))
+    parameters = {"merchant_id": merchant_id, "ids": to_json(ids).decode()}
+    return build_records(entity, connection.execute(build_id_query(entity), parameters))
 
 
 def load_by_versions(
     connection: Connection, entity: Entity, merchant_id: UUID, after: int, through: int
 ) -> list[Record]:
-    condition = entity.table.c.version.between(after + 1, through)
-    return load_records(connection, entity, merchant_id, condition)
+    query = filter_by_versions(build_select(entity), entity.table)
+    parameters = {"merchant_id": merchant_id, "after": after, "through": through}
+    return build_records(entity, connection.execute(query, parameters))
 
 
 def list_changes(
@@ -75,11 +79,7 @@ def save_records(
     )
 
 
-def load_records(
-    connection: Connection, entity: Entity, merchant_id: UUID, condition: ColumnElement[bool]
-) -> list[Record]:
-    query = build_select(entity).where(entity.table.c.merchant_id == merchant_id, condition)
-    result = connection.execute(query)
+def build_records(entity: Entity, result: Result[Any]) -> list[Record]:
     names = list(result.keys())
     return [build_record(entity, dict(zip(names, row, strict=True))) for row in result.all()]
 
@@ -91,10 +91,41 @@ def build_record(entity: Entity, values: dict[str, Any]) -> Record:
 
 
 @cache
-def build_select(entity: Entity) -> Select[Any]:
+def build_select(entity: Entity) -> AnySelect:
     table = entity.table
     columns = [table.c[name] for name in (*entity.model.model_fields, "purged")]
     return select(*(convert_to_field(item).label(item.name) for item in columns))
+
+
+@cache
+def build_id_query(entity: Entity) -> Executable:
+    """Build a query that looks up each id by primary key, whatever the planner's statistics say.
+
+    During a merchant's first upload the statistics predict one row, and `id = ANY(…)` is planned
+    as a scan of all of the merchant's rows. LIMIT keeps the lateral subquery from being inlined.
+    """
+    table = entity.table
+    ids = func.json_array_elements_text(bind_json("ids")).table_valued("value", name="ids")
+    record = (
+        build_select(entity)
+        .where(table.c.merchant_id == bindparam("merchant_id"))
+        .where(table.c.id == cast(ids.c.value, Uuid))
+        .limit(1)
+        .lateral()
+    )
+    return select(record).select_from(ids.join(record, true()))
+
+
+def filter_by_versions(query: AnySelect, table: Table) -> AnySelect:
+    return (
+        query.where(table.c.merchant_id == bindparam("merchant_id"))
+        .where(table.c.version > bindparam("after"), table.c.version <= bindparam("through"))
+        .order_by(table.c.version)
+    )
+
+
+def bind_json(name: str) -> ColumnElement[Any]:
+    return cast(bindparam(name, type_=Text), JSON)
 
 
 def convert_to_field(table_column: Column[Any]) -> ColumnElement[Any]:
@@ -132,7 +163,7 @@ def build_upsert(entity: Entity) -> Executable:
         for item in columns
     ]
     source = (
-        func.json_to_recordset(cast(bindparam("rows", type_=Text), JSON))
+        func.json_to_recordset(bind_json("rows"))
         .table_valued(*fields)
         .render_derived(with_types=True)
     )
@@ -152,12 +183,9 @@ def build_upsert(entity: Entity) -> Executable:
 def build_changes_query() -> Executable:
     limit = bindparam("limit", type_=BigInteger)
     queries = [
-        select(entity.table.c.version, literal(entity.name))
-        .where(entity.table.c.merchant_id == bindparam("merchant_id"))
-        .where(entity.table.c.version > bindparam("after"))
-        .where(entity.table.c.version <= bindparam("through"))
-        .order_by(entity.table.c.version)
-        .limit(limit)
+        filter_by_versions(
+            select(entity.table.c.version, literal(entity.name)), entity.table
+        ).limit(limit)
         for entity in ENTITIES
     ]
     return union_all(*queries).order_by("version").limit(limit)

@@ -74,7 +74,8 @@ def create_record_table(
         CheckConstraint(
             f"NOT purged OR (deleted AND num_nonnulls({content_names}) = 0)", name="tombstone"
         ),
-        Index(None, "merchant_id", "version"),
+        # Every row satisfies the predicate. It stops the planner from using the index to find ids.
+        Index(None, "merchant_id", "version", postgresql_where=text("version > 0")),
         Index(None, "stored_at", postgresql_where=text("deleted AND NOT purged")),
     )
 
