@@ -28,6 +28,8 @@ export type RootStackParamList = {
   Reminders: undefined;
 
   Settings: undefined;
+  ReminderTemplate: undefined;
+  BankAliases: undefined;
   DeleteData: undefined;
 };
 

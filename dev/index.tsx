@@ -2,15 +2,17 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
-import { Fragment } from 'react';
+import { Fragment, use, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '@/app/App';
 import { createDeviceAdapters } from '@/services/adapters/deviceAdapters';
 import type { AppConfig } from '@/services/adapters/types';
+import { LedgerStore } from '@/services/storage/ledgerStore';
 
 import { createBrowserAdapters } from './browser/browserAdapters';
 import { PreviewFrame } from './browser/PreviewFrame';
+import { seedDemoMerchant } from './demo/seedDemoMerchant';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -26,8 +28,16 @@ const config: AppConfig = {
 const adapters = isBrowser ? createBrowserAdapters(config) : createDeviceAdapters(config);
 const Frame = isBrowser ? PreviewFrame : Fragment;
 
-registerRootComponent(() => (
-  <Frame>
-    <App adapters={adapters} />
-  </Frame>
-));
+const isDemo = process.env.EXPO_PUBLIC_DEMO === '1' || (isBrowser && window.location.search === '?demo');
+const demoSeeding = isDemo ? LedgerStore.open(adapters).then(seedDemoMerchant) : null;
+
+function DevelopmentApp(): ReactNode {
+  if (demoSeeding) use(demoSeeding);
+  return (
+    <Frame>
+      <App adapters={adapters} />
+    </Frame>
+  );
+}
+
+registerRootComponent(DevelopmentApp);

@@ -4,6 +4,9 @@ import { useMemo, type ReactNode } from 'react';
 
 import { DeleteDataScreen } from '@/app/account/DeleteDataScreen';
 import { SignInScreen } from '@/app/account/SignInScreen';
+import { BankAliasesScreen } from '@/app/settings/BankAliasesScreen';
+import { ReminderTemplateScreen } from '@/app/settings/ReminderTemplateScreen';
+import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { SignInPrompt } from '@/components/account/SignInPrompt';
 import { ConfirmHost } from '@/components/shell/ConfirmHost';
 import { OverlayHost } from '@/components/ui/Overlay';
@@ -35,6 +38,9 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
               <Stack.Screen name="Tabs" component={TabNavigator} />
               <Stack.Screen name="SignIn" component={SignInScreen} />
               <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+              <Stack.Screen name="Settings" component={SettingsScreen} />
+              <Stack.Screen name="ReminderTemplate" component={ReminderTemplateScreen} />
+              <Stack.Screen name="BankAliases" component={BankAliasesScreen} />
             </Stack.Group>
           )}
         </Stack.Navigator>

@@ -50,5 +50,5 @@ export function TextField({
 
 const styles = StyleSheet.create({
   input: { flex: 1, minHeight: TOUCH_TARGET },
-  multiline: { minHeight: 120, paddingVertical: SPACING.md, lineHeight: 24, textAlignVertical: 'top' },
+  multiline: { minHeight: 168, paddingVertical: SPACING.md, lineHeight: 24, textAlignVertical: 'top' },
 });

@@ -1,22 +1,12 @@
-import { toDayNumber } from '@/domain/dates';
-import type { Agorot, CalendarDate } from '@/domain/ledger/records';
 import { getNationalNumber } from '@/domain/phones';
+import { toAmountCell, toDateCell } from '@/services/spreadsheet/outputCells';
 import { writeWorkbook, type OutputCell } from '@/services/spreadsheet/writeWorkbook';
 
 import { SHOP_NAME, type Shop } from './generateShop';
 
 const METHOD_NAMES = { Bank: 'بنك', Cash: 'نقدي', Wallet: 'محفظة' };
-const EXCEL_DAY_OF_UNIX_EPOCH = 25_569;
 const OPENING_BALANCE = 500_000;
 const TRANSFERS_PER_DEBIT = 9;
-
-function toDateCell(date: CalendarDate): OutputCell {
-  return { value: toDayNumber(date) + EXCEL_DAY_OF_UNIX_EPOCH, format: 'dd/mm/yyyy' };
-}
-
-function toAmountCell(amount: Agorot): OutputCell {
-  return { value: amount / 100, format: '#,##0.00' };
-}
 
 export function buildSalesWorkbook({ sales }: Shop): Uint8Array {
   const rows = sales.map(({ reference, date, customer, amount, method }) => [
