@@ -2,6 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { Period } from '@/domain/dates';
 import type { CalendarMonth, ImportKind, SaleStatus } from '@/domain/ledger/records';
+import type { LinkSource } from '@/domain/review/linkSelection';
+import type { ResultsTab } from '@/domain/review/results';
 
 export type TabParamList = {
   Home: undefined;
@@ -22,7 +24,8 @@ export type RootStackParamList = {
   ImportHistory: undefined;
 
   Reconcile: { period?: Period } | undefined;
-  Results: { period: Period; tab?: 'matched' | 'suggested' | 'unmatchedSales' | 'unmatchedLines' };
+  Results: { period: Period; tab?: ResultsTab };
+  Link: LinkSource;
 
   Customer: { customerId: string };
   Reminders: undefined;

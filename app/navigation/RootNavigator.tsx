@@ -8,6 +8,9 @@ import { BankAliasesScreen } from '@/app/settings/BankAliasesScreen';
 import { ReminderTemplateScreen } from '@/app/settings/ReminderTemplateScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { SignInPrompt } from '@/components/account/SignInPrompt';
+import { LinkScreen } from '@/app/review/LinkScreen';
+import { ReconcileScreen } from '@/app/review/ReconcileScreen';
+import { ResultsScreen } from '@/app/review/ResultsScreen';
 import { ConfirmHost } from '@/components/shell/ConfirmHost';
 import { OverlayHost } from '@/components/ui/Overlay';
 import { useAccountMode } from '@/core/auth/AuthProvider';
@@ -36,6 +39,9 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
           ) : (
             <Stack.Group>
               <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="Reconcile" component={ReconcileScreen} />
+              <Stack.Screen name="Results" component={ResultsScreen} />
+              <Stack.Screen name="Link" component={LinkScreen} />
               <Stack.Screen name="SignIn" component={SignInScreen} />
               <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -1,0 +1,69 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useCallback, useState, type ReactNode } from 'react';
+
+import { OtherMonths } from '@/components/review/OtherMonths';
+import { PeriodPicker } from '@/components/review/PeriodPicker';
+import { RunProgress } from '@/components/review/RunProgress';
+import { RunSummary } from '@/components/review/RunSummary';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { formatMonth, formatPeriod } from '@/core/i18n/format';
+import { t } from '@/core/i18n/translate';
+import type { RootStackParamList } from '@/core/routes';
+import { getMonth, getMonthPeriod, type Period } from '@/domain/dates';
+import type { Ledger } from '@/domain/ledger/ledger';
+import { getRunPreview } from '@/domain/review/runPreview';
+import { useMatchingRun } from '@/hooks/review/useMatchingRun';
+import { useLedgerSelector } from '@/hooks/useLedgerSelector';
+import { useToday } from '@/hooks/useToday';
+
+export function ReconcileScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<RootStackParamList, 'Reconcile'>): ReactNode {
+  const today = useToday();
+  const [currentMonthPeriod] = useState(() => getMonthPeriod(getMonth(today)));
+  const period = route.params?.period ?? currentMonthPeriod;
+  const preview = useLedgerSelector(useCallback((ledger: Ledger) => getRunPreview(ledger, period), [period]));
+  const { runProgress, startRun } = useMatchingRun();
+  const selectPeriod = (newPeriod: Period): void => navigation.setParams({ period: newPeriod });
+
+  if (runProgress) {
+    return (
+      <Screen title={t('review.reconcile.title')}>
+        <RunProgress percent={runProgress.percent} periodLabel={formatPeriod(runProgress.period, today)} />
+      </Screen>
+    );
+  }
+
+  // A statement usually arrives after its month has ended, so the button follows the waiting lines.
+  const waitingMonth = preview.unmatchedLineCount === 0 ? preview.otherMonths[0]?.month : undefined;
+  const footer = (
+    <>
+      <Button
+        label={
+          waitingMonth
+            ? t('review.reconcile.runMonth', { month: formatMonth(waitingMonth) })
+            : t('review.reconcile.run')
+        }
+        icon="git-compare-outline"
+        onPress={() => startRun(waitingMonth ? getMonthPeriod(waitingMonth) : period)}
+      />
+      {(preview.lineCount > 0 || waitingMonth !== undefined) && (
+        <Button
+          label={t('review.reconcile.showResults', { period: formatPeriod(period, today) })}
+          variant="text"
+          isCompact
+          onPress={() => navigation.replace('Results', { period })}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen title={t('review.reconcile.title')} subtitle={t('review.reconcile.subtitle')} footer={footer}>
+      <PeriodPicker period={period} onChange={selectPeriod} />
+      <RunSummary preview={preview} />
+      <OtherMonths period={period} preview={preview} onSelect={selectPeriod} />
+    </Screen>
+  );
+}

@@ -1,0 +1,147 @@
+import { useCallback, type ReactNode } from 'react';
+
+import { t } from '@/core/i18n/translate';
+import { getBankLineStatus, getRemainingAmount } from '@/domain/ledger/balances';
+import type { Ledger } from '@/domain/ledger/ledger';
+import type { Agorot, BankLine, Sale } from '@/domain/ledger/records';
+import { getLeftoverAmount, listLinkedSales } from '@/domain/review/results';
+import { getPendingSuggestion } from '@/domain/review/suggestions';
+import { usePartyName } from '@/hooks/review/usePartyNames';
+import { useLedgerSelector } from '@/hooks/useLedgerSelector';
+import { useToday } from '@/hooks/useToday';
+
+import { AmountText } from '../ui/AmountText';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card, RowGroup } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+import { SectionTitle } from '../ui/SectionTitle';
+import { Sheet } from '../ui/Sheet';
+import { Column, Row } from '../ui/Stack';
+import { formatRecordCaption } from './PartyRows';
+import type { ReviewHandlers } from './reviewSheet';
+
+interface SaleItemProps {
+  sale: Sale;
+  amount: Agorot;
+  onUnlink?: () => unknown;
+}
+
+function SaleItem({ sale, amount, onUnlink }: SaleItemProps): ReactNode {
+  const today = useToday();
+  const name = usePartyName(sale);
+  return (
+    <ListRow
+      title={name}
+      subtitle={formatRecordCaption(sale, today)}
+      trailing={
+        <Row gap="xs">
+          <AmountText amount={amount} />
+          {onUnlink && (
+            <IconButton
+              icon="unlink-outline"
+              size={20}
+              color="danger"
+              label={t('review.actions.unlinkSale', { name })}
+              onPress={onUnlink}
+            />
+          )}
+        </Row>
+      }
+    />
+  );
+}
+
+/** The whole description of a bank line, the sales that it pays, and what can be done with it. */
+export function LineSheet({ line, actions, showSheet }: ReviewHandlers & { line: BankLine }): ReactNode {
+  const today = useToday();
+  const payerName = usePartyName(line);
+  const { status, leftoverAmount, linkedSales, suggestedSales } = useLedgerSelector(
+    useCallback(
+      (ledger: Ledger) => ({
+        status: getBankLineStatus(ledger, line),
+        leftoverAmount: getLeftoverAmount(ledger, line),
+        linkedSales: listLinkedSales(ledger, line.id),
+        suggestedSales: (getPendingSuggestion(ledger, line.id)?.sales ?? []).map((sale) => ({
+          sale,
+          amount: getRemainingAmount(ledger, sale.id),
+        })),
+      }),
+      [line],
+    ),
+  );
+
+  function closeAndRun(action: () => unknown): () => unknown {
+    return () => {
+      showSheet(null);
+      return action();
+    };
+  }
+
+  return (
+    <Sheet
+      title={t('review.line.title')}
+      subtitle={formatRecordCaption(line, today)}
+      onClose={() => showSheet(null)}
+    >
+      <Card>
+        <Column gap="xs">
+          <Row>
+            <Column isFlexible>
+              <AppText variant="rowTitle" numberOfLines={3}>
+                {payerName}
+              </AppText>
+            </Column>
+            <AmountText amount={line.amount} variant="figure" color="success" />
+          </Row>
+          <AppText variant="caption" color="muted">
+            {t('review.line.description')}
+          </AppText>
+          <AppText selectable>{line.payerText || t('review.line.noDescription')}</AppText>
+        </Column>
+      </Card>
+
+      {linkedSales.length > 0 && (
+        <>
+          <SectionTitle title={t('review.line.linkedSales')} />
+          <RowGroup>
+            {linkedSales.map(({ sale, match, allocatedAmount }) => (
+              <SaleItem
+                key={sale.id}
+                sale={sale}
+                amount={allocatedAmount}
+                onUnlink={closeAndRun(() => actions.unlinkMatch(match.id))}
+              />
+            ))}
+          </RowGroup>
+        </>
+      )}
+      {suggestedSales.length > 0 && (
+        <>
+          <SectionTitle title={t('review.line.suggestedSales')} />
+          <RowGroup>
+            {suggestedSales.map(({ sale, amount }) => (
+              <SaleItem key={sale.id} sale={sale} amount={amount} />
+            ))}
+          </RowGroup>
+        </>
+      )}
+
+      {(status !== 'Matched' || leftoverAmount > 0) && (
+        <Button
+          label={t(status === 'Matched' ? 'review.actions.linkLeftover' : 'review.actions.link')}
+          icon="link-outline"
+          onPress={closeAndRun(() => actions.openLink({ kind: 'line', id: line.id }))}
+        />
+      )}
+      {status === 'Unmatched' && (
+        <Button
+          label={t('review.actions.ignore')}
+          variant="outlined"
+          onPress={closeAndRun(() => actions.ignoreLines([line]))}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,90 @@
+import { memo, useCallback, type ReactNode } from 'react';
+
+import { formatInlineAmount } from '@/core/i18n/format';
+import { t } from '@/core/i18n/translate';
+import { sumBy } from '@/domain/collections';
+import { sumRemainingAmounts } from '@/domain/ledger/balances';
+import type { Ledger } from '@/domain/ledger/ledger';
+import type { BankLine } from '@/domain/ledger/records';
+import { getLeftoverAmount, listLinkedSales } from '@/domain/review/results';
+import { useLedgerSelector } from '@/hooks/useLedgerSelector';
+
+import { Badge } from '../ui/Badge';
+import { LineRow, SalesRow } from './PartyRows';
+import { ReasonTags, TagRow } from './ReasonTags';
+import { ReviewCard, type CardAction } from './ReviewCard';
+import { getSalesSheet, type ReviewHandlers } from './reviewSheet';
+
+export const MatchedCard = memo(function MatchedCard({
+  line,
+  actions,
+  showSheet,
+}: ReviewHandlers & { line: BankLine }): ReactNode {
+  const { match, sales, writeOffAmount, owedAmount, leftoverAmount } = useLedgerSelector(
+    useCallback(
+      (ledger: Ledger) => {
+        const linkedSales = listLinkedSales(ledger, line.id);
+        const paidSales = linkedSales.map(({ sale }) => sale);
+        return {
+          match: linkedSales[0]?.match,
+          sales: paidSales,
+          writeOffAmount: sumBy(linkedSales, (linkedSale) => linkedSale.writeOffAmount),
+          owedAmount: sumRemainingAmounts(ledger, paidSales),
+          leftoverAmount: getLeftoverAmount(ledger, line),
+        };
+      },
+      [line],
+    ),
+  );
+  const linkAction: CardAction =
+    leftoverAmount > 0
+      ? {
+          label: t('review.actions.linkLeftover'),
+          icon: 'link-outline',
+          variant: 'tinted',
+          onPress: () => actions.openLink({ kind: 'line', id: line.id }),
+        }
+      : { label: t('review.actions.relink'), onPress: () => actions.relinkLine(line) };
+
+  return (
+    <ReviewCard
+      tone="success"
+      actions={[
+        linkAction,
+        { label: t('review.actions.unlink'), removesCard: true, onPress: () => actions.unlinkLine(line) },
+      ]}
+    >
+      <SalesRow
+        sales={sales}
+        amount={sumBy(sales, (sale) => sale.amount)}
+        onPress={() => showSheet(getSalesSheet(line, sales))}
+      />
+      <LineRow line={line} amount={line.amount} isShaded onPress={() => showSheet({ kind: 'line', line })} />
+      {match && (
+        <TagRow>
+          <Badge tone="success" label={t('review.card.score', { score: match.score })} />
+          <Badge
+            tone="neutral"
+            label={t(match.matchedBy === 'Auto' ? 'review.card.automatic' : 'review.card.manual')}
+          />
+          <ReasonTags reasons={match.reasons} line={line} sales={sales} />
+          {writeOffAmount > 0 && (
+            <Badge label={t('review.card.writeOff', { amount: formatInlineAmount(writeOffAmount) })} />
+          )}
+          {owedAmount > 0 && (
+            <Badge
+              tone="warning"
+              label={t('review.card.stillOwed', { amount: formatInlineAmount(owedAmount) })}
+            />
+          )}
+          {leftoverAmount > 0 && (
+            <Badge
+              tone="warning"
+              label={t('review.card.leftover', { amount: formatInlineAmount(leftoverAmount) })}
+            />
+          )}
+        </TagRow>
+      )}
+    </ReviewCard>
+  );
+});

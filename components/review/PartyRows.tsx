@@ -1,0 +1,117 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatDate, joinCaption } from '@/core/i18n/format';
+import { t } from '@/core/i18n/translate';
+import { createStyles } from '@/core/theme/createStyles';
+import { RADII, SPACING, TOUCH_TARGET } from '@/core/theme/tokens';
+import { getBankName } from '@/domain/banks/banks';
+import type { Agorot, BankLine, CalendarDate, Sale } from '@/domain/ledger/records';
+import { formatAmount } from '@/domain/money';
+import { isolateUserText } from '@/domain/text';
+import { useCustomersLabel, usePartyName } from '@/hooks/review/usePartyNames';
+import { useToday } from '@/hooks/useToday';
+
+import { AmountText } from '../ui/AmountText';
+import { AppText } from '../ui/AppText';
+import { DIRECTIONAL_ICONS, Icon, METHOD_ICONS } from '../ui/Icon';
+import { Row } from '../ui/Stack';
+import { Touchable } from '../ui/Touchable';
+
+/** What a screen reader says for a sale or a bank line. */
+export function formatRecordLabel(
+  kind: 'sale' | 'line',
+  name: string,
+  amount: Agorot,
+  caption: string,
+): string {
+  return t(`review.card.${kind}Label`, { name, amount: formatAmount(amount), caption });
+}
+
+interface PartyRowProps {
+  kind: 'sale' | 'line';
+  name: string;
+  caption: string;
+  amount: Agorot;
+  isShaded?: boolean;
+  /** Opens the record's details. */
+  onPress?: () => void;
+}
+
+/** The caption moves below a long name, because the merchant decides by reading the whole name. */
+function PartyRow({ kind, name, caption, amount, isShaded, onPress }: PartyRowProps): ReactNode {
+  const styles = useStyles();
+  const style = [styles.row, isShaded && styles.shaded];
+  const label = formatRecordLabel(kind, name, amount, caption);
+  const content = (
+    <>
+      <Icon name={kind === 'sale' ? 'receipt-outline' : METHOD_ICONS.Bank} size={18} />
+      <Row style={styles.text}>
+        <AppText variant="rowTitle" numberOfLines={3} style={styles.name}>
+          {name}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {caption}
+        </AppText>
+      </Row>
+      <Row gap="xs">
+        <AmountText amount={amount} color={kind === 'line' ? 'success' : 'text'} />
+        {onPress && <Icon name={DIRECTIONAL_ICONS.next} size={14} />}
+      </Row>
+    </>
+  );
+  return onPress ? (
+    <Touchable aria-label={label} onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={label} style={style}>
+      {content}
+    </View>
+  );
+}
+
+type RecordRowProps = Pick<PartyRowProps, 'amount' | 'isShaded' | 'onPress'>;
+
+/** One sale, or several in one row. */
+export function SalesRow({ sales, ...props }: RecordRowProps & { sales: readonly Sale[] }): ReactNode {
+  const today = useToday();
+  const name = useCustomersLabel(sales);
+  const [sale] = sales;
+  const caption =
+    sale && sales.length === 1
+      ? formatDate(sale.date, today)
+      : t('common.counts.sales', { count: sales.length });
+  return <PartyRow kind="sale" name={name} caption={caption} {...props} />;
+}
+
+export function LineRow({ line, ...props }: RecordRowProps & { line: BankLine }): ReactNode {
+  const today = useToday();
+  return <PartyRow kind="line" name={usePartyName(line)} caption={formatDate(line.date, today)} {...props} />;
+}
+
+/** The date, the method or bank, and the reference. */
+export function formatRecordCaption(record: Sale | BankLine, today: CalendarDate): string {
+  const channel = 'method' in record ? t(`common.methods.${record.method}`) : getBankName(record);
+  return joinCaption(
+    formatDate(record.date, today),
+    channel && isolateUserText(channel),
+    record.reference && t('review.reference', { reference: isolateUserText(record.reference) }),
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    paddingStart: SPACING.sm,
+    paddingEnd: SPACING.xs,
+    borderRadius: RADII.input,
+  },
+  shaded: { backgroundColor: colors.background },
+  text: { flex: 1, flexWrap: 'wrap', alignItems: 'baseline', rowGap: 0, columnGap: SPACING.sm },
+  name: { flexShrink: 1 },
+}));

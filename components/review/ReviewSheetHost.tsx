@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+
+import { ConflictsSheet } from './Conflicts';
+import { LineSheet } from './LineSheet';
+import type { ReviewHandlers, ReviewSheet } from './reviewSheet';
+import { ClassifySheet, SaleSheet } from './SaleSheets';
+
+export function ReviewSheetHost({ sheet, ...handlers }: ReviewHandlers & { sheet: ReviewSheet }): ReactNode {
+  switch (sheet.kind) {
+    case 'line':
+      return <LineSheet line={sheet.line} {...handlers} />;
+    case 'sale':
+      return <SaleSheet sale={sheet.sale} {...handlers} />;
+    case 'classify':
+      return <ClassifySheet sale={sheet.sale} {...handlers} />;
+    case 'conflicts':
+      return <ConflictsSheet {...handlers} />;
+  }
+}

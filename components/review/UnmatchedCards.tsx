@@ -1,0 +1,89 @@
+import { memo, useCallback, useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatInlineAmount, joinCaption } from '@/core/i18n/format';
+import { t } from '@/core/i18n/translate';
+import { SPACING } from '@/core/theme/tokens';
+import { getRemainingAmount } from '@/domain/ledger/balances';
+import type { Ledger } from '@/domain/ledger/ledger';
+import type { BankLine, Sale } from '@/domain/ledger/records';
+import { isolateUserText } from '@/domain/text';
+import { usePartyName } from '@/hooks/review/usePartyNames';
+import { useLedgerSelector } from '@/hooks/useLedgerSelector';
+
+import { AppText } from '../ui/AppText';
+import { LineRow, SalesRow } from './PartyRows';
+import { ReviewCard, type CardAction } from './ReviewCard';
+import type { ReviewHandlers } from './reviewSheet';
+
+function CardNote({ text }: { text: string }): ReactNode {
+  return text === '' ? null : (
+    <AppText variant="caption" color="muted" numberOfLines={2} style={styles.note}>
+      {text}
+    </AppText>
+  );
+}
+
+function createLinkAction(onPress: () => void): CardAction {
+  return { label: t('review.actions.link'), icon: 'link-outline', variant: 'tinted', onPress };
+}
+
+export const UnmatchedSaleCard = memo(function UnmatchedSaleCard({
+  sale,
+  actions,
+  showSheet,
+}: ReviewHandlers & { sale: Sale }): ReactNode {
+  const sales = useMemo(() => [sale], [sale]);
+  const remainingAmount = useLedgerSelector(
+    useCallback((ledger: Ledger) => getRemainingAmount(ledger, sale.id), [sale]),
+  );
+  return (
+    <ReviewCard
+      tone="info"
+      actions={[
+        createLinkAction(() => actions.openLink({ kind: 'sale', id: sale.id })),
+        { label: t('review.actions.classify'), onPress: () => showSheet({ kind: 'classify', sale }) },
+      ]}
+    >
+      <SalesRow sales={sales} amount={remainingAmount} onPress={() => showSheet({ kind: 'sale', sale })} />
+      <CardNote
+        text={joinCaption(
+          remainingAmount < sale.amount &&
+            t('review.card.partlyPaid', { amount: formatInlineAmount(sale.amount) }),
+          sale.reference && t('review.reference', { reference: isolateUserText(sale.reference) }),
+          sale.note && isolateUserText(sale.note),
+        )}
+      />
+    </ReviewCard>
+  );
+});
+
+/** An Unmatched or Ignored line. */
+export const UnmatchedLineCard = memo(function UnmatchedLineCard({
+  line,
+  actions,
+  showSheet,
+}: ReviewHandlers & { line: BankLine }): ReactNode {
+  const payerName = usePartyName(line);
+  const cardActions: CardAction[] = line.ignored
+    ? [
+        {
+          label: t('review.actions.restore'),
+          icon: 'arrow-redo-outline',
+          removesCard: true,
+          onPress: () => actions.restoreLine(line),
+        },
+      ]
+    : [
+        createLinkAction(() => actions.openLink({ kind: 'line', id: line.id })),
+        { label: t('review.actions.ignore'), removesCard: true, onPress: () => actions.ignoreLines([line]) },
+      ];
+  return (
+    <ReviewCard tone={line.ignored ? 'neutral' : 'danger'} actions={cardActions}>
+      <LineRow line={line} amount={line.amount} onPress={() => showSheet({ kind: 'line', line })} />
+      <CardNote text={payerName === line.payerText ? '' : line.payerText} />
+    </ReviewCard>
+  );
+});
+
+const styles = StyleSheet.create({ note: { paddingHorizontal: SPACING.sm } });

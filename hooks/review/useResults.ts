@@ -1,0 +1,80 @@
+import { useCallback, useDeferredValue, useState } from 'react';
+
+import type { Period } from '@/domain/dates';
+import type { Ledger } from '@/domain/ledger/ledger';
+import {
+  countSuggestionsInOtherMonths,
+  getInitialTab,
+  getResults,
+  type MonthCount,
+  type Results,
+  type ResultsTab,
+} from '@/domain/review/results';
+import { searchResults } from '@/domain/review/reviewSearch';
+import { selectStrongSuggestions } from '@/domain/review/suggestionActions';
+import type { Suggestion } from '@/domain/review/suggestions';
+
+import { useLedgerSelector } from '../useLedgerSelector';
+
+export const LINE_FILTERS = ['unmatchedLines', 'leftoverLines', 'ignoredLines'] as const;
+
+export type LineFilter = (typeof LINE_FILTERS)[number];
+
+export interface ResultsState {
+  /** Narrowed by the search. */
+  results: Results;
+  /** The strong ones among `results.suggested`. */
+  strongSuggestions: Suggestion[];
+  otherMonths: MonthCount[];
+  tab: ResultsTab;
+  /** The list that the tab shows: the last tab has three. */
+  listName: keyof Results;
+  /** Null while the search field is closed. */
+  query: string | null;
+  isSearching: boolean;
+  setQuery: (query: string | null) => void;
+  setLineFilter: (filter: LineFilter) => void;
+}
+
+/** Without `requestedTab`, the tab is chosen once and stays when its last row is cleared. */
+export function useResults(period: Period, requestedTab: ResultsTab | undefined): ResultsState {
+  const [query, setQuery] = useState<string | null>(null);
+  const [lineFilter, setLineFilter] = useState<LineFilter>('unmatchedLines');
+  const searchText = useDeferredValue(query?.trim() ?? '');
+
+  const { allResults, otherMonths } = useLedgerSelector(
+    useCallback(
+      (ledger: Ledger) => ({
+        allResults: getResults(ledger, period),
+        otherMonths: countSuggestionsInOtherMonths(ledger, period),
+      }),
+      [period],
+    ),
+  );
+  const { results, strongSuggestions } = useLedgerSelector(
+    useCallback(
+      (ledger: Ledger) => {
+        const foundResults = searchResults(ledger, allResults, searchText);
+        return {
+          results: foundResults,
+          strongSuggestions: selectStrongSuggestions(ledger, foundResults.suggested),
+        };
+      },
+      [allResults, searchText],
+    ),
+  );
+  const [initialTab] = useState(() => getInitialTab(allResults));
+  const tab = requestedTab ?? initialTab;
+
+  return {
+    results,
+    strongSuggestions,
+    otherMonths,
+    tab,
+    listName: tab === 'unmatchedLines' ? lineFilter : tab,
+    query,
+    isSearching: searchText !== '',
+    setQuery,
+    setLineFilter,
+  };
+}
