@@ -7,7 +7,7 @@ import type { ResultsTab } from '@/domain/review/results';
 
 export type TabParamList = {
   Home: undefined;
-  Sales: { month?: CalendarMonth; status?: SaleStatus } | undefined;
+  Sales: { month?: CalendarMonth; status?: SaleStatus; savedSaleId?: string } | undefined;
   Customers: undefined;
 };
 

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RecordSyncBadge } from '@/components/account/SyncBadge';
 import { AmountText } from '@/components/ui/AmountText';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { METHOD_ICONS } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Stack';
 import { formatInlineAmount, joinCaption } from '@/core/i18n/format';
 import { t } from '@/core/i18n/translate';
 import type { SaleSummary } from '@/domain/sales/saleList';
@@ -17,8 +19,6 @@ import { SALE_STATUS_TONES } from './tones';
 interface SaleRowProps extends SaleSummary {
   /** Replaces the customer's name, for example with the date in a list of one customer's sales. */
   title?: string;
-  /** Shown below the caption. */
-  footnote?: ReactNode;
   onPress: (saleId: string) => void;
 }
 
@@ -29,7 +29,6 @@ export function SaleRow({
   status,
   remainingAmount,
   title = customerName ?? t('sales.unknownCustomer'),
-  footnote,
   onPress,
 }: SaleRowProps): ReactNode {
   const isPartlyPaid = status === 'Open' && remainingAmount < sale.amount;
@@ -44,12 +43,12 @@ export function SaleRow({
       titleColor={sale.cancelled ? 'muted' : undefined}
       leading={<IconTile icon={METHOD_ICONS[sale.method]} tone={sale.cancelled ? 'neutral' : 'info'} />}
       subtitle={
-        <>
-          <AppText variant="caption" color="muted" numberOfLines={2}>
+        <Row gap="xs" style={styles.caption}>
+          <AppText variant="caption" color="muted" numberOfLines={2} style={styles.captionText}>
             {caption}
           </AppText>
-          {footnote}
-        </>
+          <RecordSyncBadge record={sale} />
+        </Row>
       }
       trailing={
         <>
@@ -66,4 +65,5 @@ export function SaleRow({
   );
 }
 
-const styles = StyleSheet.create({ cancelled: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({
+ caption: { flexWrap: 'wrap', rowGap: 0 }, captionText: { flexShrink: 1 }, cancelled: { textDecorationLine: 'line-through' } });

@@ -59,6 +59,15 @@ describe('a typed name that is in the ledger', () => {
     });
   });
 
+  test('needs a different phone when the merchant asked for a new customer', () => {
+    expect(validate({ isNewCustomer: true }, [withPhone]).errors).toEqual({ phone: 'not_distinct' });
+  });
+
+  test('cannot make a new customer while its owner has no phone', () => {
+    const { errors } = validate({ isNewCustomer: true, phone: '0599000002' }, [withoutPhone]);
+    expect(errors).toEqual({ name: 'duplicate' });
+  });
+
   test('is ambiguous when two customers have it', () => {
     expect(validate({}, [withPhone, withOtherPhone]).errors.name).toBe('ambiguous');
   });

@@ -15,6 +15,8 @@ export interface SaleFormValues {
   customerId: string | null;
   name: string;
   phone: string;
+  /** True once the merchant has declined the suggested customers. */
+  isNewCustomer: boolean;
   date: CalendarDate;
   method: PaymentMethod;
   isPaidNow: boolean;
@@ -24,8 +26,8 @@ export interface SaleFormValues {
 
 export interface SaleFormErrors {
   amount?: AmountError | 'below_payments';
-  name?: NameError | 'ambiguous';
-  phone?: 'invalid';
+  name?: NameError | 'ambiguous' | 'duplicate';
+  phone?: 'invalid' | 'not_distinct';
   reference?: 'too_long';
   note?: 'too_long';
 }
@@ -53,6 +55,7 @@ export function createSaleFormValues(today: CalendarDate, customerId: string | n
     customerId,
     name: '',
     phone: '',
+    isNewCustomer: false,
     date: today,
     method: 'Bank',
     isPaidNow: false,
@@ -110,6 +113,10 @@ function resolveCustomer(ledger: Ledger, values: SaleFormValues): Omit<SaleFormV
   const details = { name: name.value, phone: phone.ok ? phone.value : null };
   const [candidate, ...otherCandidates] = listCandidateCustomers(ledger, details);
   if (!candidate) return { customer: { kind: 'new', ...details }, errors: {} };
+  if (values.isNewCustomer) {
+    const isPhoneSufficient = [candidate, ...otherCandidates].every((customer) => customer.phone);
+    return { customer: null, errors: isPhoneSufficient ? { phone: 'not_distinct' } : { name: 'duplicate' } };
+  }
   if (otherCandidates.length > 0) return { customer: null, errors: { name: 'ambiguous' } };
   return {
     customer: { kind: 'existing', customerId: candidate.id, phone: candidate.phone ? null : details.phone },

@@ -18,7 +18,10 @@ export interface MonthTotals {
   /** Payments, transfers and write-offs against the month's sales, whenever they arrived. */
   collectedAmount: Agorot;
   outstandingAmount: Agorot;
+  saleCount: number;
+  openSaleCount: number;
   unmatchedLineCount: number;
+  unmatchedLineAmount: Agorot;
 }
 
 /** What is outstanding from every month. */
@@ -31,7 +34,8 @@ export interface Ageing {
 export function getMonthTotals(ledger: Ledger, month: CalendarMonth): MonthTotals {
   const sales = ledger.sales.listBy('month', month).filter((sale) => !sale.cancelled);
   const salesAmount = sumBy(sales, (sale) => sale.amount);
-  const outstandingAmount = sumRemainingAmounts(ledger, sales);
+  const openSales = sales.filter((sale) => getRemainingAmount(ledger, sale.id) > 0);
+  const outstandingAmount = sumRemainingAmounts(ledger, openSales);
   const unmatchedLines = ledger.bankLines
     .listBy('month', month)
     .filter((line) => getBankLineStatus(ledger, line) === 'Unmatched');
@@ -39,7 +43,10 @@ export function getMonthTotals(ledger: Ledger, month: CalendarMonth): MonthTotal
     salesAmount,
     collectedAmount: salesAmount - outstandingAmount,
     outstandingAmount,
+    saleCount: sales.length,
+    openSaleCount: openSales.length,
     unmatchedLineCount: unmatchedLines.length,
+    unmatchedLineAmount: sumBy(unmatchedLines, (line) => line.amount),
   };
 }
 
@@ -69,4 +76,9 @@ export function findLatestActiveMonth(
     if (tableNames.some((tableName) => ledger[tableName].listBy('month', month).length > 0)) return month;
   }
   return undefined;
+}
+
+/** True until the first sale or bank line, and again once all of them are deleted. */
+export function isLedgerEmpty({ sales, bankLines }: Ledger): boolean {
+  return sales.stored.every(({ deleted }) => deleted) && bankLines.stored.every(({ deleted }) => deleted);
 }

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MonthSwitcher } from '@/components/ui/MonthSwitcher';
+import { Notice } from '@/components/ui/Notice';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Column } from '@/components/ui/Stack';
+import { formatMonth } from '@/core/i18n/format';
+import { t } from '@/core/i18n/translate';
+import { SPACING } from '@/core/theme/tokens';
+import { getMonthPeriod } from '@/domain/dates';
+import { useHomeMonth } from '@/hooks/home/useHomeMonth';
+
+import { CollectionCard } from './CollectionCard';
+import { HomeActions } from './HomeActions';
+import { MonthTiles } from './MonthTiles';
+import { PendingWorkList } from './PendingWorkList';
+
+export function HomeOverview(): ReactNode {
+  const { month, setMonth, totals, skippedMonth } = useHomeMonth();
+  return (
+    <>
+      <Column gap="xs" style={styles.month}>
+        <MonthSwitcher month={month} onChange={setMonth} />
+        <MonthTiles month={month} totals={totals} />
+      </Column>
+      {skippedMonth && <Notice message={t('home.earlierMonth', { month: formatMonth(skippedMonth) })} />}
+      <HomeActions period={getMonthPeriod(month)} />
+      <SectionTitle title={t('home.collection.title')} />
+      <CollectionCard />
+      <PendingWorkList />
+    </>
+  );
+}
+
+// Puts the month at the same height as on the Sales tab.
+const styles = StyleSheet.create({ month: { marginTop: -SPACING.xs } });

@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Column, Row } from '@/components/ui/Stack';
+import { formatInlineAmount } from '@/core/i18n/format';
+import { t } from '@/core/i18n/translate';
+import { MAXIMUM_FONT_SCALE, SPACING, TYPOGRAPHY, type Tone } from '@/core/theme/tokens';
+import { getMonthPeriod } from '@/domain/dates';
+import type { Agorot, CalendarMonth, SaleStatus } from '@/domain/ledger/records';
+import { formatAmount } from '@/domain/money';
+import type { MonthTotals } from '@/domain/sales/totals';
+import { formatCount, isolateLeftToRight } from '@/domain/text';
+
+/** The average advance of an amount's characters in the bold font, as a fraction of the font size. */
+const CHARACTER_WIDTH = 0.56;
+/** The page's padding, the gap, and two tiles' padding and borders. */
+const HORIZONTAL_SPACE = 2 * SPACING.lg + SPACING.sm + 4 * (SPACING.md + 1);
+
+/** One size for all tiles: left to shrink on their own, figures of different lengths would not match. */
+function useFigureSize(largestAmount: Agorot): number {
+  const { width, fontScale } = useWindowDimensions();
+  const textWidth = formatAmount(largestAmount).length * CHARACTER_WIDTH * Math.min(fontScale, MAXIMUM_FONT_SCALE);
+  return Math.min(TYPOGRAPHY.figure.fontSize, Math.floor((width - HORIZONTAL_SPACE) / 2 / textWidth));
+}
+
+interface TileProps {
+  icon: IconName;
+  tone: Tone;
+  label: string;
+  figure: string;
+  fontSize: number;
+  caption: string;
+  onPress: () => void;
+}
+
+function Tile({ icon, tone, label, figure, fontSize, caption, onPress }: TileProps): ReactNode {
+  return (
+    <Card aria-label={`${label}: ${figure}`} accessibilityHint={caption} onPress={onPress} style={styles.tile}>
+      <Row style={styles.heading}>
+        <IconTile icon={icon} tone={tone} size={30} />
+        <AppText variant="label" color="muted" style={styles.label}>
+          {label}
+        </AppText>
+      </Row>
+      <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit style={{ fontSize }}>
+        {figure}
+      </AppText>
+      <AppText variant="caption" color="muted">
+        {caption}
+      </AppText>
+    </Card>
+  );
+}
+
+/** The month's totals. Each opens its list. */
+export function MonthTiles({ month, totals }: { month: CalendarMonth; totals: MonthTotals }): ReactNode {
+  const navigation = useNavigation();
+  const { salesAmount, collectedAmount, outstandingAmount, unmatchedLineCount } = totals;
+  const fontSize = useFigureSize(salesAmount);
+  // Rounded down, so that 100% means that nothing is outstanding.
+  const collectedPercent = salesAmount > 0 ? Math.floor((collectedAmount * 100) / salesAmount) : 0;
+
+  function openSales(status?: SaleStatus): void {
+    navigation.navigate('Tabs', { screen: 'Sales', params: { month, status } });
+  }
+
+  return (
+    <Column gap="sm">
+      <Row>
+        <Tile
+          icon="receipt-outline"
+          tone="info"
+          label={t('home.totals.sales')}
+          figure={formatInlineAmount(salesAmount)}
+          fontSize={fontSize}
+          caption={t('common.counts.sales', { count: totals.saleCount })}
+          onPress={() => openSales()}
+        />
+        <Tile
+          icon="checkmark-done-outline"
+          tone="success"
+          label={t('home.totals.collected')}
+          figure={formatInlineAmount(collectedAmount)}
+          fontSize={fontSize}
+          caption={t('home.totals.collectedShare', { percent: isolateLeftToRight(`${collectedPercent}%`) })}
+          onPress={() => openSales('Paid')}
+        />
+      </Row>
+      <Row>
+        <Tile
+          icon="time-outline"
+          tone="warning"
+          label={t('home.totals.outstanding')}
+          figure={formatInlineAmount(outstandingAmount)}
+          fontSize={fontSize}
+          caption={t('common.counts.sales', { count: totals.openSaleCount })}
+          onPress={() => openSales('Open')}
+        />
+        <Tile
+          icon="help-circle-outline"
+          tone={unmatchedLineCount > 0 ? 'danger' : 'neutral'}
+          label={t('home.totals.unmatchedLines')}
+          figure={formatCount(unmatchedLineCount)}
+          fontSize={fontSize}
+          caption={formatInlineAmount(totals.unmatchedLineAmount)}
+          onPress={() => navigation.navigate('Results', { period: getMonthPeriod(month), tab: 'unmatchedLines' })}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, alignSelf: 'stretch' },
+  heading: { flexGrow: 1, marginBottom: SPACING.xs },
+  label: { flexShrink: 1 },
+});
