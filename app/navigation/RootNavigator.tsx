@@ -7,6 +7,7 @@ import { SignInScreen } from '@/app/account/SignInScreen';
 import { BankAliasesScreen } from '@/app/settings/BankAliasesScreen';
 import { ReminderTemplateScreen } from '@/app/settings/ReminderTemplateScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
+import { SaleFormScreen } from '@/app/sales/SaleFormScreen';
 import { SignInPrompt } from '@/components/account/SignInPrompt';
 import { LinkScreen } from '@/app/review/LinkScreen';
 import { ReconcileScreen } from '@/app/review/ReconcileScreen';
@@ -42,6 +43,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
               <Stack.Screen name="Reconcile" component={ReconcileScreen} />
               <Stack.Screen name="Results" component={ResultsScreen} />
               <Stack.Screen name="Link" component={LinkScreen} />
+              <Stack.Screen name="SaleForm" component={SaleFormScreen} />
               <Stack.Screen name="SignIn" component={SignInScreen} />
               <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -33,7 +33,9 @@ function AgeBands({ amountsByBand, outstandingAmount }: Ageing): ReactNode {
       <View aria-hidden style={styles.bar}>
         {bands.map(
           ({ band, amount, fill }) =>
-            amount > 0 && <View key={band} style={[styles.dot, fill, { flexGrow: (100 * amount) / outstandingAmount }]} />,
+            amount > 0 && (
+              <View key={band} style={[styles.dot, fill, { flexGrow: (100 * amount) / outstandingAmount }]} />
+            ),
         )}
       </View>
       <View style={styles.legend}>

@@ -24,7 +24,8 @@ const HORIZONTAL_SPACE = 2 * SPACING.lg + SPACING.sm + 4 * (SPACING.md + 1);
 /** One size for all tiles: left to shrink on their own, figures of different lengths would not match. */
 function useFigureSize(largestAmount: Agorot): number {
   const { width, fontScale } = useWindowDimensions();
-  const textWidth = formatAmount(largestAmount).length * CHARACTER_WIDTH * Math.min(fontScale, MAXIMUM_FONT_SCALE);
+  const textWidth =
+    formatAmount(largestAmount).length * CHARACTER_WIDTH * Math.min(fontScale, MAXIMUM_FONT_SCALE);
   return Math.min(TYPOGRAPHY.figure.fontSize, Math.floor((width - HORIZONTAL_SPACE) / 2 / textWidth));
 }
 
@@ -40,7 +41,12 @@ interface TileProps {
 
 function Tile({ icon, tone, label, figure, fontSize, caption, onPress }: TileProps): ReactNode {
   return (
-    <Card aria-label={`${label}: ${figure}`} accessibilityHint={caption} onPress={onPress} style={styles.tile}>
+    <Card
+      aria-label={`${label}: ${figure}`}
+      accessibilityHint={caption}
+      onPress={onPress}
+      style={styles.tile}
+    >
       <Row style={styles.heading}>
         <IconTile icon={icon} tone={tone} size={30} />
         <AppText variant="label" color="muted" style={styles.label}>
@@ -108,7 +114,9 @@ export function MonthTiles({ month, totals }: { month: CalendarMonth; totals: Mo
           figure={formatCount(unmatchedLineCount)}
           fontSize={fontSize}
           caption={formatInlineAmount(totals.unmatchedLineAmount)}
-          onPress={() => navigation.navigate('Results', { period: getMonthPeriod(month), tab: 'unmatchedLines' })}
+          onPress={() =>
+            navigation.navigate('Results', { period: getMonthPeriod(month), tab: 'unmatchedLines' })
+          }
         />
       </Row>
     </Column>

@@ -76,7 +76,10 @@ export function CustomerPicker({ form, nameRef }: { form: SaleForm; nameRef: Ref
   const name = values.name.trim();
   const query = values.customerId === null && !values.isNewCustomer ? name : '';
   const suggestions = useLedgerSelector(
-    useCallback((ledger) => (query ? searchCustomers(ledger, query).slice(0, SUGGESTION_COUNT) : []), [query]),
+    useCallback(
+      (ledger) => (query ? searchCustomers(ledger, query).slice(0, SUGGESTION_COUNT) : []),
+      [query],
+    ),
   );
 
   if (values.customerId !== null) {

@@ -50,7 +50,10 @@ export function SaleMainFields({ form, isNew }: SaleFieldsProps): ReactNode {
   );
 }
 
-export function SaleDetailFields({ form: { values, errors, updateValues }, isNew }: SaleFieldsProps): ReactNode {
+export function SaleDetailFields({
+  form: { values, errors, updateValues },
+  isNew,
+}: SaleFieldsProps): ReactNode {
   const noteRef = useRef<TextInput>(null);
   const today = useToday();
   return (

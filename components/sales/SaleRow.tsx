@@ -66,4 +66,7 @@ export function SaleRow({
 }
 
 const styles = StyleSheet.create({
- caption: { flexWrap: 'wrap', rowGap: 0 }, captionText: { flexShrink: 1 }, cancelled: { textDecorationLine: 'line-through' } });
+  caption: { flexWrap: 'wrap', rowGap: 0 },
+  captionText: { flexShrink: 1 },
+  cancelled: { textDecorationLine: 'line-through' },
+});

@@ -69,7 +69,9 @@ export function SaleSettlements({ sale }: { sale: Sale }): ReactNode {
         />
         {settlements.map((settlement) => (
           <SettlementRow
-            key={settlement.kind === 'payment' ? settlement.payment.id : settlement.kind + settlement.match.id}
+            key={
+              settlement.kind === 'payment' ? settlement.payment.id : settlement.kind + settlement.match.id
+            }
             settlement={settlement}
           />
         ))}

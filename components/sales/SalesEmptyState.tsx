@@ -13,7 +13,11 @@ import { useLedgerSelector } from '@/hooks/useLedgerSelector';
 export function NoSales(): ReactNode {
   const navigation = useNavigation();
   return (
-    <EmptyState icon="receipt-outline" title={t('sales.list.emptyTitle')} message={t('sales.list.emptyMessage')}>
+    <EmptyState
+      icon="receipt-outline"
+      title={t('sales.list.emptyTitle')}
+      message={t('sales.list.emptyMessage')}
+    >
       <Button label={t('sales.newSale')} icon="add" onPress={() => navigation.navigate('SaleForm')} />
       <Button
         label={t('sales.list.importSales')}
@@ -33,7 +37,9 @@ interface NoResultsProps {
 
 /** For a filter that lists nothing. It leads to another month if the search has results there. */
 export function NoResults({ filter, onClearFilter, onSelectMonth }: NoResultsProps): ReactNode {
-  const resultMonth = useLedgerSelector(useCallback((ledger) => findLatestResultMonth(ledger, filter), [filter]));
+  const resultMonth = useLedgerSelector(
+    useCallback((ledger) => findLatestResultMonth(ledger, filter), [filter]),
+  );
   return (
     <EmptyState icon="search-outline" tone="neutral" title={t('sales.list.noResults')}>
       {resultMonth && (

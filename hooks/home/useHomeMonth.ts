@@ -22,7 +22,9 @@ export function useHomeMonth(): HomeMonth {
     useCallback(
       (ledger) => {
         const shownMonth =
-          selectedMonth ?? findLatestActiveMonth(ledger, ['sales', 'bankLines'], currentMonth) ?? currentMonth;
+          selectedMonth ??
+          findLatestActiveMonth(ledger, ['sales', 'bankLines'], currentMonth) ??
+          currentMonth;
         return { month: shownMonth, totals: getMonthTotals(ledger, shownMonth) };
       },
       [currentMonth, selectedMonth],
