@@ -4,6 +4,8 @@ import { useMemo, type ReactNode } from 'react';
 
 import { DeleteDataScreen } from '@/app/account/DeleteDataScreen';
 import { SignInScreen } from '@/app/account/SignInScreen';
+import { ImportHistoryScreen } from '@/app/imports/ImportHistoryScreen';
+import { ImportScreen } from '@/app/imports/ImportScreen';
 import { BankAliasesScreen } from '@/app/settings/BankAliasesScreen';
 import { ReminderTemplateScreen } from '@/app/settings/ReminderTemplateScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
@@ -44,6 +46,8 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
               <Stack.Screen name="Results" component={ResultsScreen} />
               <Stack.Screen name="Link" component={LinkScreen} />
               <Stack.Screen name="SaleForm" component={SaleFormScreen} />
+              <Stack.Screen name="Import" component={ImportScreen} />
+              <Stack.Screen name="ImportHistory" component={ImportHistoryScreen} />
               <Stack.Screen name="SignIn" component={SignInScreen} />
               <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -2,7 +2,7 @@ import type { ActionContext } from '../../ledger/changes';
 import type { Ledger } from '../../ledger/ledger';
 import type { Agorot, Customer } from '../../ledger/records';
 import type { ParsedTable } from '../parseTable';
-import type { BankRow, SaleRow, SkippedRow } from '../rows/parsedRows';
+import type { BankRow, ParsedRow, SaleRow, SkippedRow } from '../rows/parsedRows';
 import { checkDuplicates, createBankLineRule, createSaleRule, type CheckedRow } from './duplicates';
 import { resolveCustomers, type CustomerResolution } from './resolveCustomers';
 import { hashRows } from './rowHashes';
@@ -75,4 +75,9 @@ export function summarizePlan(plan: ImportPlan, forcedRowNumbers: ReadonlySet<nu
 export function listCustomersGainingPhone(plan: ImportPlan): Customer[] {
   if (plan.kind === 'Bank') return [];
   return [...plan.customers.changedCustomers.values()].filter(({ id }) => plan.ledger.customers.get(id));
+}
+
+export function listProbableDuplicates({ checkedRows }: ImportPlan): ParsedRow[] {
+  const rows: CheckedRow[] = checkedRows;
+  return rows.filter(({ status }) => status === 'probable_duplicate').map(({ row }) => row);
 }
