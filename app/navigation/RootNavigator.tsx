@@ -6,14 +6,16 @@ import { DeleteDataScreen } from '@/app/account/DeleteDataScreen';
 import { SignInScreen } from '@/app/account/SignInScreen';
 import { ImportHistoryScreen } from '@/app/imports/ImportHistoryScreen';
 import { ImportScreen } from '@/app/imports/ImportScreen';
+import { CustomerScreen } from '@/app/customers/CustomerScreen';
+import { RemindersScreen } from '@/app/reminders/RemindersScreen';
+import { LinkScreen } from '@/app/review/LinkScreen';
+import { ReconcileScreen } from '@/app/review/ReconcileScreen';
+import { SignInPrompt } from '@/components/account/SignInPrompt';
+import { ResultsScreen } from '@/app/review/ResultsScreen';
+import { SaleFormScreen } from '@/app/sales/SaleFormScreen';
 import { BankAliasesScreen } from '@/app/settings/BankAliasesScreen';
 import { ReminderTemplateScreen } from '@/app/settings/ReminderTemplateScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
-import { SaleFormScreen } from '@/app/sales/SaleFormScreen';
-import { SignInPrompt } from '@/components/account/SignInPrompt';
-import { LinkScreen } from '@/app/review/LinkScreen';
-import { ReconcileScreen } from '@/app/review/ReconcileScreen';
-import { ResultsScreen } from '@/app/review/ResultsScreen';
 import { ConfirmHost } from '@/components/shell/ConfirmHost';
 import { OverlayHost } from '@/components/ui/Overlay';
 import { useAccountMode } from '@/core/auth/AuthProvider';
@@ -48,6 +50,8 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
               <Stack.Screen name="SaleForm" component={SaleFormScreen} />
               <Stack.Screen name="Import" component={ImportScreen} />
               <Stack.Screen name="ImportHistory" component={ImportHistoryScreen} />
+              <Stack.Screen name="Customer" component={CustomerScreen} />
+              <Stack.Screen name="Reminders" component={RemindersScreen} />
               <Stack.Screen name="SignIn" component={SignInScreen} />
               <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />

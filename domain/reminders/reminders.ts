@@ -22,22 +22,28 @@ export interface ReminderDraft extends ReminderValues {
 /** Why a customer who owes money is not selected for a batch by default. */
 export type ReminderCaution = 'no_phone' | 'pending_suggestion' | 'recently_reminded';
 
+export function getReminderValues(
+  { customer, balance, oldestOpenDate }: CustomerSummary,
+  today: CalendarDate,
+): ReminderValues {
+  return { name: customer.name, amount: balance, days: getAgeInDays(oldestOpenDate ?? today, today) };
+}
+
 export function prepareReminder(
   ledger: Ledger,
   customerId: string,
   today: CalendarDate,
 ): Result<ReminderDraft, 'paid' | 'no_phone'> {
   const summary = getCustomerSummary(ledger, customerId);
-  if (!summary?.oldestOpenDate) return { ok: false, error: 'paid' };
-  const { id, name, phone } = summary.customer;
+  if (!summary || summary.balance === 0) return { ok: false, error: 'paid' };
+  const { id, phone } = summary.customer;
   if (!phone) return { ok: false, error: 'no_phone' };
 
   const saleIds = [...(groupOpenSalesByCustomer(ledger).get(id) ?? [])]
     .sort(compareSalesByAge)
     .slice(0, LIMITS.reminderSaleCount)
     .map((sale) => sale.id);
-  const days = getAgeInDays(summary.oldestOpenDate, today);
-  return { ok: true, value: { customerId: id, phone, name, amount: summary.balance, days, saleIds } };
+  return { ok: true, value: { ...getReminderValues(summary, today), customerId: id, phone, saleIds } };
 }
 
 /** Call it only after WhatsApp has opened with the draft's message. */

@@ -14,7 +14,7 @@ function getMatchCustomerId(ledger: Ledger, match: Match): string | undefined {
   return sale && resolveCustomerId(ledger, sale.customerId);
 }
 
-function listCustomerAliases(ledger: Ledger, customerId: string): PayerAlias[] {
+export function listCustomerAliases(ledger: Ledger, customerId: string): PayerAlias[] {
   return listCustomerIds(ledger, customerId).flatMap((id) => ledger.payerAliases.listBy('customerId', id));
 }
 

@@ -4,8 +4,8 @@ import { shareAsync } from 'expo-sharing';
 
 import type { FileSharer } from './types';
 
-/** In points. iOS ignores the page's CSS margins, and Android ignores these. */
-const A4_PAGE = { width: 595, height: 842, margins: { top: 36, right: 36, bottom: 36, left: 36 } };
+/** In points. The `margins` option works on iOS only, so the HTML pads its own pages. */
+const A4_PAGE = { width: 595, height: 842 };
 const PDF_TYPE = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
 const WORKBOOK_TYPE = {
   mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',

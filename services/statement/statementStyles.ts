@@ -38,7 +38,7 @@ table { width: 100%; table-layout: fixed; border-collapse: collapse; }
 th, td { height: 30px; padding: 0 10px; text-align: right; border-bottom: 1px solid #dbe3ee; }
 th { color: #566479; background: #f5f7fb; white-space: nowrap; }
 .date { width: 98px; }
-.amount { width: 112px; text-align: left; }
+.amount { width: 112px; }
 td.amount { text-overflow: clip; }
 .credit { color: #15803d; }
 .total td { height: 36px; font-weight: 700; background: #f5f7fb; border-top: 2px solid #111827; border-bottom: 0; }

@@ -13,6 +13,7 @@ export const customers = {
     paid: 'لم يسدّد أحد كامل حسابه بعد',
     noMatch: 'لا يوجد زبون بهذا الاسم أو الرقم',
     noMatchInFilter: 'لا نتائج في هذه القائمة',
+    clearSearch: 'ارجع إلى القائمة',
     showAll: 'اعرض كل الزبائن',
     showAllMatches: 'اعرض كل النتائج (%{count})',
   },

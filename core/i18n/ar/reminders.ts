@@ -1,7 +1,8 @@
 export const reminders = {
   defaultTemplate:
     'السلام عليكم {name}،\n' +
-    'نذكّركم بلطف أن المتبقي على حسابكم عندنا {amount} (عمر أقدم فاتورة بالأيام: {days}).\n' +
+    'نذكّركم بلطف أن المتبقي على حسابكم عندنا {amount}.\n' +
+    'عدد الأيام منذ أقدم فاتورة: {days}.\n' +
     'إذا حوّلتم المبلغ فاعذرونا على الإزعاج، وبارك الله فيكم.',
   title: 'التذكير بالدفع',
   remind: 'ذكّره على واتساب',
@@ -10,28 +11,27 @@ export const reminders = {
   reminded: 'ذُكِّر %{age}',
   message: 'نص التذكير',
   messageDescription: 'الرسالة كما تصل الزبون',
+  editTemplate: 'غيّر النص من الإعدادات',
   copy: 'انسخ الرسالة',
   copied: 'تم نسخ الرسالة',
   whatsAppMissing: 'تعذّر فتح واتساب على هذا الجوال',
   errors: { paid: 'سدّد هذا الزبون حسابه، فلا حاجة للتذكير', no_phone: 'أضف رقم جوال الزبون أولًا' },
   recent: {
     title: 'ذكّرته خلال آخر 24 ساعة',
-    message: 'هل تريد إرسال تذكير آخر إلى %{name}؟',
+    message: 'هل تريد أن ترسل له تذكيرًا آخر الآن؟',
     confirm: 'أرسل مرة أخرى',
   },
   cautions: {
-    no_phone: 'بلا رقم جوال',
+    no_phone: 'أضف رقم الجوال',
     pending_suggestion: 'حوالة بانتظار تأكيدك',
     recently_reminded: 'ذُكِّر خلال 24 ساعة',
   },
   selection: {
     coverage: 'كشف البنك يصل حتى %{date}. من حوّل بعده يظهر هنا كأنه لم يدفع.',
     noCoverage: 'لم تستورد كشف البنك بعد، فقد يكون بعضهم حوّل المبلغ.',
-    importStatement: 'استيراد كشف البنك',
-    count: 'حدّدت %{selectedCount} من %{totalCount}',
+    count: 'حدّدت %{selectedCount} من %{count}',
     selectAll: 'حدّد الكل',
     selectNone: 'ألغِ التحديد',
-    addPhone: 'أضف الرقم',
     total: 'المتبقي على المحدَّدين',
     send: 'أرسل التذكيرات (%{count})',
     sendNone: 'حدّد زبونًا للتذكير',
@@ -53,6 +53,7 @@ export const reminders = {
     finishedTitle: 'انتهت التذكيرات',
     finished: 'ذكّرت %{remindedCount} من %{count}.',
     statuses: {
+      next: 'دوره الآن',
       waiting: 'بالانتظار',
       reminded: 'تم التذكير',
       skipped: 'تخطّيته',

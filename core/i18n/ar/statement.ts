@@ -4,6 +4,7 @@ export const statement = {
   shareFailed: 'تعذّر تجهيز كشف الحساب. اختر فترة أقصر أو حاول مرة أخرى.',
   fileName: 'كشف الحساب %{name} %{date}.pdf',
   period: 'فترة الكشف',
+  periodHint: 'تسري على الكشف هنا وعلى الملف الذي تشاركه.',
   periods: {
     all: 'كل الحركات',
     twelveMonths: 'آخر 12 شهرًا',
@@ -19,6 +20,8 @@ export const statement = {
     writeOff: 'فرق مسموح',
     payments: { Cash: 'دفعة نقدية', Bank: 'دفعة عبر البنك', Wallet: 'دفعة عبر المحفظة' },
   },
+  entryLabel: '%{description}، %{date}، %{side} %{amount}، الرصيد %{balance}',
+  hint: 'اضغط على فاتورة لتعديلها، أو على دفعة لحذفها.',
   total: 'المجموع',
   balance: 'المتبقي',
   document: {

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { t } from '@/core/i18n/translate';
+import type { CustomerFilter } from '@/domain/customers/customerSummaries';
+
+export function NoCustomers(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="people-outline"
+      title={t('customers.empty.title')}
+      message={t('customers.empty.message')}
+    >
+      <Button label={t('customers.newSale')} icon="add" onPress={() => navigation.navigate('SaleForm')} />
+      <Button
+        label={t('customers.empty.importSales')}
+        icon="document-attach-outline"
+        variant="outlined"
+        onPress={() => navigation.navigate('Import', { kind: 'Sales' })}
+      />
+    </EmptyState>
+  );
+}
+
+interface NoListedCustomersProps {
+  filter: CustomerFilter;
+  isSearching: boolean;
+  /** The customers that the search finds under any filter. */
+  matchCount: number;
+  onShowAll: () => void;
+  onClearSearch: () => void;
+}
+
+/** There are customers, but the search or the filter leaves none. */
+export function NoListedCustomers({
+  filter,
+  isSearching,
+  matchCount,
+  onShowAll,
+  onClearSearch,
+}: NoListedCustomersProps): ReactNode {
+  if (matchCount === 0) {
+    return (
+      <EmptyState icon="search-outline" tone="neutral" title={t('customers.empty.noMatch')}>
+        <Button label={t('customers.empty.clearSearch')} variant="outlined" onPress={onClearSearch} />
+      </EmptyState>
+    );
+  }
+  if (isSearching) {
+    return (
+      <EmptyState icon="search-outline" tone="neutral" title={t('customers.empty.noMatchInFilter')}>
+        <Button
+          label={t('customers.empty.showAllMatches', { count: matchCount })}
+          variant="outlined"
+          onPress={onShowAll}
+        />
+      </EmptyState>
+    );
+  }
+  const isAllPaid = filter === 'unpaid';
+  return (
+    <EmptyState
+      icon={isAllPaid ? 'checkmark-done-outline' : 'time-outline'}
+      tone={isAllPaid ? 'success' : 'neutral'}
+      title={t(isAllPaid ? 'customers.empty.unpaid' : 'customers.empty.paid')}
+    >
+      <Button label={t('customers.empty.showAll')} variant="outlined" onPress={onShowAll} />
+    </EmptyState>
+  );
+}
