@@ -9,15 +9,18 @@ import { formatMonth } from '@/core/i18n/format';
 import { t } from '@/core/i18n/translate';
 import { SPACING } from '@/core/theme/tokens';
 import { getMonthPeriod } from '@/domain/dates';
+import { getPendingWork } from '@/domain/sales/pendingWork';
 import { useHomeMonth } from '@/hooks/home/useHomeMonth';
+import { useLedgerSelector } from '@/hooks/useLedgerSelector';
 
 import { CollectionCard } from './CollectionCard';
 import { HomeActions } from './HomeActions';
 import { MonthTiles } from './MonthTiles';
-import { PendingWorkList } from './PendingWorkList';
+import { ReviewRows, StatementRow } from './PendingWorkRows';
 
 export function HomeOverview(): ReactNode {
   const { month, setMonth, totals, skippedMonth } = useHomeMonth();
+  const pendingWork = useLedgerSelector(getPendingWork);
   return (
     <>
       <Column gap="xs" style={styles.month}>
@@ -26,9 +29,10 @@ export function HomeOverview(): ReactNode {
       </Column>
       {skippedMonth && <Notice message={t('home.earlierMonth', { month: formatMonth(skippedMonth) })} />}
       <HomeActions period={getMonthPeriod(month)} />
+      <ReviewRows {...pendingWork} />
       <SectionTitle title={t('home.collection.title')} />
       <CollectionCard />
-      <PendingWorkList />
+      <StatementRow {...pendingWork} />
     </>
   );
 }

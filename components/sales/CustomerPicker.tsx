@@ -15,7 +15,7 @@ import { t, type TranslationKey } from '@/core/i18n/translate';
 import { searchCustomers } from '@/domain/customers/customerSearch';
 import { getCustomerBalance } from '@/domain/ledger/balances';
 import { getCustomer } from '@/domain/ledger/customerIdentity';
-import { formatPhone } from '@/domain/phones';
+import { formatPhone, parsePhone } from '@/domain/phones';
 import type { SaleFormErrors } from '@/domain/sales/saleForm';
 import { isolateLeftToRight, isolateUserText } from '@/domain/text';
 import type { SaleForm } from '@/hooks/sales/useSaleForm';
@@ -31,6 +31,13 @@ const ERROR_KEYS: Record<NonNullable<SaleFormErrors['name' | 'phone']>, Translat
   invalid: 'customers.phone.invalid',
   not_distinct: 'sales.customer.errors.not_distinct',
 };
+
+/** An unfinished number disables Save, so its hint says why before it becomes an error. */
+function getPhoneHint(text: string): string | undefined {
+  const phone = parsePhone(text);
+  if (phone.ok) return undefined;
+  return t(phone.error === 'empty' ? 'sales.customer.phoneHint' : 'customers.phone.invalid');
+}
 
 interface CustomerOptionProps {
   customerId: string;
@@ -130,7 +137,7 @@ export function CustomerPicker({ form, nameRef }: { form: SaleForm; nameRef: Ref
       {((name !== '' && !hasSuggestions) || values.phone !== '') && (
         <PhoneField
           value={values.phone}
-          hint={values.phone === '' ? t('sales.customer.phoneHint') : undefined}
+          hint={getPhoneHint(values.phone)}
           error={errors.phone && t(ERROR_KEYS[errors.phone])}
           onChangeText={(phone) => updateValues({ phone })}
           onBlur={() => markVisited('phone')}

@@ -32,9 +32,11 @@ export function SaleRow({
   onPress,
 }: SaleRowProps): ReactNode {
   const isPartlyPaid = status === 'Open' && remainingAmount < sale.amount;
+  const statusLabel = isPartlyPaid
+    ? t('sales.remaining', { amount: formatInlineAmount(remainingAmount) })
+    : t(`common.saleStatuses.${status}`);
   const caption = joinCaption(
     t(`common.methods.${sale.method}`),
-    isPartlyPaid && t('sales.remaining', { amount: formatInlineAmount(remainingAmount) }),
     sale.reference && isolateUserText(sale.reference),
   );
   return (
@@ -57,7 +59,7 @@ export function SaleRow({
             color={sale.cancelled ? 'muted' : 'text'}
             style={sale.cancelled && styles.cancelled}
           />
-          <Badge label={t(`common.saleStatuses.${status}`)} tone={SALE_STATUS_TONES[status]} />
+          <Badge label={statusLabel} tone={SALE_STATUS_TONES[status]} />
         </>
       }
       onPress={() => onPress(sale.id)}

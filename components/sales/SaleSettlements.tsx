@@ -1,7 +1,9 @@
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 
+import { PaymentSheet } from '@/components/customers/PaymentSheet';
 import { AmountText } from '@/components/ui/AmountText';
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { METHOD_ICONS, type IconName } from '@/components/ui/Icon';
@@ -9,41 +11,35 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatDate, formatInlineAmount, joinCaption } from '@/core/i18n/format';
 import { t } from '@/core/i18n/translate';
-import { getBankName } from '@/domain/banks/banks';
 import type { Sale } from '@/domain/ledger/records';
 import { listSettlements, type Settlement } from '@/domain/ledger/settlements';
 import { summarizeSale } from '@/domain/sales/saleList';
 import { isolateUserText } from '@/domain/text';
+import { describeEntry } from '@/hooks/statement/statementTexts';
+import { useOpenEntry } from '@/hooks/statement/useOpenEntry';
 import { useLedgerSelector } from '@/hooks/useLedgerSelector';
 import { useToday } from '@/hooks/useToday';
 
 import { SALE_STATUS_TONES } from './tones';
 
-function describeSettlement(settlement: Settlement): { title: string; icon: IconName; detail?: string } {
-  switch (settlement.kind) {
-    case 'payment': {
-      const { method } = settlement.payment;
-      return { title: t(`statement.entries.payments.${method}`), icon: METHOD_ICONS[method] };
-    }
-    case 'transfer':
-      return {
-        title: joinCaption(t('statement.entries.transfer'), getBankName(settlement.bankLine)),
-        icon: METHOD_ICONS.Bank,
-        detail: isolateUserText(settlement.bankLine.payerText),
-      };
-    case 'writeOff':
-      return { title: t('statement.entries.writeOff'), icon: 'remove-circle-outline' };
-  }
+function getSettlementIcon(settlement: Settlement): IconName {
+  if (settlement.kind === 'writeOff') return 'remove-circle-outline';
+  return METHOD_ICONS[settlement.kind === 'payment' ? settlement.payment.method : 'Bank'];
 }
 
+/** Reads and opens like the same entry of the customer's statement. */
 function SettlementRow({ settlement }: { settlement: Settlement }): ReactNode {
-  const { title, icon, detail } = describeSettlement(settlement);
+  const openEntry = useOpenEntry();
+  const today = useToday();
+  const entry = { source: settlement, date: settlement.date };
+  const payerText = settlement.kind === 'transfer' && isolateUserText(settlement.bankLine.payerText);
   return (
     <ListRow
-      title={title}
-      subtitle={joinCaption(formatDate(settlement.date, useToday()), detail)}
-      leading={<IconTile icon={icon} tone="success" />}
+      title={describeEntry(entry)}
+      subtitle={joinCaption(formatDate(settlement.date, today), payerText)}
+      leading={<IconTile icon={getSettlementIcon(settlement)} tone="success" />}
       trailing={<AmountText amount={settlement.amount} color="success" />}
+      onPress={() => openEntry(entry)}
     />
   );
 }
@@ -56,6 +52,7 @@ export function SaleSettlements({ sale }: { sale: Sale }): ReactNode {
       [sale],
     ),
   );
+  const [isRecordingPayment, setIsRecordingPayment] = useState(false);
   const openTitle =
     settlements.length > 0
       ? t('sales.remaining', { amount: formatInlineAmount(remainingAmount) })
@@ -75,7 +72,23 @@ export function SaleSettlements({ sale }: { sale: Sale }): ReactNode {
             settlement={settlement}
           />
         ))}
+        {status === 'Open' && (
+          <Button
+            label={t('customers.payment.record')}
+            icon="cash-outline"
+            variant="text"
+            onPress={() => setIsRecordingPayment(true)}
+          />
+        )}
       </RowGroup>
+      {isRecordingPayment && (
+        <PaymentSheet
+          customerId={sale.customerId}
+          sale={sale}
+          balance={remainingAmount}
+          onClose={() => setIsRecordingPayment(false)}
+        />
+      )}
     </Field>
   );
 }

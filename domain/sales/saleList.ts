@@ -1,7 +1,7 @@
-import { groupBy, sumBy } from '../collections';
+import { compareStrings, groupBy, sumBy } from '../collections';
 import { createCustomerFilter } from '../customers/customerSearch';
 import { getMonth } from '../dates';
-import { compareSalesByAge, getRemainingAmount, getSaleStatus, listCustomerSales } from '../ledger/balances';
+import { getRemainingAmount, getSaleStatus, listCustomerSales } from '../ledger/balances';
 import { getCustomer, listCustomers } from '../ledger/customerIdentity';
 import type { Ledger } from '../ledger/ledger';
 import type { Agorot, CalendarDate, CalendarMonth, PaymentMethod, Sale, SaleStatus } from '../ledger/records';
@@ -46,9 +46,19 @@ export function summarizeSale(ledger: Ledger, sale: Sale): SaleSummary {
   };
 }
 
+/** The sales of one import share `createdAt`, and their references usually count upwards. */
+function compareNewestFirst(first: Sale, second: Sale): number {
+  return (
+    compareStrings(second.date, first.date) ||
+    second.createdAt - first.createdAt ||
+    compareStrings(second.reference ?? '', first.reference ?? '') ||
+    compareStrings(second.id, first.id)
+  );
+}
+
 /** Newest first. Sort once, then call `filterSales` for each keystroke. */
 export function listMonthSales(ledger: Ledger, month: CalendarMonth): Sale[] {
-  return ledger.sales.listBy('month', month).sort(compareSalesByAge).reverse();
+  return ledger.sales.listBy('month', month).sort(compareNewestFirst);
 }
 
 const foldedReferences = new WeakMap<Sale, string>();
@@ -106,7 +116,7 @@ export function findLatestResultMonth(ledger: Ledger, filter: SaleFilter): Calen
   if (foldText(filter.query) === '') return undefined;
   const customers = listCustomers(ledger).filter(createCustomerFilter(filter.query));
   if (customers.length > MAXIMUM_SEARCHED_CUSTOMERS) return undefined;
-  const sales = customers.flatMap(({ id }) => listCustomerSales(ledger, id)).sort(compareSalesByAge);
-  const latestDay = filterSales(ledger, sales, filter).days.at(-1);
+  const sales = customers.flatMap(({ id }) => listCustomerSales(ledger, id)).sort(compareNewestFirst);
+  const [latestDay] = filterSales(ledger, sales, filter).days;
   return latestDay && getMonth(latestDay.date);
 }

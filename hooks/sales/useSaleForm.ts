@@ -16,7 +16,7 @@ type FieldName = keyof SaleFormValues;
 export interface SaleForm extends SaleFormValidation {
   values: SaleFormValues;
   updateValues: (changes: Partial<SaleFormValues>) => void;
-  /** Call it on blur, to show the errors that typing passes through. */
+  /** Call it on blur. */
   markVisited: (field: FieldName) => void;
   isDirty: boolean;
 }
@@ -49,11 +49,13 @@ export function useSaleForm(sale: Sale | undefined, customerId: string | undefin
     ),
   );
 
+  // An error that typing passes through waits until the merchant has edited its field and left it.
+  const isSettled = (field: FieldName): boolean => field in changes && visitedFields.has(field);
   const errors = { ...validation.errors };
-  const isAmountUnfinished = errors.amount === 'empty' || UNFINISHED_AMOUNT.test(values.amount);
-  if (isAmountUnfinished && !visitedFields.has('amount')) delete errors.amount;
-  if (errors.name === 'empty' && !visitedFields.has('name')) delete errors.name;
-  if (errors.phone === 'invalid' && !visitedFields.has('phone')) delete errors.phone;
+  if (UNFINISHED_AMOUNT.test(values.amount) && !isSettled('amount')) delete errors.amount;
+  if (errors.amount === 'empty' && !isSettled('amount') && !('name' in changes)) delete errors.amount;
+  if (errors.name === 'empty' && !isSettled('name')) delete errors.name;
+  if (errors.phone === 'invalid' && !isSettled('phone')) delete errors.phone;
 
   return {
     ...validation,

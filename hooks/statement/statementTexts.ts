@@ -20,7 +20,7 @@ const ROWS_PER_YIELD = 100;
 const EMPTY_ROW: StatementRow = { date: '', description: '', debit: '', credit: '', balance: '' };
 
 /** The customer reads this text, so it never has a sale's note or a bank line's description. */
-export function describeEntry({ source }: StatementEntry): string {
+export function describeEntry({ source }: Pick<StatementEntry, 'source'>): string {
   switch (source.kind) {
     case 'sale': {
       const { reference } = source.sale;

@@ -13,7 +13,7 @@ import type { StatementEntry } from '@/domain/statement/statement';
 import { useCommit } from '@/hooks/useCommit';
 
 /** A sale opens its form, a transfer the matches of its month, and a payment offers its removal. */
-export function useOpenEntry(): (entry: StatementEntry) => void {
+export function useOpenEntry(): (entry: Pick<StatementEntry, 'source' | 'date'>) => void {
   const navigation = useNavigation();
   const store = useLedgerStore();
   const requestConfirmation = useConfirm();

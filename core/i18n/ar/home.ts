@@ -33,10 +33,6 @@ export const home = {
     },
     subtitle: 'أكّدها قبل أن تذكّر الزبائن',
   },
-  conflicts: {
-    title: 'مبلغ سُجّل مرتين من جوالين',
-    subtitle: 'حسبناه مرة واحدة. للمراجعة: %{transfers}',
-  },
   statement: {
     title: 'كشف البنك يصل حتى %{date}',
     subtitle: 'استورد كشفًا أحدث',

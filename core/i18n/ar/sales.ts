@@ -49,6 +49,12 @@ export const sales = {
     unpaid: 'لم يصل منها شيء بعد',
     paid: 'وصل المبلغ كاملًا',
   },
+  payment: {
+    subtitle: 'المتبقي من الفاتورة %{amount}',
+    exceedsBalance: 'الدفعة أكبر من المتبقي من الفاتورة',
+    settlesBalance: 'تسدّد الفاتورة كاملة.',
+    leavesBalance: 'يبقى من الفاتورة %{amount}.',
+  },
   edit: {
     title: 'حفظ التعديل على فاتورة لها دفعات؟',
     paymentsStay: 'تبقى الدفعات المسجّلة (%{amount}) على الفاتورة.',

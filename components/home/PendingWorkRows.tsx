@@ -8,23 +8,19 @@ import { ListRow } from '@/components/ui/ListRow';
 import { formatDate, joinCaption } from '@/core/i18n/format';
 import { t } from '@/core/i18n/translate';
 import { getBankName } from '@/domain/banks/banks';
-import { getPendingWork } from '@/domain/sales/pendingWork';
-import { useLedgerSelector } from '@/hooks/useLedgerSelector';
+import type { PendingWork } from '@/domain/sales/pendingWork';
 import { useToday } from '@/hooks/useToday';
 
-/** What can still change the balances: conflicts, suggestions and transfers after the last statement. */
-export function PendingWorkList(): ReactNode {
+/** What waits for the merchant's review, from every month. */
+export function ReviewRows({ conflicts, suggestions }: PendingWork): ReactNode {
   const navigation = useNavigation();
-  const today = useToday();
-  const { conflicts, suggestions, latestStatement } = useLedgerSelector(getPendingWork);
+  if (!conflicts && !suggestions) return null;
   return (
     <RowGroup>
       {conflicts && (
         <ListRow
-          title={t('home.conflicts.title')}
-          subtitle={t('home.conflicts.subtitle', {
-            transfers: t('common.counts.transfers', { count: conflicts.count }),
-          })}
+          title={t('review.conflicts.title')}
+          subtitle={t('review.conflicts.notice')}
           leading={<IconTile icon="alert-circle-outline" tone="danger" />}
           hasChevron
           onPress={() => navigation.navigate('Results', { period: conflicts.period, tab: 'matched' })}
@@ -39,17 +35,28 @@ export function PendingWorkList(): ReactNode {
           onPress={() => navigation.navigate('Results', { period: suggestions.period, tab: 'suggested' })}
         />
       )}
+    </RowGroup>
+  );
+}
+
+/** How far the imported statements reach: a later transfer still looks unpaid. */
+export function StatementRow({ latestStatement }: PendingWork): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  const texts = latestStatement
+    ? {
+        title: t('home.statement.title', { date: formatDate(latestStatement.endDate, today) }),
+        subtitle:
+          joinCaption(
+            getBankName(latestStatement),
+            latestStatement.endDate < today && t('home.statement.subtitle'),
+          ) || undefined,
+      }
+    : { title: t('home.statement.noneTitle'), subtitle: t('home.statement.noneSubtitle') };
+  return (
+    <RowGroup>
       <ListRow
-        title={
-          latestStatement
-            ? t('home.statement.title', { date: formatDate(latestStatement.endDate, today) })
-            : t('home.statement.noneTitle')
-        }
-        subtitle={
-          latestStatement
-            ? joinCaption(getBankName(latestStatement), t('home.statement.subtitle'))
-            : t('home.statement.noneSubtitle')
-        }
+        {...texts}
         leading={<IconTile icon={METHOD_ICONS.Bank} />}
         hasChevron
         onPress={() => navigation.navigate('Import', { kind: 'Bank' })}
