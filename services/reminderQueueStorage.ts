@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as struct from 'superstruct';
 
 import type { ReminderQueue } from '@/domain/reminders/reminderQueue';
 import type { KeyValueStorage } from '@/services/adapters/types';
@@ -7,12 +7,12 @@ import type { KeyValueStorage } from '@/services/adapters/types';
 const QUEUE_KEY = 'wislat/account/reminderQueue';
 const FORMAT_VERSION = 1;
 
-const storedQueueSchema = z.object({
-  version: z.literal(FORMAT_VERSION),
-  queue: z.object({
-    customerIds: z.array(z.string()),
-    skippedIds: z.array(z.string()),
-    startedAt: z.number(),
+const storedQueueSchema = struct.object({
+  version: struct.literal(FORMAT_VERSION),
+  queue: struct.object({
+    customerIds: struct.array(struct.string()),
+    skippedIds: struct.array(struct.string()),
+    startedAt: struct.number(),
   }),
 });
 
@@ -20,7 +20,7 @@ const storedQueueSchema = z.object({
 export async function readReminderQueue(storage: KeyValueStorage): Promise<ReminderQueue | null> {
   try {
     const [entry] = await storage.multiGet([QUEUE_KEY]);
-    return entry?.[1] ? storedQueueSchema.parse(JSON.parse(entry[1])).queue : null;
+    return entry?.[1] ? struct.create(JSON.parse(entry[1]), storedQueueSchema).queue : null;
   } catch {
     return null;
   }

@@ -1,11 +1,11 @@
-import * as z from 'zod/mini';
+import * as struct from 'superstruct';
 
 import type { TokenStore } from '@/services/adapters/types';
 import { StorageError } from '@/services/storage/storageError';
 
-const credentialSchema = z.object({ merchantId: z.string(), token: z.string() });
+const credentialSchema = struct.object({ merchantId: struct.string(), token: struct.string() });
 
-export type Credential = z.infer<typeof credentialSchema>;
+export type Credential = struct.Infer<typeof credentialSchema>;
 
 /** `session` signs requests. `deletion` is the token of an account that the server has yet to delete. */
 type CredentialName = 'session' | 'deletion';
@@ -22,7 +22,7 @@ export class Credentials {
   async read(name: CredentialName): Promise<Credential | null> {
     try {
       const text = await this.tokenStore.read(getKey(name));
-      return text === null ? null : credentialSchema.parse(JSON.parse(text));
+      return text === null ? null : struct.create(JSON.parse(text), credentialSchema);
     } catch (cause) {
       throw new StorageError('read_failed', `Reading ${getKey(name)} from the keychain failed`, { cause });
     }

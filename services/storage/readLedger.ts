@@ -1,3 +1,5 @@
+import { create } from 'superstruct';
+
 import { applyChanges, createLedger, type Ledger } from '@/domain/ledger/ledger';
 import { TABLE_NAMES, type StoredRecord } from '@/domain/ledger/records';
 import type { KeyValueStorage } from '@/services/adapters/types';
@@ -29,7 +31,7 @@ export async function readIndex(storage: KeyValueStorage): Promise<StorageIndex 
   if (index.formatVersion > FORMAT_VERSION) {
     throw new StorageError('newer_format', `formatVersion ${index.formatVersion} exceeds ${FORMAT_VERSION}`);
   }
-  return storageIndexSchema.parse(index);
+  return create(index, storageIndexSchema);
 }
 
 function parseShard(key: string, text: string | null | undefined): StoredRecord[] {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as struct from 'superstruct';
 
 import { TABLE_NAMES, type TableName } from '@/domain/ledger/records';
 
@@ -6,38 +6,41 @@ export const FORMAT_VERSION = 1;
 export const LEDGER_KEY_PREFIX = 'wislat/ledger/';
 export const INDEX_KEY = `${LEDGER_KEY_PREFIX}index`;
 
-const syncMetadataSchema = z.object({
+function mapTableNames<Value>(createValue: () => Value): Record<TableName, Value> {
+  return Object.fromEntries(TABLE_NAMES.map((name) => [name, createValue()])) as Record<TableName, Value>;
+}
+
+const syncMetadataSchema = struct.object({
   /** The account that this phone's data belongs to, or null before sign-in. */
-  account: z.nullable(z.object({ merchantId: z.string(), identity: z.string() })),
+  account: struct.nullable(struct.object({ merchantId: struct.string(), identity: struct.string() })),
   /** True once the merchant has chosen to use the app without an account. */
-  hasSkippedSignIn: z.boolean(),
+  hasSkippedSignIn: struct.boolean(),
   /** The server's opaque position in the account's changes. */
-  cursor: z.nullable(z.string()),
+  cursor: struct.nullable(struct.string()),
   /** The phone's time at the end of the last complete sync. */
-  lastSyncedAt: z.nullable(z.number()),
+  lastSyncedAt: struct.nullable(struct.number()),
   /** Server time less phone time, in milliseconds. */
-  clockOffset: z.number(),
+  clockOffset: struct.number(),
 });
 
-export const storageIndexSchema = z.object({
-  formatVersion: z.literal(FORMAT_VERSION),
+export const storageIndexSchema = struct.object({
+  formatVersion: struct.literal(FORMAT_VERSION),
   /** Increases with every write. A shard's key holds the generation that wrote it. */
-  generation: z.number(),
+  generation: struct.number(),
   /** Per table: the generation of each shard. */
-  shards: z.record(z.enum(TABLE_NAMES), z.array(z.number())),
+  shards: struct.object(mapTableNames(() => struct.array(struct.number()))),
   sync: syncMetadataSchema,
 });
 
 /** Stored in the index, so that a pulled page and its cursor are written together. */
-export type SyncMetadata = z.infer<typeof syncMetadataSchema>;
-export type StorageIndex = z.infer<typeof storageIndexSchema>;
+export type SyncMetadata = struct.Infer<typeof syncMetadataSchema>;
+export type StorageIndex = struct.Infer<typeof storageIndexSchema>;
 
 export function createEmptyIndex(generation: number): StorageIndex {
-  const shards = Object.fromEntries(TABLE_NAMES.map((tableName): [string, number[]] => [tableName, []]));
   return {
     formatVersion: FORMAT_VERSION,
     generation,
-    shards: shards as StorageIndex['shards'],
+    shards: mapTableNames(() => []),
     sync: { account: null, hasSkippedSignIn: false, cursor: null, lastSyncedAt: null, clockOffset: 0 },
   };
 }
