@@ -24,7 +24,7 @@ export type RootStackParamList = {
   ImportHistory: undefined;
 
   Reconcile: { period?: Period } | undefined;
-  Results: { period: Period; tab?: ResultsTab };
+  Results: { period: Period; tab?: ResultsTab; isAfterRun?: boolean };
   Link: LinkSource;
 
   Customer: { customerId: string };

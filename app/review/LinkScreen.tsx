@@ -18,8 +18,17 @@ export function LinkScreen({
   navigation,
   route,
 }: NativeStackScreenProps<RootStackParamList, 'Link'>): ReactNode {
-  const { sourceItem, candidates, selectedIds, preview, query, setQuery, toggleCandidate, submitLink } =
-    useManualLink(route.params);
+  const {
+    sourceItem,
+    sourceName,
+    candidates,
+    selectedIds,
+    preview,
+    query,
+    setQuery,
+    toggleCandidate,
+    submitLink,
+  } = useManualLink(route.params);
 
   if (!sourceItem) {
     return (
@@ -36,6 +45,7 @@ export function LinkScreen({
   return (
     <Screen
       title={t('review.link.title')}
+      subtitle={sourceName}
       hasList
       toolbar={
         hasCandidates && (

@@ -143,6 +143,12 @@ describe('unmatched sales', () => {
 });
 
 describe('unmatched lines', () => {
+  it('a period with nothing matched yet offers the run', async () => {
+    await renderApp({ records: { bankLines }, route: { name: 'Results', params: { period } } });
+    pressButton('طابِق');
+    expect(await screen.findByText('قارن حوالات البنك بفواتيرك')).toBeOnTheScreen();
+  });
+
   it('a card opens the whole description', async () => {
     await renderResults({ tab: 'unmatchedLines' });
     pressButton(/^حوالة /);

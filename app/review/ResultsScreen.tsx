@@ -1,11 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { CountTiles } from '@/components/review/CountTiles';
 import { ResultsEmptyState } from '@/components/review/ResultsEmptyState';
 import { ResultsList } from '@/components/review/ResultsList';
 import { ResultsListHeader } from '@/components/review/ResultsListHeader';
-import type { ReviewSheet } from '@/components/review/reviewSheet';
 import { ReviewSheetHost } from '@/components/review/ReviewSheetHost';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -18,6 +17,7 @@ import { getMonthPeriod } from '@/domain/dates';
 import type { ResultsTab } from '@/domain/review/results';
 import { useResults, type ResultsState } from '@/hooks/review/useResults';
 import { useReviewActions, type ReviewActions } from '@/hooks/review/useReviewActions';
+import { useReviewSheet } from '@/hooks/review/useReviewSheet';
 
 /** The action on all listed rows, if the list has one. */
 function renderBulkButton(state: ResultsState, actions: ReviewActions): ReactNode {
@@ -49,12 +49,15 @@ export function ResultsScreen({
   navigation,
   route,
 }: NativeStackScreenProps<RootStackParamList, 'Results'>): ReactNode {
-  const { period } = route.params;
+  const { period, isAfterRun } = route.params;
   const state = useResults(period, route.params.tab);
   const actions = useReviewActions();
-  const [sheet, showSheet] = useState<ReviewSheet | null>(null);
+  const [sheet, showSheet] = useReviewSheet();
   const { results, tab, listName, query, setQuery } = state;
   const selectTab = (newTab: ResultsTab): void => navigation.setParams({ tab: newTab });
+  const openReconcile = (): void => navigation.replace('Reconcile', { period });
+  // Home opens Results for a statement that was never matched, too.
+  const isRunDue = !isAfterRun && state.hasOnlyUnmatchedLines;
 
   return (
     <Screen
@@ -73,7 +76,7 @@ export function ResultsScreen({
             icon="git-compare-outline"
             size={22}
             label={t('review.results.runAgain')}
-            onPress={() => navigation.replace('Reconcile', { period })}
+            onPress={openReconcile}
           />
         </>
       }
@@ -90,7 +93,12 @@ export function ResultsScreen({
           )}
         </>
       }
-      footer={renderBulkButton(state, actions)}
+      footer={
+        renderBulkButton(state, actions) ??
+        (isRunDue && (
+          <Button label={t('review.reconcile.run')} icon="git-compare-outline" onPress={openReconcile} />
+        ))
+      }
     >
       <ResultsList
         results={results}

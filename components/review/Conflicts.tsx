@@ -15,7 +15,7 @@ import { Sheet } from '../ui/Sheet';
 import { LineRow, SalesRow } from './PartyRows';
 import { TagRow } from './ReasonTags';
 import { ReviewCard } from './ReviewCard';
-import type { ReviewHandlers } from './reviewSheet';
+import type { ReviewHandlers } from './reviewHandlers';
 
 export function ConflictNotice({ count, onPress }: { count: number; onPress: () => void }): ReactNode {
   return (

@@ -44,7 +44,11 @@ export function CountTiles({ results, selectedTab, onSelect }: CountTilesProps):
             aria-label={`${label} ${formatCount(count)}`}
             aria-selected={tab === selectedTab}
             onPress={() => onSelect(tab)}
-            style={[styles.tile, { backgroundColor: fill, borderColor: tab === selectedTab ? text : fill }]}
+            style={[
+              styles.tile,
+              label.includes(' ') && styles.wideTile,
+              { backgroundColor: fill, borderColor: tab === selectedTab ? text : fill },
+            ]}
           >
             <AppText
               variant={count < LONG_COUNT ? 'figure' : 'heading'}
@@ -75,6 +79,8 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADII.input,
   },
+  /** Keeps a label of two words on one line on a 320-point screen. */
+  wideTile: { flex: 1.2 },
   count: { lineHeight: 30 },
   label: { lineHeight: 18 },
 });

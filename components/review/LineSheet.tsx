@@ -20,7 +20,7 @@ import { SectionTitle } from '../ui/SectionTitle';
 import { Sheet } from '../ui/Sheet';
 import { Column, Row } from '../ui/Stack';
 import { formatRecordCaption } from './PartyRows';
-import type { ReviewHandlers } from './reviewSheet';
+import type { ReviewHandlers } from './reviewHandlers';
 
 interface SaleItemProps {
   sale: Sale;

@@ -13,7 +13,7 @@ import { Badge } from '../ui/Badge';
 import { LineRow, SalesRow } from './PartyRows';
 import { ReasonTags, TagRow } from './ReasonTags';
 import { ReviewCard, type CardAction } from './ReviewCard';
-import { getSalesSheet, type ReviewHandlers } from './reviewSheet';
+import { getSalesSheet, type ReviewHandlers } from './reviewHandlers';
 
 export const MatchedCard = memo(function MatchedCard({
   line,

@@ -15,7 +15,7 @@ import { useToday } from '@/hooks/useToday';
 import { AmountText } from '../ui/AmountText';
 import { AppText } from '../ui/AppText';
 import { DIRECTIONAL_ICONS, Icon, METHOD_ICONS } from '../ui/Icon';
-import { Row } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 
 /** What a screen reader says for a sale or a bank line. */
@@ -33,28 +33,37 @@ interface PartyRowProps {
   name: string;
   caption: string;
   amount: Agorot;
+  /** A second line of text, for a record that has its card to itself. */
+  note?: string;
   isShaded?: boolean;
   /** Opens the record's details. */
   onPress?: () => void;
 }
 
 /** The caption moves below a long name, because the merchant decides by reading the whole name. */
-function PartyRow({ kind, name, caption, amount, isShaded, onPress }: PartyRowProps): ReactNode {
+function PartyRow({ kind, name, caption, amount, note, isShaded, onPress }: PartyRowProps): ReactNode {
   const styles = useStyles();
   const style = [styles.row, isShaded && styles.shaded];
   const label = formatRecordLabel(kind, name, amount, caption);
   const content = (
     <>
       <Icon name={kind === 'sale' ? 'receipt-outline' : METHOD_ICONS.Bank} size={18} />
-      <Row style={styles.text}>
-        <AppText variant="rowTitle" numberOfLines={3} style={styles.name}>
-          {name}
-        </AppText>
-        <AppText variant="caption" color="muted">
-          {caption}
-        </AppText>
-      </Row>
-      <Row gap="xs">
+      <Column isFlexible>
+        <Row style={styles.text}>
+          <AppText variant="rowTitle" numberOfLines={3} style={styles.name}>
+            {name}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {caption}
+          </AppText>
+        </Row>
+        {note ? (
+          <AppText variant="caption" color="muted" numberOfLines={1}>
+            {note}
+          </AppText>
+        ) : null}
+      </Column>
+      <Row gap="xs" style={onPress && styles.withChevron}>
         <AmountText amount={amount} color={kind === 'line' ? 'success' : 'text'} />
         {onPress && <Icon name={DIRECTIONAL_ICONS.next} size={14} />}
       </Row>
@@ -71,7 +80,7 @@ function PartyRow({ kind, name, caption, amount, isShaded, onPress }: PartyRowPr
   );
 }
 
-type RecordRowProps = Pick<PartyRowProps, 'amount' | 'isShaded' | 'onPress'>;
+type RecordRowProps = Pick<PartyRowProps, 'amount' | 'note' | 'isShaded' | 'onPress'>;
 
 /** One sale, or several in one row. */
 export function SalesRow({ sales, ...props }: RecordRowProps & { sales: readonly Sale[] }): ReactNode {
@@ -107,11 +116,11 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingVertical: SPACING.xs,
-    paddingStart: SPACING.sm,
-    paddingEnd: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADII.input,
   },
   shaded: { backgroundColor: colors.background },
-  text: { flex: 1, flexWrap: 'wrap', alignItems: 'baseline', rowGap: 0, columnGap: SPACING.sm },
+  text: { flexWrap: 'wrap', alignItems: 'baseline', rowGap: 0, columnGap: SPACING.sm },
   name: { flexShrink: 1 },
+  withChevron: { marginEnd: -SPACING.xs },
 }));

@@ -5,7 +5,7 @@ import type { Results } from '@/domain/review/results';
 
 import { LIST_PROPS } from '../ui/Screen';
 import { MatchedCard } from './MatchedCard';
-import type { ReviewHandlers } from './reviewSheet';
+import type { ReviewHandlers } from './reviewHandlers';
 import { SuggestionCard } from './SuggestionCard';
 import { UnmatchedLineCard, UnmatchedSaleCard } from './UnmatchedCards';
 

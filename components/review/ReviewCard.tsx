@@ -72,11 +72,11 @@ const styles = StyleSheet.create({
   slot: { paddingBottom: SPACING.md },
   card: {
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.xs,
+    paddingBottom: SPACING.sm,
     paddingStart: SPACING.sm + STATUS_EDGE_WIDTH,
     paddingEnd: SPACING.sm,
   },
   statusEdge: { position: 'absolute', top: 0, bottom: 0, start: 0, width: STATUS_EDGE_WIDTH },
-  actions: { alignItems: 'stretch', paddingVertical: SPACING.xs, marginTop: SPACING.xs },
+  actions: { alignItems: 'stretch', marginTop: SPACING.sm },
   button: { flex: 1, paddingHorizontal: SPACING.xs },
 });

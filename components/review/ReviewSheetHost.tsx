@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
+import type { ReviewSheet } from '@/hooks/review/useReviewSheet';
+
 import { ConflictsSheet } from './Conflicts';
 import { LineSheet } from './LineSheet';
-import type { ReviewHandlers, ReviewSheet } from './reviewSheet';
+import type { ReviewHandlers } from './reviewHandlers';
 import { ClassifySheet, SaleSheet } from './SaleSheets';
 
 export function ReviewSheetHost({ sheet, ...handlers }: ReviewHandlers & { sheet: ReviewSheet }): ReactNode {

@@ -11,7 +11,7 @@ import { Badge } from '../ui/Badge';
 import { LineRow, SalesRow } from './PartyRows';
 import { ReasonTags, TagRow } from './ReasonTags';
 import { ReviewCard } from './ReviewCard';
-import { getSalesSheet, type ReviewHandlers } from './reviewSheet';
+import { getSalesSheet, type ReviewHandlers } from './reviewHandlers';
 
 export const SuggestionCard = memo(function SuggestionCard({
   suggestion,

@@ -1,9 +1,7 @@
 import { memo, useCallback, useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { formatInlineAmount, joinCaption } from '@/core/i18n/format';
 import { t } from '@/core/i18n/translate';
-import { SPACING } from '@/core/theme/tokens';
 import { getRemainingAmount } from '@/domain/ledger/balances';
 import type { Ledger } from '@/domain/ledger/ledger';
 import type { BankLine, Sale } from '@/domain/ledger/records';
@@ -11,18 +9,9 @@ import { isolateUserText } from '@/domain/text';
 import { usePartyName } from '@/hooks/review/usePartyNames';
 import { useLedgerSelector } from '@/hooks/useLedgerSelector';
 
-import { AppText } from '../ui/AppText';
 import { LineRow, SalesRow } from './PartyRows';
 import { ReviewCard, type CardAction } from './ReviewCard';
-import type { ReviewHandlers } from './reviewSheet';
-
-function CardNote({ text }: { text: string }): ReactNode {
-  return text === '' ? null : (
-    <AppText variant="caption" color="muted" numberOfLines={2} style={styles.note}>
-      {text}
-    </AppText>
-  );
-}
+import type { ReviewHandlers } from './reviewHandlers';
 
 function createLinkAction(onPress: () => void): CardAction {
   return { label: t('review.actions.link'), icon: 'link-outline', variant: 'tinted', onPress };
@@ -45,9 +34,11 @@ export const UnmatchedSaleCard = memo(function UnmatchedSaleCard({
         { label: t('review.actions.classify'), onPress: () => showSheet({ kind: 'classify', sale }) },
       ]}
     >
-      <SalesRow sales={sales} amount={remainingAmount} onPress={() => showSheet({ kind: 'sale', sale })} />
-      <CardNote
-        text={joinCaption(
+      <SalesRow
+        sales={sales}
+        amount={remainingAmount}
+        onPress={() => showSheet({ kind: 'sale', sale })}
+        note={joinCaption(
           remainingAmount < sale.amount &&
             t('review.card.partlyPaid', { amount: formatInlineAmount(sale.amount) }),
           sale.reference && t('review.reference', { reference: isolateUserText(sale.reference) }),
@@ -80,10 +71,12 @@ export const UnmatchedLineCard = memo(function UnmatchedLineCard({
       ];
   return (
     <ReviewCard tone={line.ignored ? 'neutral' : 'danger'} actions={cardActions}>
-      <LineRow line={line} amount={line.amount} onPress={() => showSheet({ kind: 'line', line })} />
-      <CardNote text={payerName === line.payerText ? '' : line.payerText} />
+      <LineRow
+        line={line}
+        amount={line.amount}
+        onPress={() => showSheet({ kind: 'line', line })}
+        note={payerName === line.payerText ? undefined : line.payerText}
+      />
     </ReviewCard>
   );
 });
-
-const styles = StyleSheet.create({ note: { paddingHorizontal: SPACING.sm } });

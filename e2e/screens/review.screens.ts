@@ -109,7 +109,7 @@ test('edge cases', async ({ phone }) => {
   await phone.tap('إغلاق');
   await phone.getButton(/^فاتورة شركة/).click();
   await captureScreen(phone, 'review-sale-sheet');
-  await phone.tap('ربط يدوي');
+  await phone.tap(/^ربط يدوي/);
   await phone.page.getByRole('checkbox').first().click();
   await captureScreen(phone, 'review-edge-link');
   await phone.tap('رجوع');

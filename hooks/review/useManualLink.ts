@@ -9,10 +9,13 @@ import { previewLink, type LinkPreview, type LinkSource } from '@/domain/review/
 
 import { useCommit } from '../useCommit';
 import { useLedgerSelector } from '../useLedgerSelector';
+import { getPartyName } from './usePartyNames';
 
 interface LinkView {
   /** Null if the source has nothing left to link. */
   sourceItem: LinkItem | null;
+  /** The source's customer or payer. */
+  sourceName?: string;
   /** Best first, narrowed by the search. A selected candidate is always listed. */
   candidates: LinkItem[];
   selectedIds: string[];
@@ -46,6 +49,7 @@ export function useManualLink(source: LinkSource): ManualLink {
         );
         return {
           sourceItem: choices.sourceItem,
+          sourceName: choices.sourceItem ? getPartyName(ledger, choices.sourceItem.record) : undefined,
           candidates: searchCandidates(ledger, choices.candidates, searchText, selectedIds),
           selectedIds,
           preview: previewLink(ledger, source, selectedIds),

@@ -36,7 +36,7 @@ export function useMatchingRun(): MatchingRun {
       setRunPeriod(null);
     } else if (navigation.isFocused()) {
       haptics.signalSuccess();
-      navigation.replace('Results', { period });
+      navigation.replace('Results', { period, isAfterRun: true });
     }
   }
 

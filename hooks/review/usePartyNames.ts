@@ -9,16 +9,14 @@ import { getLinePayer } from '@/domain/matching/linePayer';
 import { useLedgerSelector } from '../useLedgerSelector';
 
 /** The name of a sale's customer or of a bank line's payer. */
+export function getPartyName(ledger: Ledger, record: Sale | BankLine): string {
+  return 'customerId' in record
+    ? (getCustomer(ledger, record.customerId)?.name ?? t('review.unknownCustomer'))
+    : getLinePayer(ledger, record).displayText || t('review.line.noDescription');
+}
+
 export function usePartyName(record: Sale | BankLine): string {
-  return useLedgerSelector(
-    useCallback(
-      (ledger: Ledger) =>
-        'customerId' in record
-          ? (getCustomer(ledger, record.customerId)?.name ?? t('review.unknownCustomer'))
-          : getLinePayer(ledger, record).displayText || t('review.line.noDescription'),
-      [record],
-    ),
-  );
+  return useLedgerSelector(useCallback((ledger: Ledger) => getPartyName(ledger, record), [record]));
 }
 
 /** The customer's name if `sales` have one customer, otherwise the number of customers. */

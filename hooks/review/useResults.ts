@@ -26,6 +26,8 @@ export interface ResultsState {
   /** The strong ones among `results.suggested`. */
   strongSuggestions: Suggestion[];
   otherMonths: MonthCount[];
+  /** The period has Unmatched lines, and none that is matched or suggested. */
+  hasOnlyUnmatchedLines: boolean;
   tab: ResultsTab;
   /** The list that the tab shows: the last tab has three. */
   listName: keyof Results;
@@ -70,6 +72,8 @@ export function useResults(period: Period, requestedTab: ResultsTab | undefined)
     results,
     strongSuggestions,
     otherMonths,
+    hasOnlyUnmatchedLines:
+      allResults.unmatchedLines.length > 0 && allResults.matched.length + allResults.suggested.length === 0,
     tab,
     listName: tab === 'unmatchedLines' ? lineFilter : tab,
     query,

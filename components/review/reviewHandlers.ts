@@ -1,18 +1,11 @@
 import type { BankLine, Sale } from '@/domain/ledger/records';
 import type { ReviewActions } from '@/hooks/review/useReviewActions';
-
-/** The sheet that is open over Results. */
-export type ReviewSheet =
-  | { kind: 'line'; line: BankLine }
-  | { kind: 'sale'; sale: Sale }
-  | { kind: 'classify'; sale: Sale }
-  | { kind: 'conflicts' };
+import type { ReviewSheet, ShowSheet } from '@/hooks/review/useReviewSheet';
 
 /** What every card and sheet of Results can do. Both are stable, so that cards can be memoized. */
 export interface ReviewHandlers {
   actions: ReviewActions;
-  /** Null closes the open sheet. */
-  showSheet: (sheet: ReviewSheet | null) => void;
+  showSheet: ShowSheet;
 }
 
 /** A row that stands for several sales opens its line, whose sheet lists them. */
