@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MemoryStorage } from '@/dev/standIns/memoryStorage';
+import { buildCustomer, buildSale } from '@/dev/testing/builders';
 import { renderApp } from '@/dev/testing/renderApp';
 import { INDEX_KEY } from '@/services/storage/storageIndex';
 
@@ -22,4 +23,35 @@ test('retry opens the app once storage is readable again', async () => {
   storage.values.delete(INDEX_KEY);
   fireEvent.press(screen.getByRole('button', { name: 'حاول مرة أخرى' }));
   expect(await screen.findByRole('button', { name: 'استخدم التطبيق بدون حساب' })).toBeOnTheScreen();
+});
+
+describe('when a screen fails to render', () => {
+  const customer = buildCustomer();
+  const records = { customers: [customer], sales: [buildSale(customer)] };
+
+  async function crashSettings() {
+    // React logs the error that the boundary catches.
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const config = {
+      serverUrl: 'https://wislat.test',
+      get version() {
+        throw new Error('Simulated rendering error');
+      },
+    };
+    await renderApp({ records, adapters: { config } });
+    fireEvent.press(screen.getByRole('button', { name: 'الإعدادات' }));
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('a recovery screen appears', async () => {
+    await crashSettings();
+    expect(await screen.findByText('تعذّر عرض هذه الصفحة')).toBeOnTheScreen();
+  });
+
+  test('recovery returns to Home with the data intact', async () => {
+    await crashSettings();
+    fireEvent.press(await screen.findByRole('button', { name: 'العودة إلى الرئيسية' }));
+    expect(await screen.findAllByText(/100\.00/)).not.toHaveLength(0);
+  });
 });
