@@ -12,4 +12,14 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
 }));
 
+// The library takes Node's Buffer as proof of a full TextDecoder, but the preset installs Expo's,
+// which decodes only UTF-8. Loaded without Buffer, it runs the code that it runs on a phone.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  Object.assign(globalThis, { Buffer: undefined });
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  Object.assign(globalThis, { Buffer });
+  return library;
+});
+
 setUpTests();
