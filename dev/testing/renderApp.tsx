@@ -1,4 +1,6 @@
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
 import type { RootStackParamList } from '@/core/routes';
@@ -8,6 +10,9 @@ import { LedgerStore } from '@/services/storage/ledgerStore';
 
 import { createTestAdapters } from './testAdapters';
 import { storeSkippedSignIn } from './testStore';
+
+/** React Navigation's tab view sets state 32 ms after its first frame. */
+const TAB_SETTLE_MILLISECONDS = 60;
 
 type Route = {
   [Name in keyof RootStackParamList]: { name: Name; params?: RootStackParamList[Name] };
@@ -43,6 +48,7 @@ export async function renderApp({
   const routes = route?.name === 'Tabs' ? [route] : [{ name: 'Tabs' }, ...(route ? [route] : [])];
   render(<App adapters={adapters} initialNavigationState={{ routes }} />);
   await waitFor(() => expect(screen.queryAllByRole('button').length).toBeGreaterThan(0), { timeout: 20_000 });
+  await act(() => delay(TAB_SETTLE_MILLISECONDS));
 
   return { adapters, readStoredLedger: async () => (await LedgerStore.open(adapters)).ledger };
 }
