@@ -18,14 +18,18 @@ CHECKS = [not_a_server_error, status_code_conformance, response_schema_conforman
 schema = schemathesis.openapi.from_path(OPENAPI_PATH)
 
 
-@pytest.mark.parametrize("mode", schemathesis.GenerationMode)
-@pytest.mark.parametrize(
-    "operation", [result.ok() for result in schema.get_all_operations()], ids=lambda o: o.label
-)
-def test_generated_requests_get_documented_responses(http, engine, settings, operation, mode):
-    if mode.is_negative and not (operation.body or operation.query):
-        pytest.skip("The operation has no input to make invalid.")
+def list_operation_modes():
+    """Pair each operation with valid input and, if it takes any input, with invalid input."""
+    return [
+        pytest.param(operation, mode, id=f"{operation.label} {mode.value}")
+        for operation in (result.ok() for result in schema.get_all_operations())
+        for mode in schemathesis.GenerationMode
+        if mode.is_positive or operation.body or operation.query
+    ]
 
+
+@pytest.mark.parametrize(("operation", "mode"), list_operation_modes())
+def test_generated_requests_get_documented_responses(http, engine, settings, operation, mode):
     @hypothesis.given(operation.as_strategy(generation_mode=mode))
     @hypothesis.settings(
         max_examples=EXAMPLE_COUNT,

@@ -15,11 +15,12 @@ def test_route_requires_a_token(http, method, path):
 
 
 @pytest.mark.parametrize(
-    ("secret", "algorithm"), [("another-secret-" * 4, "HS256"), (None, "none")]
+    ("key", "algorithm"),
+    [(jwt.Key.from_secret("another-secret-" * 4, "HS256"), "HS256"), (None, "none")],
 )
-def test_token_without_the_servers_signature_is_rejected(phone, secret, algorithm):
+def test_token_without_the_servers_signature_is_rejected(phone, key, algorithm):
     payload = jwt.decode(phone.token, options={"verify_signature": False})
-    client = SyncClient(phone.http, jwt.encode(payload, secret, algorithm))
+    client = SyncClient(phone.http, jwt.encode(payload, key, algorithm))
     assert get_error(client.send_deletion()) == (401, "unauthorized")
 
 

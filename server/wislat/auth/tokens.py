@@ -16,10 +16,14 @@ class TokenClaims:
     is_expired: bool
 
 
+def load_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.token_secret.get_secret_value(), ALGORITHM)
+
+
 def create_token(merchant_id: UUID, settings: Settings) -> str:
     expires_at = datetime.now(UTC) + timedelta(days=settings.token_lifetime_days)
     payload = {"sub": str(merchant_id), "exp": expires_at}
-    return jwt.encode(payload, settings.token_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_key(settings), ALGORITHM)
 
 
 def decode_token(token: str, settings: Settings) -> TokenClaims:
@@ -27,7 +31,7 @@ def decode_token(token: str, settings: Settings) -> TokenClaims:
     try:
         payload = jwt.decode(
             token,
-            settings.token_secret.get_secret_value(),
+            load_key(settings),
             algorithms=[ALGORITHM],
             options={"require": ["sub", "exp"], "verify_exp": False},
         )
