@@ -1,16 +1,10 @@
 import { buildCustomer, buildSale } from '@/dev/testing/builders';
 
-import { expect, test, type Phone } from './support/phone';
+import { expect, test } from './support/phone';
+import { saveSale } from './support/saleSteps';
 
 const customer = buildCustomer('أحمد خليل');
 const records = { customers: [customer], sales: [buildSale(customer)] };
-
-async function saveSale(phone: Phone, amount: string, name: string) {
-  await phone.tap('بيع جديد');
-  await phone.getField('المبلغ').fill(amount);
-  await phone.getField('الزبون').fill(name);
-  await phone.tap('حفظ');
-}
 
 test('acceptance 1: a manual sale is Open in Sales and outstanding on Home', async ({ phone }) => {
   await phone.open({ isFirstLaunch: true });

@@ -1,33 +1,41 @@
-import { mapChanges } from '../ledger/changes';
+import { mapChanges, type ActionContext } from '../ledger/changes';
 import type { ChangeSet, Ledger } from '../ledger/ledger';
 import { TABLE_NAMES, type StoredRecord, type TableName } from '../ledger/records';
 
+const ROWS_PER_YIELD = 5000;
+
+interface BatchOptions extends Pick<ActionContext, 'yieldThread'> {
+  predicate: (record: StoredRecord) => boolean;
+  batchSize: number;
+}
+
 /**
- * The records that satisfy `predicate`, at most `batchSize` at a time, in one pass over the ledger.
- * Storage order puts referenced records first, and keeps each batch within few shards. The ledger
- * may change between batches.
+ * Visits the records that satisfy `predicate`, at most `batchSize` at a time, in one pass over the
+ * ledger. Storage order puts referenced records first, and keeps each batch within few shards.
+ * The ledger may change during the pass.
  */
-export function* iterateBatches(
+export async function visitBatches(
   ledger: Ledger,
-  predicate: (record: StoredRecord) => boolean,
-  batchSize: number,
-): Generator<ChangeSet> {
+  { predicate, batchSize, yieldThread }: BatchOptions,
+  visit: (batch: ChangeSet) => Promise<void>,
+): Promise<void> {
   let batch: Partial<Record<TableName, StoredRecord[]>> = {};
   let recordCount = 0;
   for (const tableName of TABLE_NAMES) {
-    const records: readonly StoredRecord[] = ledger[tableName].stored;
-    for (let rowIndex = 0; rowIndex < records.length; rowIndex += 1) {
-      const record = records[rowIndex];
-      if (!record || !predicate(record)) continue;
-      (batch[tableName] ??= []).push(record);
-      recordCount += 1;
-      if (recordCount < batchSize) continue;
-      yield batch as ChangeSet;
-      batch = {};
-      recordCount = 0;
+    const rows: readonly StoredRecord[] = ledger[tableName].stored;
+    for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_YIELD) {
+      await yieldThread();
+      for (const record of rows.slice(startIndex, startIndex + ROWS_PER_YIELD).filter(predicate)) {
+        (batch[tableName] ??= []).push(record);
+        recordCount += 1;
+        if (recordCount < batchSize) continue;
+        await visit(batch as ChangeSet);
+        batch = {};
+        recordCount = 0;
+      }
     }
   }
-  if (recordCount > 0) yield batch as ChangeSet;
+  if (recordCount > 0) await visit(batch as ChangeSet);
 }
 
 /** Records are immutable, so any change to `record` has replaced the object. */

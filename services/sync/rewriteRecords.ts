@@ -1,6 +1,6 @@
 import { mapChanges } from '@/domain/ledger/changes';
 import type { StoredRecord } from '@/domain/ledger/records';
-import { iterateBatches, selectCurrentRecords } from '@/domain/sync/batches';
+import { selectCurrentRecords, visitBatches } from '@/domain/sync/batches';
 import { isPurgeable, toTombstone } from '@/domain/sync/purge';
 import type { LedgerStore } from '@/services/storage/ledgerStore';
 import { createThreadYielder } from '@/services/yieldThread';
@@ -14,12 +14,16 @@ async function rewriteRecords(
   transform: (record: StoredRecord) => StoredRecord,
 ): Promise<void> {
   const yieldThread = createThreadYielder();
-  for (const batch of iterateBatches(store.ledger, predicate, RECORDS_PER_WRITE)) {
-    await store.commitUnstamped(({ ledger }) => ({
-      changes: mapChanges(selectCurrentRecords(ledger, batch), (records) => records.map(transform)),
-    }));
-    await yieldThread();
-  }
+  await visitBatches(
+    store.ledger,
+    { predicate, batchSize: RECORDS_PER_WRITE, yieldThread },
+    async (batch) => {
+      await store.commitUnstamped(({ ledger }) => ({
+        changes: mapChanges(selectCurrentRecords(ledger, batch), (records) => records.map(transform)),
+      }));
+      await yieldThread();
+    },
+  );
 }
 
 export function markAllPending(store: LedgerStore): Promise<void> {

@@ -1,6 +1,6 @@
 import type { ChangeSet, Ledger } from '@/domain/ledger/ledger';
 import type { StoredRecord } from '@/domain/ledger/records';
-import { iterateBatches, selectCurrentRecords } from '@/domain/sync/batches';
+import { selectCurrentRecords, visitBatches } from '@/domain/sync/batches';
 import type { Clock } from '@/services/adapters/types';
 import type { ApiClient } from '@/services/api/apiClient';
 import { hasApiErrorCode } from '@/services/api/apiError';
@@ -64,22 +64,27 @@ export class SyncRun {
 
   private async pushPendingRecords(token: string): Promise<void> {
     const { api, batchSize, isRejected, onRejected } = this.options;
-    const isUnsent = (record: StoredRecord): boolean => record.syncState === 'Pending' && !isRejected(record);
-    for (const batch of iterateBatches(this.ledger, isUnsent, batchSize)) {
-      this.assertCurrent();
-      const response = await api.pushRecords(token, {
-        since: this.metadata.cursor,
-        records: toRecordSet(batch),
-      });
-      await this.commit(this.readMetadata(response), () => {
-        const { changes, rejectedRecords } = resolvePushedRecords(
-          selectCurrentRecords(this.ledger, batch),
-          response,
-        );
-        if (rejectedRecords.size > 0) onRejected(rejectedRecords);
-        return changes;
-      });
-    }
+    const predicate = (record: StoredRecord): boolean =>
+      record.syncState === 'Pending' && !isRejected(record);
+    await visitBatches(
+      this.ledger,
+      { predicate, batchSize, yieldThread: this.yieldThread },
+      async (batch) => {
+        this.assertCurrent();
+        const response = await api.pushRecords(token, {
+          since: this.metadata.cursor,
+          records: toRecordSet(batch),
+        });
+        await this.commit(this.readMetadata(response), () => {
+          const { changes, rejectedRecords } = resolvePushedRecords(
+            selectCurrentRecords(this.ledger, batch),
+            response,
+          );
+          if (rejectedRecords.size > 0) onRejected(rejectedRecords);
+          return changes;
+        });
+      },
+    );
   }
 
   private async pullPages(token: string): Promise<void> {
