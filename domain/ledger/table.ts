@@ -6,6 +6,8 @@ import { isTombstone, type RecordMetadata, type Tombstone } from './records';
  * use. A record keeps its array index for good, and storage shards are ranges of that index.
  */
 export class Table<Row extends RecordMetadata, IndexName extends string = never> {
+  /** Increases with every write, so that a cache can depend on one table alone. */
+  revision = 0;
   private readonly rows: (Row | Tombstone)[] = [];
   private readonly rowIndexById = new Map<string, number>();
   private readonly secondaryIndexes = new Map<IndexName, Map<string, number[]>>();
@@ -54,6 +56,7 @@ export class Table<Row extends RecordMetadata, IndexName extends string = never>
     const previous = this.rows[rowIndex];
     if (!previous) this.rowIndexById.set(row.id, rowIndex);
     this.rows[rowIndex] = row;
+    this.revision += 1;
     if (this.secondaryIndexes.size > 0) this.updateSecondaryIndexes(rowIndex, previous, row);
     return previous;
   }
