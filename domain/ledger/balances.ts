@@ -72,6 +72,17 @@ export const listUnmatchedBankLines = memoizeByRevision((ledger): readonly BankL
   return unmatchedLines;
 });
 
+/** Every bank line with an unallocated amount, unordered. The cost depends on those lines only. */
+export function listUnallocatedLines(ledger: Ledger): BankLine[] {
+  const lineIds = new Set([
+    ...ledger.bankLineNetAmounts.amountsById.keys(),
+    ...ledger.conflicts.bankLineRefunds.keys(),
+  ]);
+  return [...lineIds].flatMap(
+    (id) => (getUnallocatedAmount(ledger, id) > 0 && ledger.bankLines.get(id)) || [],
+  );
+}
+
 /** Open sales, unordered, by the id of the customer who owes them after merges. */
 export const groupOpenSalesByCustomer = memoizeByRevision((ledger): ReadonlyMap<string, readonly Sale[]> =>
   groupBy(listOpenSales(ledger), (sale) => resolveCustomerId(ledger, sale.customerId)),

@@ -1,6 +1,6 @@
 import type { Ledger } from '../ledger/ledger';
 import type { BankLine, PayerAlias } from '../ledger/records';
-import { normalizeName } from '../names/normalizeName';
+import { readPayer, type Payer } from './payer/payerReader';
 
 export interface LinePayer {
   /** The value to store in `PayerAlias.normalizedPayer`. Null if the description names no payer. */
@@ -9,21 +9,22 @@ export interface LinePayer {
   displayText: string;
 }
 
-const WORDING = new Set(['', 'من', 'تحويل', 'وارده', 'ايداع', 'نقدي', 'cash', 'deposit']);
+export function getLinePayer(ledger: Ledger, line: BankLine): LinePayer {
+  const { name, keys } = readPayer(ledger, line);
+  const key = keys[0] ?? null;
+  return { key, displayText: name?.spelling ?? key ?? line.payerText };
+}
 
-export function getLinePayer(_ledger: Ledger, line: BankLine): LinePayer {
-  const words = line.payerText.match(/[\p{L}\p{M}]+/gu) ?? [];
-  const name = words.filter((word) => !WORDING.has(normalizeName(word))).join(' ');
-  return name ? { key: normalizeName(name), displayText: name } : { key: null, displayText: line.payerText };
+export function listPayerAliases(ledger: Ledger, { keys }: Payer): PayerAlias[] {
+  return keys.flatMap((key) => ledger.payerAliases.listBy('normalizedPayer', key));
 }
 
 /** The stored aliases that denote the payer of `line`, for any customer. Use it instead of comparing keys. */
 export function listLineAliases(ledger: Ledger, line: BankLine): PayerAlias[] {
-  const { key } = getLinePayer(ledger, line);
-  return key === null ? [] : ledger.payerAliases.listBy('normalizedPayer', key);
+  return listPayerAliases(ledger, readPayer(ledger, line));
 }
 
 /** The alias as text for the customer's screen. */
-export function formatPayerAlias(alias: PayerAlias): string {
-  return alias.normalizedPayer.toUpperCase();
+export function formatPayerAlias({ normalizedPayer }: PayerAlias): string {
+  return normalizedPayer.toUpperCase().replace(/(^| )(عبد(?=ال)|ابو)/g, '$1$2 ');
 }

@@ -1,15 +1,25 @@
-import { countDaysBetween, getMonth, addMonths } from '../dates';
-import { getRemainingAmount, getUnallocatedAmount, listOpenSales } from '../ledger/balances';
-import { getCustomer } from '../ledger/customerIdentity';
+import { memoize } from '../collections';
+import {
+  getRemainingAmount,
+  getUnallocatedAmount,
+  listOpenSales,
+  listUnallocatedLines,
+} from '../ledger/balances';
+import { listCustomerIds, resolveCustomerId } from '../ledger/customerIdentity';
 import type { Ledger } from '../ledger/ledger';
 import { getSettings } from '../ledger/merchant';
 import type { BankLine, Sale } from '../ledger/records';
-import { getLinePayer, listLineAliases } from './linePayer';
+import type { NameRelation } from '../names/compareNames';
+import { getDayNumber } from './debtIndex';
+import { computeScore } from './formula';
+import { comparePayerName, identifyPayer, REASONS_BY_RELATION, type Identification } from './identifyPayer';
+import { readPayer, type Payer } from './payer/payerReader';
 import type { MatchReason } from './reasons';
 
-export interface PairRating {
-  /** Integer from 0 to 100. */
+interface PairRating {
+  /** The spec's formula, from 0 to 100. */
   score: number;
+  /** Only what speaks for the pair. Empty if nothing does. */
   reasons: MatchReason[];
 }
 
@@ -21,40 +31,116 @@ export interface RankedLine extends PairRating {
   line: BankLine;
 }
 
-/** The score and reasons of one pair, for a manual link. */
-export function ratePair(ledger: Ledger, line: BankLine, sale: Sale): PairRating {
-  const customer = getCustomer(ledger, sale.customerId);
-  const payerTokens = getLinePayer(ledger, line).key?.split(' ') ?? [];
-  const customerTokens = customer?.normalizedName.split(' ') ?? [];
-  const reasons: MatchReason[] = [];
-  let similarity = 0;
-  if (listLineAliases(ledger, line).some((alias) => alias.customerId === customer?.id)) {
-    similarity = 1;
-    reasons.push('known_payer');
-  } else if (customerTokens.length > 1 && customerTokens.at(-1) === payerTokens.at(-1)) {
-    const isSameName = customerTokens[0] === payerTokens[0];
-    similarity = isSameName ? 1 : 0.5;
-    reasons.push(isSameName ? 'same_name' : 'same_family');
-  }
-  const isSameAmount = getRemainingAmount(ledger, sale.id) === getUnallocatedAmount(ledger, line.id);
+type NameRating = Pick<Identification, 'reason' | 'similarity'> | null;
+
+/** At most a third, so that with an equal amount and date the formula stays below a suggestion. */
+const PARTIAL_SIMILARITIES: Partial<Record<NameRelation, number>> = {
+  similar: 0.33,
+  given: 0.3,
+  kunya: 0.3,
+  closeRelative: 0.3,
+  family: 0.2,
+  similarFamily: 0.1,
+  namesake: 0.1,
+};
+/** Names are compared only within this many days, so that years of history add little to the cost. */
+const NAME_COMPARISON_DAY_COUNT = 62;
+/** More than the days between the first and the last date that the ledger accepts. */
+const MAXIMUM_DAY_GAP = 40_000;
+
+function rateName(
+  ledger: Ledger,
+  payer: Payer,
+  identifications: Identification[],
+  customerId: string,
+): NameRating {
+  const identification = identifications.find((other) => other.customerId === customerId);
+  if (identification) return identification;
+  const { relation } = comparePayerName(ledger, payer, customerId);
+  const similarity = PARTIAL_SIMILARITIES[relation];
+  return similarity ? { reason: REASONS_BY_RELATION[relation], similarity } : null;
+}
+
+function ratePair(nameRating: NameRating, isSameAmount: boolean, dayGap: number, window: number): PairRating {
+  const reasons: MatchReason[] = nameRating ? [nameRating.reason] : [];
   if (isSameAmount) reasons.push('same_amount');
-  const dayGap = Math.abs(countDaysBetween(sale.date, line.date));
-  const dateShare = Math.max(0, 1 - dayGap / Math.max(1, getSettings(ledger).dateWindowDays));
-  return { score: Math.round(60 * similarity + (isSameAmount ? 30 : 0) + 10 * dateShare), reasons };
+  if (dayGap === 0 && reasons.length > 0) reasons.push('same_day');
+  return {
+    score: Math.round(computeScore(nameRating?.similarity ?? 0, isSameAmount, dayGap, window)),
+    reasons,
+  };
+}
+
+/** Highest score first, then nearest date. Numeric keys sort natively, far faster than with a comparator. */
+function sortRatings<Item extends PairRating>(items: Item[], dayGaps: number[]): Item[] {
+  const keys = Float64Array.from(items, ({ score }, index) => {
+    const rank = (100 - score) * MAXIMUM_DAY_GAP + Math.abs(dayGaps[index] ?? 0);
+    return rank * items.length + index;
+  });
+  const sortedItems: Item[] = [];
+  for (const key of keys.sort()) {
+    const item = items[key % items.length];
+    if (item) sortedItems.push(item);
+  }
+  return sortedItems;
 }
 
 /** Every Open sale, best candidate for `line` first. */
 export function rankSalesForLine(ledger: Ledger, line: BankLine): RankedSale[] {
-  return listOpenSales(ledger)
-    .map((sale) => ({ sale, ...ratePair(ledger, line, sale) }))
-    .sort((first, second) => second.score - first.score);
+  const { dateWindowDays } = getSettings(ledger);
+  const amount = getUnallocatedAmount(ledger, line.id);
+  const dayNumber = getDayNumber(line.date);
+  const payer = readPayer(ledger, line);
+  const identifications = identifyPayer(ledger, payer);
+  const identifiedIds = new Set(
+    identifications.flatMap(({ customerId }) => listCustomerIds(ledger, customerId)),
+  );
+  const rateCustomer = memoize((id: string) =>
+    rateName(ledger, payer, identifications, resolveCustomerId(ledger, id)),
+  );
+
+  const dayGaps: number[] = [];
+  const rankedSales = listOpenSales(ledger).map((sale) => {
+    const dayGap = dayNumber - getDayNumber(sale.date);
+    dayGaps.push(dayGap);
+    const comparesName = Math.abs(dayGap) <= NAME_COMPARISON_DAY_COUNT || identifiedIds.has(sale.customerId);
+    const isSameAmount = getRemainingAmount(ledger, sale.id) === amount;
+    const { score, reasons } = ratePair(
+      comparesName ? rateCustomer(sale.customerId) : null,
+      isSameAmount,
+      dayGap,
+      dateWindowDays,
+    );
+    return { sale, score, reasons };
+  });
+  return sortRatings(rankedSales, dayGaps);
 }
 
 /** The lines that are not ignored and have an unallocated amount, best candidate for `sale` first. */
 export function rankLinesForSale(ledger: Ledger, sale: Sale): RankedLine[] {
-  return [-1, 0, 1, 2]
-    .flatMap((offset) => ledger.bankLines.listBy('month', addMonths(getMonth(sale.date), offset)))
-    .filter((line) => !line.ignored && getUnallocatedAmount(ledger, line.id) > 0)
-    .map((line) => ({ line, ...ratePair(ledger, line, sale) }))
-    .sort((first, second) => second.score - first.score);
+  const { dateWindowDays } = getSettings(ledger);
+  const amount = getRemainingAmount(ledger, sale.id);
+  const dayNumber = getDayNumber(sale.date);
+  const customerId = resolveCustomerId(ledger, sale.customerId);
+  const ratePayer = memoize((payer: Payer) =>
+    rateName(ledger, payer, identifyPayer(ledger, payer), customerId),
+  );
+
+  const dayGaps: number[] = [];
+  const rankedLines = listUnallocatedLines(ledger)
+    .filter((line) => !line.ignored)
+    .map((line) => {
+      const dayGap = getDayNumber(line.date) - dayNumber;
+      dayGaps.push(dayGap);
+      const comparesName = dayGap >= -dateWindowDays && dayGap <= NAME_COMPARISON_DAY_COUNT;
+      const isSameAmount = getUnallocatedAmount(ledger, line.id) === amount;
+      const { score, reasons } = ratePair(
+        comparesName ? ratePayer(readPayer(ledger, line)) : null,
+        isSameAmount,
+        dayGap,
+        dateWindowDays,
+      );
+      return { line, score, reasons };
+    });
+  return sortRatings(rankedLines, dayGaps);
 }

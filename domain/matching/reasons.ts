@@ -44,11 +44,22 @@ const IDENTIFYING_REASONS: readonly string[] = [
   'same_phone',
 ] satisfies PayerReason[];
 
-/** True if the payer's full name, alias or phone number fits this customer only. */
+/** True if the payer's full name, alias or phone number fits this customer only, and the sales cover the transfer. */
 export function isStrongSuggestion({ state, reasons }: Pick<Match, 'state' | 'reasons'>): boolean {
   return (
     state === 'Suggested' &&
     reasons.some((reason) => IDENTIFYING_REASONS.includes(reason)) &&
-    !reasons.includes('ambiguous_payer')
+    !reasons.includes('ambiguous_payer') &&
+    !reasons.includes('overpayment')
   );
+}
+
+/** The reasons of a match, in the order in which a card shows them. */
+export function listReasons(
+  payer: { reason: PayerReason; isAmbiguous: boolean },
+  paymentReasons: readonly PaymentReason[],
+): MatchReason[] {
+  return payer.isAmbiguous
+    ? [payer.reason, ...paymentReasons, 'ambiguous_payer']
+    : [payer.reason, ...paymentReasons];
 }

@@ -1,10 +1,99 @@
-import { getMonth } from '../dates';
-import { getBankLineStatus, getRemainingAmount, listCustomerSales } from '../ledger/balances';
-import { createMetadata, type ActionContext } from '../ledger/changes';
-import { deriveMatchId } from '../ledger/ids';
+import { appendToGroup, sumBy } from '../collections';
+import { addMonths, getMonth } from '../dates';
+import { compareSalesByAge, getAllocation, getBankLineStatus, getRemainingAmount } from '../ledger/balances';
+import type { ActionContext } from '../ledger/changes';
+import type { Allocation } from '../ledger/conflicts';
+import { listCustomerIds, resolveCustomerId } from '../ledger/customerIdentity';
 import type { ChangeSet, Ledger } from '../ledger/ledger';
-import type { Match } from '../ledger/records';
-import { getLinePayer } from './linePayer';
+import { getSettings } from '../ledger/merchant';
+import type { Agorot, BankLine, Match } from '../ledger/records';
+import { Assigner } from './assignment';
+import { createOpenDebt, CustomerDebts, isPayableByTransfer } from './debtIndex';
+import { createPaymentRater } from './evidence';
+import { proposeByFormula, SUGGESTION_SCORE } from './formula';
+import { removeCertainty } from './identifyPayer';
+import { forEachYielding } from './iteration';
+import { listStoredSuggestions, replaceSuggestions } from './matchChanges';
+import { listPayerLines, readPayer } from './payer/payerReader';
+import { isStrongSuggestion } from './reasons';
+import { runSuggestionPass } from './suggestionPass';
+import { compareLinesByDate, createTransferReader, type Transfer } from './transfers';
+
+/** A statement that is under review rarely reaches further from the confirmed line. A run covers the rest. */
+const MONTH_OFFSETS = [-1, 0, 1];
+
+function sumAllocation({ allocatedAmount, writeOffAmount }: Allocation): Agorot {
+  return allocatedAmount + writeOffAmount;
+}
+
+function getSaleCustomerIds(ledger: Ledger, matches: readonly Match[]): string[] {
+  return matches.flatMap(({ saleId }) => {
+    const sale = ledger.sales.get(saleId);
+    return sale ? [resolveCustomerId(ledger, sale.customerId)] : [];
+  });
+}
+
+/** The confirmed payers' other lines that still need the merchant's attention, with the payers' customers. */
+async function findOtherLines(
+  ledger: Ledger,
+  confirmedMatches: readonly Match[],
+  context: ActionContext,
+): Promise<Map<BankLine, string[]>> {
+  const confirmedLineIds = new Set(confirmedMatches.map((match) => match.bankLineId));
+  const searchKeys = new Set<string>();
+  const customerIdsByLine = new Map<BankLine, string[]>();
+  for (const match of confirmedMatches) {
+    const confirmedLine = ledger.bankLines.get(match.bankLineId);
+    const [customerId] = getSaleCustomerIds(ledger, [match]);
+    const payerKey = confirmedLine && readPayer(ledger, confirmedLine).keys[0];
+    if (!confirmedLine || !customerId || !payerKey) continue;
+    for (const month of MONTH_OFFSETS.map((offset) => addMonths(getMonth(confirmedLine.date), offset))) {
+      const searchKey = `${month} ${customerId} ${payerKey}`;
+      if (searchKeys.has(searchKey)) continue;
+      searchKeys.add(searchKey);
+      await forEachYielding(await listPayerLines(ledger, month, payerKey, context), context, (line) => {
+        if (confirmedLineIds.has(line.id) || getBankLineStatus(ledger, line) !== 'Unmatched') return;
+        if (!listStoredSuggestions(ledger, line.id).some(isStrongSuggestion)) {
+          appendToGroup(customerIdsByLine, line, customerId);
+        }
+      });
+    }
+    await context.yieldThread();
+  }
+  return customerIdsByLine;
+}
+
+/** What the customers will still owe after `confirmedMatches`, less the suggestions that stay. */
+function collectDebts(
+  ledger: Ledger,
+  customerIds: ReadonlySet<string>,
+  confirmedMatches: readonly Match[],
+  replacedLineIds: ReadonlySet<string>,
+): CustomerDebts {
+  const paidAmounts = new Map<string, Agorot>();
+  for (const match of confirmedMatches) {
+    const stored = ledger.matches.get(match.id);
+    const storedAmount = stored?.state === 'Confirmed' ? sumAllocation(getAllocation(ledger, stored)) : 0;
+    paidAmounts.set(match.saleId, (paidAmounts.get(match.saleId) ?? 0) + sumAllocation(match) - storedAmount);
+  }
+
+  const debts = new CustomerDebts();
+  const sales = [...customerIds]
+    .flatMap((customerId) => listCustomerIds(ledger, customerId))
+    .flatMap((id) => ledger.sales.listBy('customerId', id))
+    .filter((sale) => isPayableByTransfer(sale) && getRemainingAmount(ledger, sale.id) > 0);
+  for (const sale of sales.sort(compareSalesByAge)) {
+    const keptSuggestions = ledger.matches
+      .listBy('saleId', sale.id)
+      .filter((match) => match.state === 'Suggested' && !replacedLineIds.has(match.bankLineId));
+    const amount =
+      getRemainingAmount(ledger, sale.id) -
+      (paidAmounts.get(sale.id) ?? 0) -
+      sumBy(keptSuggestions, sumAllocation);
+    if (amount > 0) debts.add(createOpenDebt(ledger, sale, amount));
+  }
+  return debts;
+}
 
 /**
  * Suggests sales for the other unmatched lines of the payers whose matches `confirmation` confirms.
@@ -18,39 +107,45 @@ export async function suggestForPayer(
   const confirmedMatches = (confirmation.matches ?? []).filter(
     (match): match is Match => !match.deleted && match.state === 'Confirmed',
   );
-  const usedIds = new Set(confirmedMatches.flatMap((match) => [match.saleId, match.bankLineId]));
-  const matches: Match[] = [];
-  for (const { saleId, bankLineId } of confirmedMatches) {
-    const confirmedLine = ledger.bankLines.get(bankLineId);
-    const customerId = ledger.sales.get(saleId)?.customerId;
-    const key = confirmedLine && getLinePayer(ledger, confirmedLine).key;
-    if (!confirmedLine || !customerId || !key) continue;
-    for (const line of ledger.bankLines.listBy('month', getMonth(confirmedLine.date))) {
-      if (usedIds.has(line.id) || getBankLineStatus(ledger, line) !== 'Unmatched') continue;
-      if (ledger.matches.listBy('bankLineId', line.id).length > 0) continue;
-      if (getLinePayer(ledger, line).key !== key) continue;
-      const sale = listCustomerSales(ledger, customerId).find(
-        ({ id }) =>
-          !usedIds.has(id) &&
-          getRemainingAmount(ledger, id) === line.amount &&
-          ledger.matches.listBy('saleId', id).length === 0,
-      );
-      if (!sale) continue;
-      usedIds.add(sale.id).add(line.id);
-      matches.push({
-        ...createMetadata(deriveMatchId(sale.id, line.id)),
-        saleId: sale.id,
-        bankLineId: line.id,
-        score: 84,
-        state: 'Suggested',
-        matchedBy: 'Auto',
-        allocatedAmount: line.amount,
-        writeOffAmount: 0,
-        reasons: ['known_payer', 'same_amount'],
-        createdAt: context.now,
-      });
-    }
-    await context.yieldThread();
-  }
+  const customerIdsByLine = await findOtherLines(ledger, confirmedMatches, context);
+  if (customerIdsByLine.size === 0) return {};
+
+  const lines = [...customerIdsByLine.keys()].sort(compareLinesByDate);
+  const readTransfer = createTransferReader(ledger);
+  const transfers: Transfer[] = [];
+  // The customer of an earlier guess stays a candidate: one payer may pay for two relatives.
+  const guessedIds = new Map<Transfer, string[]>();
+  const customerIds = new Set<string>();
+  await forEachYielding(lines, context, (line) => {
+    const learned = readTransfer(line, customerIdsByLine.get(line));
+    const transfer = { ...learned, identifications: learned.identifications.map(removeCertainty) };
+    const lineGuessedIds = getSaleCustomerIds(ledger, listStoredSuggestions(ledger, line.id));
+    transfers.push(transfer);
+    guessedIds.set(transfer, lineGuessedIds);
+    for (const id of [...lineGuessedIds, ...transfer.identifications.map((other) => other.customerId)])
+      customerIds.add(id);
+  });
+
+  const replacedLineIds = new Set([
+    ...lines.map(({ id }) => id),
+    ...confirmedMatches.map((match) => match.bankLineId),
+  ]);
+  const debts = collectDebts(ledger, customerIds, confirmedMatches, replacedLineIds);
+  const settings = getSettings(ledger);
+  const assigner = new Assigner(settings.amountTolerance, context);
+  await assigner.assignGreedily(transfers, (transfer) =>
+    proposeByFormula(transfer, debts, settings, SUGGESTION_SCORE),
+  );
+  const input = {
+    debts,
+    findCustomerIds: (transfer: Transfer) => guessedIds.get(transfer) ?? [],
+    hasPayer: () => false,
+    ratePayment: createPaymentRater(lines),
+  };
+  await runSuggestionPass(ledger, transfers, assigner, input, context);
+
+  const matches = transfers.flatMap((transfer) =>
+    replaceSuggestions(ledger, transfer.line.id, assigner.assignments.get(transfer), context.now),
+  );
   return { matches };
 }

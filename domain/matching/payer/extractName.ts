@@ -1,0 +1,127 @@
+import { compareNames, removeTitle, type CustomerName } from '../../names/compareNames';
+import type { NameIndex } from '../../names/nameIndex';
+import type { NameWord } from '../../names/nameWord';
+import type { Token } from '../../names/tokenize';
+import type { Description, Phrase } from './description';
+import { removeWording, type Wording } from './wording';
+
+export interface PayerName {
+  words: NameWord[];
+  /** In the statement's own spelling. */
+  spelling: string;
+  /** True if another phrase of the description could be the payer instead. */
+  hasRival: boolean;
+  /** True if it follows «من» or the like, or holds a word of some customer's name. Otherwise it may be wording. */
+  isLikelyName: boolean;
+  /**
+   * The alias key, then the keys that the same description gives where less wording is known.
+   * Empty for a single word, which many people share.
+   */
+  keys: string[];
+}
+
+export interface ExtractionModel {
+  wording: Wording;
+  nameIndex: NameIndex;
+  businessName: CustomerName;
+}
+
+interface Candidate extends Phrase {
+  /** How many of its words some customer's name holds. */
+  knownWordCount: number;
+  /** True if it follows «من» or the like, and holds a name. */
+  isIntroduced: boolean;
+  isCustomerName: boolean;
+}
+
+function createCandidate(phrase: Phrase, nameIndex: NameIndex): Candidate {
+  const words = removeTitle(phrase.words);
+  const knownWordCount = words.filter((word) => nameIndex.isKnownWord(word)).length;
+  return {
+    tokens: phrase.tokens,
+    introduction: phrase.introduction,
+    words,
+    start: phrase.start + phrase.words.length - words.length,
+    knownWordCount,
+    isIntroduced: phrase.introduction === 'origin' && words.length > 1 && knownWordCount > 0,
+    isCustomerName: knownWordCount > 1 && nameIndex.findIds(words).size > 0,
+  };
+}
+
+function isMerchantOrMemo({ introduction, start, words }: Phrase, businessName: CustomerName): boolean {
+  if (introduction === 'origin') return false;
+  if (introduction === 'other' && start === 0) return true;
+  const { relation } = compareNames(words, businessName);
+  return relation === 'same' || relation === 'sound';
+}
+
+/** The likeliest payer first. */
+function compareCandidates(first: Candidate, second: Candidate): number {
+  return (
+    Number(second.isIntroduced) - Number(first.isIntroduced) ||
+    Number(second.isCustomerName) - Number(first.isCustomerName) ||
+    Number(second.words.length > 1) - Number(first.words.length > 1) ||
+    second.knownWordCount - first.knownWordCount ||
+    Number(second.introduction === 'origin') - Number(first.introduction === 'origin')
+  );
+}
+
+function toKey(tokens: readonly Token[]): string {
+  return tokens.map(({ word }) => word.text).join(' ');
+}
+
+function listTokens({ tokens, start, words }: Phrase): Token[] {
+  return tokens.slice(start, start + words.length);
+}
+
+function getSpelling(phrase: Phrase): string {
+  return listTokens(phrase)
+    .map((token) => token.spelling)
+    .join(' ');
+}
+
+/** The phrase's key with none, some or all of the removed wording put back. */
+function listWiderKeys({ tokens, start, words }: Phrase): string[] {
+  const keys: string[] = [];
+  for (let first = start; first >= 0; first -= 1) {
+    for (let end = start + words.length; end <= tokens.length; end += 1)
+      keys.push(toKey(tokens.slice(first, end)));
+  }
+  return keys;
+}
+
+/** The key of a guess holds every phrase that could be the payer, so the merchant's name is never learned alone. */
+function getGuessKey(phrases: readonly Phrase[]): string {
+  return toKey(phrases.filter(({ words }) => words.length > 1).flatMap(listTokens));
+}
+
+function listKeys(best: Phrase, guesses: Phrase[], allPhrases: Phrase[]): string[] {
+  if (best.words.length < 2) return [];
+  const keys = [...(guesses.length > 1 ? [getGuessKey(guesses)] : []), ...listWiderKeys(best)];
+  if (allPhrases.length > 1)
+    keys.push(getGuessKey(allPhrases.filter(({ introduction }) => introduction !== 'other')));
+  return keys.length > 1 ? [...new Set(keys)] : keys;
+}
+
+/** Null if the description names no payer. */
+export function extractName(
+  { phrases, mentionsCash }: Description,
+  model: ExtractionModel,
+): PayerName | null {
+  const candidates = removeWording(phrases, model.wording)
+    .filter((phrase) => !isMerchantOrMemo(phrase, model.businessName))
+    .map((phrase) => createCandidate(phrase, model.nameIndex));
+  const [best] = candidates.length > 1 ? [...candidates].sort(compareCandidates) : candidates;
+  if (!best || (mentionsCash && best.introduction !== 'origin' && best.knownWordCount < 2)) return null;
+
+  const guesses = best.isIntroduced
+    ? [best]
+    : candidates.filter((other) => other === best || other.words.length > 1);
+  return {
+    words: best.words,
+    spelling: best.isCustomerName ? getSpelling(best) : guesses.map(getSpelling).join(' / '),
+    hasRival: guesses.some((other) => other !== best && other.knownWordCount > 0),
+    isLikelyName: best.introduction === 'origin' || best.knownWordCount > 0,
+    keys: listKeys(best, guesses, phrases),
+  };
+}

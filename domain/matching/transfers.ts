@@ -1,0 +1,71 @@
+import { compareStrings, memoize } from '../collections';
+import { getMonth } from '../dates';
+import { resolveCustomerId } from '../ledger/customerIdentity';
+import type { Ledger } from '../ledger/ledger';
+import type { Agorot, BankLine } from '../ledger/records';
+import { getDayNumber, type OpenDebt } from './debtIndex';
+import { identifyPayer, markAmbiguous, type Identification } from './identifyPayer';
+import { getPayerReader, type Payer } from './payer/payerReader';
+
+/** A bank line with what the matcher knows about it. */
+export interface Transfer {
+  line: BankLine;
+  amount: Agorot;
+  dayNumber: number;
+  payer: Payer;
+  identifications: readonly Identification[];
+  /** The sales that the merchant rejected for this line, and their customers. */
+  rejectedSaleIds: readonly string[];
+  rejectedCustomerIds: readonly string[];
+}
+
+/** A rejection may mean the wrong customer, so their other sales are only suggested for that line. */
+function doubtRejectedCustomers(identifications: Identification[], customerIds: string[]): Identification[] {
+  if (customerIds.length === 0) return identifications;
+  return identifications.map((identification) =>
+    customerIds.includes(identification.customerId) ? markAmbiguous(identification) : identification,
+  );
+}
+
+/** `learnedCustomerIds` are the customers for whom the payer's alias is about to be stored. */
+type TransferReader = (line: BankLine, learnedCustomerIds?: readonly string[]) => Transfer;
+
+/** Oldest first, in the same order on every phone. */
+export function compareLinesByDate(first: BankLine, second: BankLine): number {
+  return compareStrings(first.date, second.date) || compareStrings(first.id, second.id);
+}
+
+/** The result caches what it learns about each payer, so use it for one revision of `ledger` only. */
+export function createTransferReader(ledger: Ledger): TransferReader {
+  const getReader = memoize((date: string) => getPayerReader(ledger, getMonth(date)));
+  const identify = memoize((payer: Payer) => identifyPayer(ledger, payer));
+  return (line, learnedCustomerIds) => {
+    const payer = getReader(line.date)(line);
+    const identifications = learnedCustomerIds
+      ? identifyPayer(ledger, payer, learnedCustomerIds)
+      : identify(payer);
+    const rejectedSaleIds: string[] = [];
+    const rejectedCustomerIds: string[] = [];
+    for (const { state, saleId } of ledger.matches.listBy('bankLineId', line.id)) {
+      if (state !== 'Rejected') continue;
+      rejectedSaleIds.push(saleId);
+      const sale = ledger.sales.get(saleId);
+      if (sale) rejectedCustomerIds.push(resolveCustomerId(ledger, sale.customerId));
+    }
+    return {
+      line,
+      amount: line.amount,
+      dayNumber: getDayNumber(line.date),
+      payer,
+      identifications: doubtRejectedCustomers(identifications, rejectedCustomerIds),
+      rejectedSaleIds,
+      rejectedCustomerIds,
+    };
+  };
+}
+
+export function removeRejectedDebts(debts: OpenDebt[], { rejectedSaleIds }: Transfer): OpenDebt[] {
+  return rejectedSaleIds.length === 0
+    ? debts
+    : debts.filter(({ sale }) => !rejectedSaleIds.includes(sale.id));
+}
