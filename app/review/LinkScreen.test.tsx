@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBankLine, buildCustomer, buildSale } from '@/dev/testing/builders';
 import { renderApp } from '@/dev/testing/renderApp';
+import { buildSuggestedMatch } from '@/dev/testing/reviewScenario';
 import { getCustomerBalance } from '@/domain/ledger/balances';
 
 // Lists render on timers, which must fire inside act().
@@ -61,6 +62,14 @@ test('a selected row stays listed while searching for another', async () => {
   selectRows(/150\.00/);
   fireEvent.changeText(screen.getByLabelText('ابحث بالاسم أو المبلغ'), 'سامي');
   expect(screen.getAllByRole('checkbox')).toHaveLength(2);
+});
+
+test('a sale that is suggested for another line says so', async () => {
+  const matches = [buildSuggestedMatch(samiSale, halves[0]), buildSuggestedMatch(sales[1], line)];
+  await renderLink({ kind: 'line', id: line.id }, { ...records, matches });
+  expect(screen.getByRole('checkbox', { name: /سامي/ })).toContainElement(
+    screen.getByText('مقترحة لحوالة أخرى'),
+  );
 });
 
 test('with no open sale it offers to record or import one', async () => {

@@ -65,6 +65,7 @@ export function LinkScreen({
         renderItem={({ item, index }) => (
           <LinkCandidateRow
             item={item}
+            sourceId={route.params.id}
             isSelected={selectedIds.includes(item.record.id)}
             isUnused={preview.unusedIds.includes(item.record.id)}
             isFirst={index === 0}

@@ -163,12 +163,12 @@ describe('unmatched lines', () => {
   it('ignoring one moves it to the ignored lines', async () => {
     await renderResults({ tab: 'unmatchedLines' });
     pressButton('تجاهل');
-    expect(await screen.findByRole('button', { name: 'متجاهَلة 1' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'متجاهلة 1' })).toBeOnTheScreen();
   });
 
   it('an ignored one can be restored', async () => {
     await renderResults({ tab: 'unmatchedLines', changes: { bankLines: [{ ...openLine, ignored: true }] } });
-    pressButton('متجاهَلة 1');
+    pressButton('متجاهلة 1');
     pressButton('استرجاع');
     expect(await findTab('حوالات معلّقة 1')).toBeOnTheScreen();
   });

@@ -1,9 +1,13 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 
+import { joinCaption } from '@/core/i18n/format';
 import { t } from '@/core/i18n/translate';
+import type { Tone } from '@/core/theme/tokens';
+import type { Ledger } from '@/domain/ledger/ledger';
 import type { MatchReason } from '@/domain/matching/reasons';
-import type { LinkItem } from '@/domain/review/linkCandidates';
+import { isSuggestedElsewhere, type LinkItem } from '@/domain/review/linkCandidates';
 import { usePartyName } from '@/hooks/review/usePartyNames';
+import { useLedgerSelector } from '@/hooks/useLedgerSelector';
 import { useToday } from '@/hooks/useToday';
 
 import { AmountText } from '../ui/AmountText';
@@ -29,6 +33,7 @@ const EVIDENCE_REASONS: readonly MatchReason[] = [
 
 interface LinkCandidateRowProps {
   item: LinkItem;
+  sourceId: string;
   isSelected: boolean;
   /** Selected, but the amounts do not reach it. */
   isUnused: boolean;
@@ -38,35 +43,48 @@ interface LinkCandidateRowProps {
 }
 
 export const LinkCandidateRow = memo(function LinkCandidateRow({
-  item: { record, openAmount, reasons, kind },
+  item,
+  sourceId,
   isSelected,
   isUnused,
   onToggle,
   ...position
 }: LinkCandidateRowProps): ReactNode {
+  const { kind, record, openAmount, reasons } = item;
   const today = useToday();
   const name = usePartyName(record);
+  const hasOtherSuggestion = useLedgerSelector(
+    useCallback((ledger: Ledger) => isSuggestedElsewhere(ledger, item, sourceId), [item, sourceId]),
+  );
   const caption = formatRecordCaption(record, today);
-  const evidence = reasons.filter((reason) => EVIDENCE_REASONS.includes(reason));
+  const tags: { label: string; tone?: Tone }[] = reasons
+    .filter((reason) => EVIDENCE_REASONS.includes(reason))
+    .map((reason) => ({ label: t(`review.reasons.${reason}`) }));
+  if (hasOtherSuggestion) tags.push({ label: t(`review.link.suggestedElsewhere.${kind}`), tone: 'warning' });
+  if (isUnused) tags.push({ label: t('review.link.unused'), tone: 'danger' });
+
   return (
     <RowGroupItem {...position}>
       <ListRow
         role="checkbox"
         aria-checked={isSelected}
-        aria-label={formatRecordLabel(kind, name, openAmount, caption)}
+        aria-label={formatRecordLabel(
+          kind,
+          name,
+          openAmount,
+          joinCaption(caption, ...tags.map(({ label }) => label)),
+        )}
         title={name}
         subtitle={
           <>
             <AppText variant="caption" color="muted" numberOfLines={2}>
               {caption}
             </AppText>
-            {(isUnused || evidence.length > 0) && (
+            {tags.length > 0 && (
               <TagRow>
-                {isUnused ? (
-                  <Badge tone="danger" label={t('review.link.unused')} />
-                ) : (
-                  evidence.map((reason) => <Badge key={reason} label={t(`review.reasons.${reason}`)} />)
-                )}
+                {tags.map((tag) => (
+                  <Badge key={tag.label} {...tag} />
+                ))}
               </TagRow>
             )}
           </>

@@ -49,14 +49,14 @@ function PartyRow({ kind, name, caption, amount, note, isShaded, onPress }: Part
     <>
       <Icon name={kind === 'sale' ? 'receipt-outline' : METHOD_ICONS.Bank} size={18} />
       <Column isFlexible>
-        <Row style={styles.text}>
+        <View style={styles.text}>
           <AppText variant="rowTitle" numberOfLines={3} style={styles.name}>
             {name}
           </AppText>
           <AppText variant="caption" color="muted">
             {caption}
           </AppText>
-        </Row>
+        </View>
         {note ? (
           <AppText variant="caption" color="muted" numberOfLines={1}>
             {note}
@@ -120,7 +120,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADII.input,
   },
   shaded: { backgroundColor: colors.background },
-  text: { flexWrap: 'wrap', alignItems: 'baseline', rowGap: 0, columnGap: SPACING.sm },
+  text: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   name: { flexShrink: 1 },
   withChevron: { marginEnd: -SPACING.xs },
 }));

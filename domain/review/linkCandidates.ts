@@ -5,6 +5,7 @@ import { rankLinesForSale, rankSalesForLine } from '../matching/ranking';
 import type { MatchReason } from '../matching/reasons';
 import type { LinkSource } from './linkSelection';
 import { createReviewFilter } from './reviewSearch';
+import { getPendingSuggestion } from './suggestions';
 
 /** A sale or a bank line on either side of a manual link. */
 export type LinkItem = ({ kind: 'sale'; record: Sale } | { kind: 'line'; record: BankLine }) & {
@@ -49,6 +50,18 @@ export function getLinkChoices(ledger: Ledger, source: LinkSource): LinkChoices 
           toSaleItem(ledger, sale, reasons),
         );
   return { sourceItem, candidates };
+}
+
+/** True if a pending suggestion pairs `candidate` with another record than the source `sourceId`. */
+export function isSuggestedElsewhere(ledger: Ledger, candidate: LinkItem, sourceId: string): boolean {
+  return ledger.matches
+    .listBy(candidate.kind === 'sale' ? 'saleId' : 'bankLineId', candidate.record.id)
+    .some(
+      (match) =>
+        match.saleId !== sourceId &&
+        match.bankLineId !== sourceId &&
+        getPendingSuggestion(ledger, match.bankLineId)?.matches.includes(match),
+    );
 }
 
 /** Keeps `selectedIds` whatever the query, so that the running sum has no hidden part. */
