@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/Card';
 import { Icon, METHOD_ICONS } from '@/components/ui/Icon';
@@ -7,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { t } from '@/core/i18n/translate';
+import { SPACING } from '@/core/theme/tokens';
 import { listBanks, type BankIdentity } from '@/domain/banks/banks';
 import { identifyBank, type BankSpellings } from '@/domain/banks/recognizeBank';
 import { LIMITS } from '@/domain/ledger/limits';
@@ -35,25 +37,27 @@ export function BankSheet({ bank, spellings, onSelect, onClose }: BankSheetProps
       title={t('imports.bank.title')}
       onClose={onClose}
       footer={
-        <TextField
-          label={t('imports.bank.otherName')}
-          placeholder={t('imports.bank.otherPlaceholder')}
-          value={typedName}
-          onChangeText={setTypedName}
-          maxLength={LIMITS.nameLength}
-          returnKeyType="done"
-          onSubmitEditing={submitTypedName}
-          trailing={
-            typedName.trim() !== '' && (
-              <IconButton
-                icon="checkmark-circle"
-                color="primary"
-                label={t('common.save')}
-                onPress={submitTypedName}
-              />
-            )
-          }
-        />
+        <View style={styles.footer}>
+          <TextField
+            label={t('imports.bank.otherName')}
+            placeholder={t('imports.bank.otherPlaceholder')}
+            value={typedName}
+            onChangeText={setTypedName}
+            maxLength={LIMITS.nameLength}
+            returnKeyType="done"
+            onSubmitEditing={submitTypedName}
+            trailing={
+              typedName.trim() !== '' && (
+                <IconButton
+                  icon="checkmark-circle"
+                  color="primary"
+                  label={t('common.save')}
+                  onPress={submitTypedName}
+                />
+              )
+            }
+          />
+        </View>
       }
     >
       <RowGroup>
@@ -72,3 +76,5 @@ export function BankSheet({ bank, spellings, onSelect, onClose }: BankSheetProps
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ footer: { paddingTop: SPACING.md } });

@@ -65,6 +65,7 @@ function listOptions(review: ImportReview): { name: SettingName; label: string; 
         ? t('imports.mapping.noHeader')
         : t('imports.rowNumber', { number: headerRowIndex + 1 }),
     dateOrder: t(`imports.mapping.${plan.ok ? plan.value.table.dateFormat.order : 'automatic'}`),
+    fillsBlankDates: t(`imports.mapping.${settings.fillsBlankDates ? 'fillDate' : 'skipRow'}`),
     decimalSeparator: t(`imports.mapping.${separatorName ?? 'automatic'}`),
   };
   return (Object.entries(values) as [keyof typeof values, string][]).map(([name, value]) => ({

@@ -23,6 +23,7 @@ import type { ImportFlow, ImportStep } from '@/hooks/imports/useImportFlow';
 import { useLedgerSelector } from '@/hooks/useLedgerSelector';
 
 import { KIND_ICONS } from './kindIcons';
+import { SkipBreakdown } from './SkipBreakdown';
 import { SkippedRowList } from './SkippedRowList';
 import { StepIndicator } from './StepIndicator';
 
@@ -46,7 +47,8 @@ function ResultCard({ summary, caption }: { summary: ImportSummary; caption: str
             skipped: formatCount(skippedRows.length),
           })}
         </AppText>
-      </Column>
+        {skippedRows.length > 0 && <SkipBreakdown skippedRows={skippedRows} isCentered />}
+      </Column>{' '}
       {hasImported && (
         <Column style={styles.total}>
           <AmountText amount={importedTotal} variant="hero" isCentered />
@@ -121,7 +123,9 @@ export function ResultStep({
         header={
           <Column gap="md">
             <ResultCard summary={summary} caption={filePeriod && formatPeriod(filePeriod)} />
-            {!canReconcile && <Notice message={t(`imports.result.otherMissing.${otherKind}`)} />}
+            <Notice
+              message={t(canReconcile ? 'imports.result.ready' : `imports.result.otherMissing.${otherKind}`)}
+            />
             {nextSheetIndex !== undefined && (
               <Button
                 variant="tinted"

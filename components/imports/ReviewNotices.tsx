@@ -12,6 +12,7 @@ import {
   type ImportPlan,
 } from '@/domain/import/plan/planImport';
 import { isRoutineSkip } from '@/domain/import/rows/parsedRows';
+import type { ImportSettings } from '@/domain/import/settings';
 import { isolateUserText } from '@/domain/text';
 import { getSheetName, type ImportReview } from '@/hooks/imports/importReview';
 
@@ -21,8 +22,10 @@ export type ReviewSheetName = SettingName | 'skippedRows' | 'probableDuplicates'
 
 interface ReviewNotice {
   tone: Tone;
+  title?: string;
   message: string;
-  action?: { label: string; sheetName: ReviewSheetName };
+  /** Opens a sheet, or applies settings at once. */
+  action?: { label: string; target: ReviewSheetName | Partial<ImportSettings> };
 }
 
 const LISTED_ROW_COUNT = 5;
@@ -40,9 +43,11 @@ function formatRowNumbers(rowNumbers: readonly number[]): string {
 function getDateNotice({ dateFormat, period, settings }: ParsedTable): ReviewNotice | false {
   if (dateFormat.hasSwappedSerials) return { tone: 'info', message: t('imports.notices.swappedDates') };
   if (settings.dateOrder !== null) return false;
-  const action = { label: t('imports.notices.changeDateOrder'), sheetName: 'dateOrder' } as const;
-  if (dateFormat.order === 'monthFirst')
-    return { tone: 'info', message: t('imports.notices.monthFirst'), action };
+  const action = { label: t('imports.notices.changeDateOrder'), target: 'dateOrder' } as const;
+  if (dateFormat.order !== 'dayFirst') {
+    const order = t(`imports.mapping.${dateFormat.order}`);
+    return { tone: 'info', message: t('imports.notices.dateOrder', { order }), action };
+  }
   const isScattered =
     period !== null && countDaysBetween(period.startDate, period.endDate) > USUAL_PERIOD_DAY_COUNT;
   return (
@@ -52,7 +57,7 @@ function getDateNotice({ dateFormat, period, settings }: ParsedTable): ReviewNot
 }
 
 function listRowNotices(plan: ImportPlan): (ReviewNotice | false)[] {
-  const { skippedRows } = plan.table;
+  const { skippedRows, settings } = plan.table;
   const problemRows = skippedRows.filter(({ reason }) => !isRoutineSkip(reason));
   const ambiguousCount = problemRows.filter(({ reason }) => reason === 'ambiguous_amount').length;
   const probableCount = listProbableDuplicates(plan).length;
@@ -63,17 +68,25 @@ function listRowNotices(plan: ImportPlan): (ReviewNotice | false)[] {
     ambiguousCount > 0 && {
       tone: 'warning',
       message: t('imports.notices.ambiguousAmounts'),
-      action: { label: t('imports.notices.chooseSeparator'), sheetName: 'decimalSeparator' },
+      action: { label: t('imports.notices.chooseSeparator'), target: 'decimalSeparator' },
     },
+    !settings.fillsBlankDates &&
+      problemRows.some(({ reason }) => reason === 'missing_date') && {
+        tone: 'warning',
+        message: t('imports.notices.missingDates'),
+        action: { label: t('imports.notices.fillDates'), target: { fillsBlankDates: true } },
+      },
     problemRows.length > ambiguousCount && {
       tone: 'warning',
-      message: t('imports.notices.problems', { count: problemRows.length - ambiguousCount }),
-      action: { label: t('imports.review.showSkipped'), sheetName: 'skippedRows' },
+      title: t('imports.notices.problemsTitle', { count: problemRows.length - ambiguousCount }),
+      message: t('imports.notices.problems'),
+      action: { label: t('imports.review.showSkipped'), target: 'skippedRows' },
     },
     probableCount > 0 && {
       tone: 'warning',
-      message: t('imports.notices.probable', { count: probableCount }),
-      action: { label: t('imports.notices.chooseProbable'), sheetName: 'probableDuplicates' },
+      title: t('imports.notices.probableTitle', { rows: t('imports.rowCount', { count: probableCount }) }),
+      message: t('imports.notices.probable'),
+      action: { label: t('imports.notices.chooseProbable'), target: 'probableDuplicates' },
     },
   ];
 }
@@ -103,7 +116,7 @@ function listNotices(review: ImportReview): ReviewNotice[] {
       message: t('imports.notices.otherSheets', {
         name: isolateUserText(getSheetName(review, settings.sheetIndex)),
       }),
-      action: { label: t('imports.notices.changeSheet'), sheetName: 'sheet' },
+      action: { label: t('imports.notices.changeSheet'), target: 'sheet' },
     },
     ...(plan.ok
       ? [getDateNotice(plan.value.table), ...listRowNotices(plan.value), ...listCustomerNotices(plan.value)]
@@ -115,19 +128,22 @@ function listNotices(review: ImportReview): ReviewNotice[] {
 interface ReviewNoticesProps {
   review: ImportReview;
   onOpenSheet: (name: ReviewSheetName) => void;
+  onChangeSettings: (changes: Partial<ImportSettings>) => unknown;
 }
 
 /** Each assumption that the import makes and each thing that it leaves out, with a way to change it. */
-export function ReviewNotices({ review, onOpenSheet }: ReviewNoticesProps): ReactNode {
+export function ReviewNotices({ review, onOpenSheet, onChangeSettings }: ReviewNoticesProps): ReactNode {
   const notices = useMemo(() => listNotices(review), [review]);
-  return notices.map(({ tone, message, action }) => (
-    <Notice key={message} tone={tone} message={message}>
+  return notices.map(({ action, ...notice }) => (
+    <Notice key={notice.message} {...notice}>
       {action && (
         <Button
           isCompact
           variant="outlined"
           label={action.label}
-          onPress={() => onOpenSheet(action.sheetName)}
+          onPress={() =>
+            typeof action.target === 'string' ? onOpenSheet(action.target) : onChangeSettings(action.target)
+          }
         />
       )}
     </Notice>

@@ -108,7 +108,11 @@ export function ReviewStep({ flow, review }: { flow: ImportFlow; review: ImportR
       {summary && (
         <CountTiles kind={source.kind} summary={summary} onShowSkipped={() => openSheet('skippedRows')} />
       )}
-      <ReviewNotices review={review} onOpenSheet={openSheet} />
+      <ReviewNotices
+        review={review}
+        onOpenSheet={openSheet}
+        onChangeSettings={(changes) => !flow.isBusy && flow.changeSettings(review, changes)}
+      />
       <SectionTitle title={t('imports.review.columns')} />
       <MappingCard review={review} onEdit={openSheet} />
       <RowPreview review={review} summary={summary} />

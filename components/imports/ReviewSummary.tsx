@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { AmountText } from '@/components/ui/AmountText';
 import { AppText } from '@/components/ui/AppText';
@@ -14,12 +14,13 @@ import { createStyles } from '@/core/theme/createStyles';
 import { getBank, type BankIdentity } from '@/domain/banks/banks';
 import { getTableBank } from '@/domain/import/plan/importChanges';
 import type { ImportSummary } from '@/domain/import/plan/planImport';
-import { groupSkippedRows } from '@/domain/import/review';
+
 import type { ImportKind } from '@/domain/ledger/records';
 import { formatCount, isolateUserText } from '@/domain/text';
 import type { ImportReview } from '@/hooks/imports/importReview';
 
 import { KIND_ICONS } from './kindIcons';
+import { SkipBreakdown } from './SkipBreakdown';
 
 function formatBank({ bankCode, bankName }: BankIdentity): string | undefined {
   return (
@@ -47,10 +48,7 @@ export function AccountStrip({
       <ListRow
         leading={<IconTile icon={KIND_ICONS[source.kind]} size={44} />}
         title={source.kind === 'Bank' ? bankTitle : t('imports.kinds.Sales')}
-        subtitle={
-          joinCaption(table?.period && formatPeriod(table.period), rowCount && `\u200f${rowCount}`) ||
-          undefined
-        }
+        subtitle={joinCaption(table?.period && formatPeriod(table.period), rowCount) || undefined}
         trailing={
           source.kind === 'Bank' && (
             <Button
@@ -76,7 +74,7 @@ interface CountTilesProps {
 export function CountTiles({ kind, summary, onShowSkipped }: CountTilesProps): ReactNode {
   const styles = useStyles();
   const { importedRows, importedTotal, skippedRows } = summary;
-  const groups = useMemo(() => groupSkippedRows(skippedRows), [skippedRows]);
+
   const hasSkipped = skippedRows.length > 0;
   const color = importedRows.length > 0 ? 'success' : 'muted';
   return (
@@ -102,11 +100,7 @@ export function CountTiles({ kind, summary, onShowSkipped }: CountTilesProps): R
           {hasSkipped && <Icon name={DIRECTIONAL_ICONS.next} size={16} />}
         </Row>
         <AppText variant="title">{formatCount(skippedRows.length)}</AppText>
-        <AppText variant="caption" color="muted" numberOfLines={2}>
-          {groups
-            .map(([reason, rows]) => `${formatCount(rows.length)}\u00a0${t(`imports.reasons.${reason}`)}`)
-            .join(t('imports.notices.listSeparator'))}
-        </AppText>
+        <SkipBreakdown skippedRows={skippedRows} />
       </Card>
     </Row>
   );

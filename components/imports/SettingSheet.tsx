@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { t } from '@/core/i18n/translate';
 import type { DecimalSeparator } from '@/domain/import/cells/amounts';
+import { DATE_ORDERS } from '@/domain/import/cells/dates';
 import { assignColumn, type ImportField } from '@/domain/import/layout/fields';
 import { getSheet, listLeadingRowIndexes, proposeLayoutAt } from '@/domain/import/layout/findTable';
 import { describeColumns } from '@/domain/import/review';
@@ -14,7 +15,8 @@ import { BankSheet } from './BankSheet';
 import { formatCells, formatColumnName } from './columnTexts';
 
 /** A setting of the review that has its own sheet. */
-export type SettingName = ImportField | 'fileBank' | 'sheet' | 'headerRow' | 'dateOrder' | 'decimalSeparator';
+export type SettingName =
+  ImportField | 'fileBank' | 'sheet' | 'headerRow' | 'dateOrder' | 'fillsBlankDates' | 'decimalSeparator';
 
 const MINIMUM_HEADER_OPTION_COUNT = 30;
 
@@ -77,8 +79,7 @@ function HeaderRowChoice({ review: { source, settings }, onChange, onClose }: Ch
 
 export function SettingSheet({ name, flow, review, onClose }: SettingSheetProps): ReactNode {
   const { source, settings, plan } = review;
-  const onChange: ChoiceProps['onChange'] = (changes) =>
-    flow.changeSettings(review, { ...settings, ...changes });
+  const onChange: ChoiceProps['onChange'] = (changes) => flow.changeSettings(review, changes);
   switch (name) {
     case 'fileBank':
       return (
@@ -105,13 +106,26 @@ export function SettingSheet({ name, flow, review, onClose }: SettingSheetProps)
       return (
         <OptionSheet
           title={t('imports.mapping.dateOrder')}
-          options={(['dayFirst', 'monthFirst'] as const).map((value) => ({
+          options={DATE_ORDERS.map((value) => ({
             value,
             label: t(`imports.mapping.${value}`),
             description: t(`imports.mapping.${value}Example`),
           }))}
           selectedValue={plan.ok ? plan.value.table.dateFormat.order : undefined}
           onSelect={(dateOrder) => onChange({ dateOrder })}
+          onClose={onClose}
+        />
+      );
+    case 'fillsBlankDates':
+      return (
+        <OptionSheet
+          title={t('imports.mapping.fillsBlankDates')}
+          options={[
+            { value: false, label: t('imports.mapping.skipRow') },
+            { value: true, label: t('imports.mapping.fillDate') },
+          ]}
+          selectedValue={settings.fillsBlankDates}
+          onSelect={(fillsBlankDates) => onChange({ fillsBlankDates })}
           onClose={onClose}
         />
       );

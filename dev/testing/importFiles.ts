@@ -49,3 +49,16 @@ export async function importBytes(
   const plan = await planImport(store.ledger, table, store.createContext());
   return commitImport(store, { plan, fileName: 'file.xlsx', forcedRowNumbers: new Set(forcedRowNumbers) });
 }
+
+/** Each row as `date amount name` and each skipped row as `rowNumber reason`, for short assertions. */
+export function describeTable({ rows, skippedRows }: ParsedTable): { rows: string[]; skipped: string[] } {
+  return {
+    rows: rows.map(({ date, amount, name }) => `${date} ${amount} ${name}`),
+    skipped: skippedRows.map(({ rowNumber, reason }) => `${rowNumber} ${reason}`),
+  };
+}
+
+/** `describeTable` of a CSV statement with one line for each argument. */
+export async function describeStatement(...lines: string[]): Promise<ReturnType<typeof describeTable>> {
+  return describeTable(await parseBytes(buildTextFile(...lines)));
+}

@@ -1,15 +1,15 @@
 import { markDeleted, mergeChanges } from '../ledger/changes';
 import type { ChangeSet, Ledger } from '../ledger/ledger';
-import type { Agorot, BankLine, ImportBatch, Sale } from '../ledger/records';
+import type { BankLine, ImportBatch, Sale } from '../ledger/records';
 import { releaseBankLineMatches, releaseSaleMatches, removeSalePayments } from '../ledger/release';
-import { sumBy } from '../collections';
+
 import { removeUnsupportedAliases } from '../review/payerAliases';
 import { visitInSlices, type Yielder } from './slices';
 
 /** What undoing a batch would remove. */
 export interface UndoImpact {
   recordCount: number;
-  total: Agorot;
+
   confirmedMatchCount: number;
   paymentCount: number;
 }
@@ -39,7 +39,7 @@ export function getUndoImpact(ledger: Ledger, batch: ImportBatch): UndoImpact {
   const { matches = [], payments = [] } = releaseRecords(ledger, batch, records);
   return {
     recordCount: records.length,
-    total: sumBy(records, ({ amount }) => amount),
+
     confirmedMatchCount: matches.filter((match) => 'state' in match && match.state === 'Confirmed').length,
     paymentCount: payments.length,
   };

@@ -1,9 +1,11 @@
 import { memoize } from '../collections';
 import { normalizeName } from '../names/normalizeName';
 import { createAmountTokenizer } from './cells/amounts';
+import { findTextDates } from './cells/dates';
 import { listMissingFields } from './layout/fields';
 import { getSheet } from './layout/findTable';
 import { getHeaderSignature, listHeaderLabels } from './layout/header';
+import { listTitleRows } from './layout/titles';
 import { IMPORT_LIMITS, refuse, type ImportResult, type Refusal } from './refusals';
 import { collectEntries, type Entry } from './rows/collectEntries';
 import { decideDateFormat, decideDecimalStyle, type DateFormat } from './rows/columnFormats';
@@ -13,7 +15,7 @@ import { readEntries, type EntryFormat, type ReadRows } from './rows/readEntries
 import { createBankRowReader, createSaleRowReader, type RowWarnings } from './rows/rowReaders';
 import type { ImportSettings, ImportSource } from './settings';
 import type { Yielder } from './slices';
-import { getCell } from './workbook';
+import { getCell, listRowTexts } from './workbook';
 
 interface TableDetails {
   settings: ImportSettings;
@@ -37,11 +39,18 @@ async function decideFormat(
     (entry: Entry) => entry.debit,
     (entry: Entry) => tokenizeAmount(getCell(entry.row, settings.columnMap.balance)),
   ];
+  const sheet = getSheet(source.workbook, settings.sheetIndex);
+  const titleDates = listTitleRows(sheet, settings.headerRowIndex)
+    .flatMap(listRowTexts)
+    .flatMap(findTextDates);
+  const { dateOrder, decimalSeparator: separator } = settings;
   return {
-    sheet: getSheet(source.workbook, settings.sheetIndex),
+    sheet,
     layout: settings,
-    dateFormat: decideDateFormat(entries, settings.dateOrder),
-    decimalStyle: settings.decimalSeparator ?? (await decideDecimalStyle(entries, columnReaders, yielder)),
+    dateFormat: decideDateFormat(entries, titleDates, dateOrder),
+    decimalStyle: separator
+      ? { separator, hasThreeDecimals: true }
+      : await decideDecimalStyle(entries, columnReaders, yielder),
   };
 }
 
@@ -64,7 +73,7 @@ export async function parseTable(
   const entries = await collectEntries(
     sheet,
     settings,
-    { kind, isDate1904: workbook.isDate1904, normalize },
+    { kind, isDate1904: workbook.isDate1904, normalize, fillsBlankDates: settings.fillsBlankDates },
     yielder,
   );
   const transactionCount = entries.filter(({ defect }) => defect !== 'summary_row').length;

@@ -3,6 +3,8 @@ import type { Result } from '../result';
 export const IMPORT_LIMITS = {
   fileBytes: 5 * 1024 * 1024,
   rowCount: 20_000,
+  /** Rows of any kind, with titles, totals and wrapped lines. Checked before a sheet is interpreted. */
+  sheetRowCount: 25_000,
   /** A statement of 20,000 rows inflates to about a fifth of this. */
   inflatedBytes: 50 * 1024 * 1024,
   /** Columns further right are not read. */

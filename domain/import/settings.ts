@@ -30,6 +30,8 @@ export interface ImportSettings extends TableLayout {
   dateOrder: DateOrder | null;
   /** Null decides by the column's cells. */
   decimalSeparator: DecimalSeparator | null;
+  /** Gives a row without a date the date above it, for files that write each date once. */
+  fillsBlankDates: boolean;
 }
 
 export interface ImportProposal {
@@ -71,7 +73,7 @@ function proposeBank(source: ImportSource, { sheetIndex, headerRowIndex }: Table
 
 export function proposeSettings(source: ImportSource, layout: TableLayout): ImportSettings {
   const bank = source.kind === 'Bank' ? proposeBank(source, layout) : UNKNOWN_BANK;
-  return { ...layout, bank, dateOrder: null, decimalSeparator: null };
+  return { ...layout, bank, dateOrder: null, decimalSeparator: null, fillsBlankDates: false };
 }
 
 /** Finds the sheet, the header row, the columns and the bank. `source.workbook` must have a sheet. */

@@ -38,8 +38,14 @@ export function isBlankRow(row: Row): boolean {
   return row.every(isBlankCell);
 }
 
+/** The server refuses a record that holds a NUL or half of a surrogate pair. */
+const SUSPECT_CHARACTER = /[\u0000\ud800-\udfff]/;
+const UNSTORABLE_CHARACTERS = /([\ud800-\udbff][\udc00-\udfff])|[\u0000\ud800-\udfff]/g;
+
 export function getCellText(cell: Cell): string {
-  return isBlankCell(cell) ? '' : String(cell).trim();
+  if (typeof cell !== 'string') return cell === undefined ? '' : String(cell);
+  if (BLANK_TEXT.test(cell)) return '';
+  return (SUSPECT_CHARACTER.test(cell) ? cell.replace(UNSTORABLE_CHARACTERS, '$1') : cell).trim();
 }
 
 /** The cell of an optional column. */

@@ -33,7 +33,7 @@ export interface ImportFlow {
   restart: (kind?: ImportKind) => void;
   pickFile: () => Promise<void>;
   readFile: (file: LoadedFile, encoding: TextEncoding) => Promise<void>;
-  changeSettings: (review: ImportReview, settings: ImportSettings) => Promise<void>;
+  changeSettings: (review: ImportReview, changes: Partial<ImportSettings>) => Promise<void>;
   changeSheet: (review: ImportReview, sheetIndex: number) => Promise<void>;
   changeKind: (review: ImportReview, kind: ImportKind) => Promise<void>;
   confirmImport: (review: ImportReview, forcedRowNumbers: ReadonlySet<number>) => Promise<void>;
@@ -101,7 +101,8 @@ export function useImportFlow(initialKind: ImportKind | undefined): ImportFlow {
       await readFile({ name: file.name, size: file.size, readBytes }, 'utf-8');
       file.release();
     },
-    changeSettings: (review, settings) => runReviewTask(() => applySettings(store, review, settings)),
+    changeSettings: (review, changes) =>
+      runReviewTask(() => applySettings(store, review, { ...review.settings, ...changes })),
     changeSheet: (review, sheetIndex) =>
       runReviewTask(() => {
         const source = createImportSource(store.ledger, review.source.workbook, kind);

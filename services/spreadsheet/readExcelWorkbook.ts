@@ -2,12 +2,15 @@ import type { CellObject, ParsingOptions, WorkBook, WorkSheet } from 'xlsx';
 
 import { memoize } from '@/domain/collections';
 import { findCurrency } from '@/domain/import/cells/currency';
-import { IMPORT_LIMITS } from '@/domain/import/refusals';
+import { IMPORT_LIMITS, refuse, type ImportResult } from '@/domain/import/refusals';
 import { visitInSlices, type Yielder } from '@/domain/import/slices';
 import type { Cell, Row, Sheet, Workbook } from '@/domain/import/workbook';
 
+import { inflateWorkbook } from './inflateWorkbook';
+import { loadSheetJs } from './loadSheetJs';
+
 /** SheetJS's defaults guess dates and numbers in text, and format every cell, which is slow. */
-export const PARSING_OPTIONS: ParsingOptions = {
+const PARSING_OPTIONS: ParsingOptions = {
   dense: true,
   raw: true,
   cellNF: true,
@@ -18,6 +21,7 @@ export const PARSING_OPTIONS: ParsingOptions = {
 };
 
 const BLANK_ROW: Row = [];
+const EXCEL_ROW_COUNT = 1_048_576;
 const CELL_ERROR = '#ERROR';
 
 /** The foreign currency that a number format displays, such as `$` or `JOD`, or an empty string. */
@@ -43,8 +47,9 @@ function createCellConverter(): (cell: CellObject | undefined) => Cell {
 }
 
 /** Reads the cells that exist, since the range that a sheet declares can be wrong. */
-async function convertRows(worksheet: WorkSheet | undefined, yielder: Yielder): Promise<Row[]> {
-  const sourceRows: (CellObject[] | undefined)[] = worksheet?.['!data'] ?? [];
+async function convertRows(worksheet: WorkSheet, yielder: Yielder): Promise<Row[]> {
+  const sourceRows: (CellObject[] | undefined)[] = worksheet['!data'] ?? [];
+  if (sourceRows.length > EXCEL_ROW_COUNT) throw new RangeError(`Row ${sourceRows.length} cannot exist`);
   const convertCell = createCellConverter();
   const rows: Row[] = [];
   await visitInSlices(sourceRows, yielder, (sourceRow, rowIndex) => {
@@ -58,16 +63,18 @@ async function convertRows(worksheet: WorkSheet | undefined, yielder: Yielder): 
   return rows;
 }
 
-export async function convertWorkbook(workbook: WorkBook, yielder: Yielder): Promise<Workbook> {
+async function convertWorkbook(workbook: WorkBook, yielder: Yielder): Promise<Workbook> {
   const sheets: Sheet[] = [];
   for (const [sheetIndex, name] of workbook.SheetNames.entries()) {
     const worksheet = workbook.Sheets[name];
+    // SheetJS leaves out a sheet that it fails to parse.
+    if (!worksheet) throw new Error(`Sheet ${sheetIndex} was not parsed`);
     sheets.push({
       name,
       isHidden: Boolean(workbook.Workbook?.Sheets?.[sheetIndex]?.Hidden),
       isDelimited: false,
       rows: await convertRows(worksheet, yielder),
-      mergedRanges: (worksheet?.['!merges'] ?? []).map(({ s: start, e: end }) => ({
+      mergedRanges: (worksheet['!merges'] ?? []).map(({ s: start, e: end }) => ({
         startRow: start.r,
         endRow: end.r,
         startColumn: start.c,
@@ -76,4 +83,27 @@ export async function convertWorkbook(workbook: WorkBook, yielder: Yielder): Pro
     });
   }
   return { sheets, isDate1904: Boolean(workbook.Workbook?.WBProps?.date1904) };
+}
+
+async function parseWorkbook(data: Uint8Array | string, { yieldThread }: Yielder): Promise<WorkBook> {
+  const sheetJs = loadSheetJs();
+  await yieldThread();
+  return sheetJs.read(data, { ...PARSING_OPTIONS, type: typeof data === 'string' ? 'string' : 'array' });
+}
+
+/** Reads .xlsx, .xlsb and .ods (`zip`), .xls (`binary`) and XML Spreadsheet 2003 (`xml`). */
+export async function readExcelWorkbook(
+  data: Uint8Array | string,
+  container: 'zip' | 'binary' | 'xml',
+  yielder: Yielder,
+): Promise<ImportResult<Workbook>> {
+  try {
+    const content =
+      container === 'zip' && typeof data !== 'string' ? await inflateWorkbook(data, yielder) : null;
+    if (content?.ok === false) return content;
+    const workbook = await parseWorkbook(content?.value ?? data, yielder);
+    return { ok: true, value: await convertWorkbook(workbook, yielder) };
+  } catch (error) {
+    return refuse(/password|encrypt/i.test(String(error)) ? 'password_protected' : 'unreadable_file');
+  }
 }

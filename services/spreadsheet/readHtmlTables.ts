@@ -126,3 +126,9 @@ export async function readHtmlTables(
   grid.flushText();
   return grid;
 }
+
+/** False for a page without a table, and for a download that was cut off inside one. */
+export function hasClosedTable(html: string): boolean {
+  const lastCellIndex = Math.max(html.lastIndexOf('<td'), html.lastIndexOf('<TD'));
+  return lastCellIndex >= 0 && /<\/table/i.test(html.slice(lastCellIndex));
+}

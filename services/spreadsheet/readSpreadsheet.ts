@@ -1,14 +1,13 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
 import { IMPORT_LIMITS, refuse, type ImportResult } from '@/domain/import/refusals';
-import type { Yielder } from '@/domain/import/slices';
+import { visitInSlices, type Yielder } from '@/domain/import/slices';
 import { isBlankRow, type Sheet, type Workbook } from '@/domain/import/workbook';
 import type { PickedFile } from '@/services/adapters/types';
 
-import { loadSheetJs } from './loadSheetJs';
 import { readDelimitedText } from './readDelimitedText';
-import { convertWorkbook, PARSING_OPTIONS } from './readExcelWorkbook';
-import { readHtmlTables } from './readHtmlTables';
+import { readExcelWorkbook } from './readExcelWorkbook';
+import { hasClosedTable, readHtmlTables } from './readHtmlTables';
 
 export const TEXT_ENCODINGS = ['utf-8', 'windows-1256'] as const;
 
@@ -16,24 +15,15 @@ export const TEXT_ENCODINGS = ['utf-8', 'windows-1256'] as const;
 export type TextEncoding = (typeof TEXT_ENCODINGS)[number];
 
 const SIGNATURE_LENGTH = 1024;
+const MARKUP_START =
+  /^<(?:[!?]|(?:html|head|meta|style|body|div|table|form|center|p|h\d|br|span|font|link|script|(?:\w+:)?Workbook)\b)/i;
 const ZIP_SIGNATURE = /^PK[\x03\x05]/;
 /** A compound file, or the bare record stream of Excel 2 to 4. */
 const BINARY_WORKBOOK_SIGNATURE = /^(?:\xd0\xcf\x11\xe0|\x09[\x00\x02\x04\x08][\x04-\x10]\x00)/;
-const BINARY_CONTENT = /[\x00-\x08][^]/;
-
-async function readWithSheetJs(data: Uint8Array | string, yielder: Yielder): Promise<ImportResult<Workbook>> {
-  const sheetJs = loadSheetJs();
-  await yielder.yieldThread();
-  try {
-    const workbook = sheetJs.read(data, {
-      ...PARSING_OPTIONS,
-      type: typeof data === 'string' ? 'string' : 'array',
-    });
-    return { ok: true, value: await convertWorkbook(workbook, yielder) };
-  } catch (error) {
-    return refuse(/password|encrypt/i.test(String(error)) ? 'password_protected' : 'unreadable_file');
-  }
-}
+/** Text can hold a stray control character, but not three. */
+const BINARY_CONTENT = /(?:[\x00-\x08][^\x00-\x08]*){3}/;
+/** A web archive, which is a mail message with an encoded page in it. */
+const WEB_ARCHIVE = /^MIME-Version:/i;
 
 function wrapSheet(sheet: Pick<Sheet, 'rows' | 'mergedRanges' | 'isDelimited'>): ImportResult<Workbook> {
   return { ok: true, value: { sheets: [{ name: '', isHidden: false, ...sheet }], isDate1904: false } };
@@ -41,13 +31,15 @@ function wrapSheet(sheet: Pick<Sheet, 'rows' | 'mergedRanges' | 'isDelimited'>):
 
 async function readText(text: string, yielder: Yielder): Promise<ImportResult<Workbook>> {
   const start = text.slice(0, SIGNATURE_LENGTH).trimStart();
-  if (BINARY_CONTENT.test(start)) return refuse('unreadable_file');
+  if (BINARY_CONTENT.test(start.replace(/\0+$/, '')) || WEB_ARCHIVE.test(start))
+    return refuse('unreadable_file');
   if (text.includes('\ufffd')) return refuse('invalid_encoding');
-  if (!start.startsWith('<')) {
+  if (!MARKUP_START.test(start)) {
     return wrapSheet({ rows: await readDelimitedText(text, yielder), mergedRanges: [], isDelimited: true });
   }
-  if (/<(?:\w+:)?(?:Workbook|document)\b/.test(start)) return readWithSheetJs(text.trimStart(), yielder);
-  if (!/<t[dh]\b/i.test(text)) return refuse('unreadable_file');
+  if (/<(?:\w+:)?(?:Workbook|document)\b/.test(start))
+    return readExcelWorkbook(text.trimStart(), 'xml', yielder);
+  if (!hasClosedTable(text)) return refuse('unreadable_file');
   const { rows, mergedRanges } = await readHtmlTables(text, yielder);
   return wrapSheet({ rows, mergedRanges, isDelimited: false });
 }
@@ -59,8 +51,8 @@ function readByContent(
   yielder: Yielder,
 ): Promise<ImportResult<Workbook>> {
   const signature = String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH));
-  if (ZIP_SIGNATURE.test(signature) || BINARY_WORKBOOK_SIGNATURE.test(signature))
-    return readWithSheetJs(bytes, yielder);
+  if (ZIP_SIGNATURE.test(signature)) return readExcelWorkbook(bytes, 'zip', yielder);
+  if (BINARY_WORKBOOK_SIGNATURE.test(signature)) return readExcelWorkbook(bytes, 'binary', yielder);
   if (signature.includes('%PDF-')) return Promise.resolve(refuse('unsupported_pdf'));
   return readText(legacyHookDecode(bytes, encoding), yielder);
 }
@@ -76,6 +68,14 @@ export async function readSpreadsheet(
   if (bytes.length > IMPORT_LIMITS.fileBytes) return refuse('file_too_large');
   const result = await readByContent(bytes, encoding, yielder);
   if (!result.ok) return result;
-  const sheets = result.value.sheets.filter(({ rows }) => !rows.every(isBlankRow));
+  const sheets: Sheet[] = [];
+  for (const sheet of result.value.sheets) {
+    let rowCount = 0;
+    await visitInSlices(sheet.rows, yielder, (row) => {
+      if (!isBlankRow(row)) rowCount += 1;
+    });
+    if (rowCount > IMPORT_LIMITS.sheetRowCount) return refuse('too_many_rows');
+    if (rowCount > 0) sheets.push(sheet);
+  }
   return sheets.length === 0 ? refuse('empty_file') : { ok: true, value: { ...result.value, sheets } };
 }

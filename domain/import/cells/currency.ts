@@ -2,7 +2,7 @@ import { listPhrases, splitWords } from '../../words';
 
 export type Currency = 'shekel' | 'foreign';
 
-const SHEKEL_SIGNS = /₪|ש["״'׳]{0,2}ח|(?:^|[\s\d(])ش(?:\.ج|\.|$|(?=[\s\d)]))/;
+const SHEKEL_SIGNS = /₪|ש["״'׳]{0,2}ח|(?:^|[\s\d(#])ش(?:$|[.\s\d)#])/;
 const FOREIGN_SIGNS = /[$€£¥₺﷼]|د\.[اأإك]|ج\.م|ر\.س/;
 const SHEKEL_WORDS = new Set(
   listPhrases('ils|nis|shekel|shekels|sheqel|sheqels|shekl|شيكل|شيقل|شواكل|شواقل|شكل|שקל|שקלים'),

@@ -2,15 +2,18 @@ import { formatCalendarDate, fromDayNumber } from '../../dates';
 import { LIMITS } from '../../ledger/limits';
 import type { CalendarDate } from '../../ledger/records';
 import { foldText } from '../../names/normalizeName';
+import { normalizeDigits } from '../../text';
 import { containsPhrase, listPhrases, toPhrase } from '../../words';
 import type { Cell } from '../workbook';
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** What a cell means under each order. Null where that order gives no valid date. */
 export type DateReadings = Record<DateOrder, CalendarDate | null>;
 
-const NO_DATE: DateReadings = { dayFirst: null, monthFirst: null };
+const NO_DATE: DateReadings = { dayFirst: null, monthFirst: null, yearFirst: null };
 const MAXIMUM_TEXT_LENGTH = 60;
 /** The serial number of 1970-01-01. */
 const UNIX_EPOCH_SERIAL = { 1900: 25_569, 1904: 24_107 };
@@ -33,7 +36,7 @@ const MONTH_NAMES = [
 ].map(listPhrases);
 
 const TIME_OF_DAY = /t?\d{1,2}:\d{2}(?::\d{2}(?:[.,]\d+)?)?(?: ?(?:z|utc|gmt))?(?: ?[+-]\d{2}:?\d{2})?/g;
-const TRAILING_TIME = /(\d)[t ,]+\d{1,2}:\d{2}.*$/;
+const TRAILING_TIME = /(\d)[t ,]+\d{1,2}:\d{2}(?!.* 20\d\d$).*$/i;
 const NUMERIC_DATE = /^\D*(\d{1,4}) ?[-/.\\ ] ?(\d{1,2}) ?[-/.\\ ] ?(\d{1,4})(?: \d{1,2}\.\d{2}\.\d{2})?\D*$/;
 
 /**
@@ -53,16 +56,20 @@ function buildDate(year: number, month: number, day: number): CalendarDate | nul
   return date >= LIMITS.minimumDate && date <= LIMITS.maximumDate ? date : null;
 }
 
-function readEitherOrder(date: CalendarDate | null): DateReadings {
-  return { dayFirst: date, monthFirst: date };
+function readAnyOrder(date: CalendarDate | null): DateReadings {
+  return { dayFirst: date, monthFirst: date, yearFirst: date };
 }
 
 function readNumericDate(first: string, second: string, third: string): DateReadings {
-  if (first.length === 4) return readEitherOrder(buildDate(Number(first), Number(second), Number(third)));
+  if (first.length === 4) return readAnyOrder(buildDate(Number(first), Number(second), Number(third)));
   if (third.length !== 2 && third.length !== 4) return NO_DATE;
   return {
     dayFirst: buildDate(Number(third), Number(second), Number(first)),
     monthFirst: buildDate(Number(third), Number(first), Number(second)),
+    yearFirst:
+      first.length === 2 && third.length === 2
+        ? buildDate(Number(first), Number(second), Number(third))
+        : null,
   };
 }
 
@@ -70,13 +77,13 @@ function readNumericDate(first: string, second: string, third: string): DateRead
 function readNumber(value: number, isDate1904: boolean): DateReadings {
   if (value >= 1_000_000 && value < 100_000_000) {
     const digits = String(Math.floor(value)).padStart(8, '0');
-    const yearFirst = readNumericDate(digits.slice(0, 4), digits.slice(4, 6), digits.slice(6));
-    if (yearFirst.dayFirst && digits.startsWith('20')) return yearFirst;
+    const isoReadings = readNumericDate(digits.slice(0, 4), digits.slice(4, 6), digits.slice(6));
+    if (isoReadings.dayFirst && digits.startsWith('20')) return isoReadings;
     return readNumericDate(digits.slice(0, 2), digits.slice(2, 4), digits.slice(4));
   }
   if (!(value > 0 && value < 100_000)) return NO_DATE;
   const date = fromDayNumber(Math.floor(value) - UNIX_EPOCH_SERIAL[isDate1904 ? 1904 : 1900]);
-  return date >= LIMITS.minimumDate && date <= LIMITS.maximumDate ? readEitherOrder(date) : NO_DATE;
+  return date >= LIMITS.minimumDate && date <= LIMITS.maximumDate ? readAnyOrder(date) : NO_DATE;
 }
 
 function readMonthNameDate(text: string): DateReadings {
@@ -85,7 +92,7 @@ function readMonthNameDate(text: string): DateReadings {
   const [first = '', second = '', ...otherNumbers] = text.match(/\d+/g) ?? [];
   if (otherNumbers.length > 0 || second === '') return NO_DATE;
   const [year, day] = first.length === 4 ? [first, second] : [second, first];
-  return readEitherOrder(year.length < 2 ? null : buildDate(Number(year), month, Number(day)));
+  return readAnyOrder(year.length < 2 ? null : buildDate(Number(year), month, Number(day)));
 }
 
 export function readDateCell(cell: Cell, isDate1904: boolean): DateReadings {
@@ -101,9 +108,18 @@ export function readDateCell(cell: Cell, isDate1904: boolean): DateReadings {
   return first ? readNumericDate(first, second, third) : readMonthNameDate(text);
 }
 
+export function hasReading({ dayFirst, monthFirst, yearFirst }: DateReadings): boolean {
+  return dayFirst !== null || monthFirst !== null || yearFirst !== null;
+}
+
 export function isDateCell(cell: Cell, isDate1904: boolean): boolean {
-  const { dayFirst, monthFirst } = readDateCell(cell, isDate1904);
-  return dayFirst !== null || monthFirst !== null;
+  return hasReading(readDateCell(cell, isDate1904));
+}
+
+/** The dates in free text, such as a title's «من 01/04/2026 إلى 30/04/2026». */
+export function findTextDates(text: string): DateReadings[] {
+  const dates = normalizeDigits(text).match(/\b\d{1,2}[-/.]\d{1,2}[-/.]\d{2,4}\b/g) ?? [];
+  return dates.map((date) => readDateCell(date, false));
 }
 
 /** True if `word`, from `splitWords`, is a month's name or part of one. */

@@ -19,7 +19,7 @@ export function readReference(cell: Cell): string | null {
   const rawText = String(cell);
   const text = PLAIN_REFERENCE.test(rawText)
     ? rawText
-    : removeInvisibleMarks(rawText).trim().replace(/^'/, '');
+    : removeInvisibleMarks(getCellText(cell)).trim().replace(/^'/, '');
   return ABSENT_REFERENCE.test(text) ? null : truncateText(text, LIMITS.referenceLength);
 }
 
@@ -27,4 +27,8 @@ export function readReference(cell: Cell): string | null {
 export function normalizeReference(reference: string | null): string {
   if (reference === null) return '';
   return PLAIN_REFERENCE.test(reference) ? reference.toLowerCase() : foldText(reference).replace(/^0+/, '');
+}
+
+export function hasDigit(text: string): boolean {
+  return /[\d٠-٩۰-۹]/.test(text);
 }

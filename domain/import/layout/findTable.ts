@@ -1,14 +1,14 @@
 import type { ImportBatch, ImportKind } from '../../ledger/records';
 import { isDateCell } from '../cells/dates';
-import { isBlankRow, listRowTexts, type Sheet, type Workbook } from '../workbook';
-import { listMissingFields, type TableLayout } from './fields';
+import { isBlankRow, listRowTexts, type Cell, type Sheet, type Workbook } from '../workbook';
+import { FIELDS_BY_KIND, listMissingFields, type TableLayout } from './fields';
 import { countHeaderRoles, getHeaderSignature, hasDataCell, listHeaderLabels } from './header';
 import { proposeColumns, sampleDataRows } from './proposeColumns';
 import { findTableCurrency } from './titles';
 
 /** How many rows of a sheet, not counting blank ones, can precede its header. */
 const HEADER_SEARCH_ROW_COUNT = 100;
-const MAXIMUM_CANDIDATE_COUNT = 8;
+const MAXIMUM_CANDIDATE_COUNT = 12;
 
 export interface TableSource {
   workbook: Workbook;
@@ -55,44 +55,58 @@ export function listLeadingRowIndexes(sheet: Sheet): number[] {
   return rowIndexes;
 }
 
-/** For a header in unknown words: the row above the first one with a date and two other cells. */
+/** For a header in unknown words: the nearest row without data above the first row that looks like a transaction. */
 function findHeaderByCells(sheet: Sheet, rowIndexes: number[], isDate1904: boolean): number {
+  const isDate = (cell: Cell): boolean => isDateCell(cell, isDate1904);
   const position = rowIndexes.findIndex((rowIndex) => {
     const row = sheet.rows[rowIndex] ?? [];
-    return listRowTexts(row).length >= 3 && row.some((cell) => isDateCell(cell, isDate1904));
+    return (
+      listRowTexts(row).length >= 3 && row.some(isDate) && hasDataCell(row.filter((cell) => !isDate(cell)))
+    );
   });
-  return position < 0 ? (rowIndexes[0] ?? -1) : (rowIndexes[position - 1] ?? -1);
+  if (position < 0) return rowIndexes[0] ?? -1;
+  return (
+    rowIndexes
+      .slice(0, position)
+      .reverse()
+      .find((rowIndex) => !hasDataCell(sheet.rows[rowIndex] ?? [])) ?? -1
+  );
 }
 
 function isComplete(kind: ImportKind, { columnMap }: TableLayout): boolean {
   return listMissingFields(kind, columnMap).length === 0;
 }
 
-/** The first header that names every required field, or else the one that names the most. */
+/** Any required field outweighs all the optional ones. */
+function scoreLayout(kind: ImportKind, { columnMap }: TableLayout): number {
+  return (
+    Object.keys(columnMap).length - FIELDS_BY_KIND[kind].length * listMissingFields(kind, columnMap).length
+  );
+}
+
+/**
+ * The first header that names every required field, or else the one that names the most. A later
+ * header replaces it only as its second row, or below a summary of one row.
+ */
 export function proposeSheetLayout(source: TableSource, sheetIndex: number): TableLayout {
   const { workbook, kind } = source;
   const sheet = getSheet(workbook, sheetIndex);
   const rowIndexes = listLeadingRowIndexes(sheet);
-  const isHeader = (rowIndex: number): boolean => {
-    const row = sheet.rows[rowIndex] ?? [];
-    if (hasDataCell(row)) return false;
-    return (
-      countHeaderRoles(row, kind) >= 2 || findRememberedBatch(source, sheetIndex, rowIndex) !== undefined
-    );
-  };
-  const countFields = ({ columnMap }: TableLayout): number =>
-    Object.keys(columnMap).length - 10 * listMissingFields(kind, columnMap).length;
 
   let bestLayout: TableLayout | undefined;
+  let dataRowCount = 0;
   let candidateCount = 0;
   for (const rowIndex of rowIndexes) {
-    if (!isHeader(rowIndex)) continue;
-    const isLowerRow = bestLayout?.headerRowIndex === rowIndex - 1;
-    if (bestLayout && isComplete(kind, bestLayout) && !isLowerRow) break;
-    const layout = proposeLayoutAt(source, sheetIndex, rowIndex);
-    if (!bestLayout || countFields(layout) >= countFields(bestLayout)) bestLayout = layout;
-    if (++candidateCount === MAXIMUM_CANDIDATE_COUNT) break;
-    if (isComplete(kind, bestLayout) && !isHeader(rowIndex + 1)) break;
+    const row = sheet.rows[rowIndex] ?? [];
+    if (hasDataCell(row)) {
+      dataRowCount += 1;
+      if (bestLayout && dataRowCount > 1 && isComplete(kind, bestLayout)) break;
+    } else if (countHeaderRoles(row, kind) >= 2 || findRememberedBatch(source, sheetIndex, rowIndex)) {
+      const layout = proposeLayoutAt(source, sheetIndex, rowIndex);
+      const gain = bestLayout ? scoreLayout(kind, layout) - scoreLayout(kind, bestLayout) : 1;
+      if (gain > 0 || (gain === 0 && dataRowCount === 0)) [bestLayout, dataRowCount] = [layout, 0];
+      if (++candidateCount === MAXIMUM_CANDIDATE_COUNT) break;
+    }
   }
   if (bestLayout && isComplete(kind, bestLayout)) return bestLayout;
   const layoutByCells = proposeLayoutAt(
@@ -100,7 +114,9 @@ export function proposeSheetLayout(source: TableSource, sheetIndex: number): Tab
     sheetIndex,
     findHeaderByCells(sheet, rowIndexes, workbook.isDate1904),
   );
-  return bestLayout && countFields(bestLayout) > countFields(layoutByCells) ? bestLayout : layoutByCells;
+  return bestLayout && scoreLayout(kind, bestLayout) > scoreLayout(kind, layoutByCells)
+    ? bestLayout
+    : layoutByCells;
 }
 
 export function hasImportableTable({ workbook, kind }: TableSource, layout: TableLayout): boolean {

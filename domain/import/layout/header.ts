@@ -1,14 +1,25 @@
 import { LIMITS } from '../../ledger/limits';
 import type { ImportKind } from '../../ledger/records';
+
 import { toPhrase } from '../../words';
+import { createAmountTokenizer } from '../cells/amounts';
+import { findTextDates, isDateCell } from '../cells/dates';
+import { hasDigit } from '../cells/texts';
 import { getCellText, type Row, type Sheet } from '../workbook';
 import { matchHeader } from './headerWords';
 
-/** A header has no dates and no amounts. */
-const DATA_TEXT = /[\d٠-٩]{1,4}[-/.][\d٠-٩]{1,2}[-/.][\d٠-٩]|^[-+(₪\s]*[\d٠-٩][\d٠-٩.,٫٬\s₪)-]*$/;
+function isDataText(text: string): boolean {
+  if (!hasDigit(text)) return false;
+  return (
+    typeof createAmountTokenizer()(text) !== 'string' ||
+    isDateCell(text, false) ||
+    findTextDates(text).length > 0
+  );
+}
 
+/** True if `row` holds a date or an amount, as no header does. */
 export function hasDataCell(row: Row): boolean {
-  return row.some((cell) => typeof cell === 'number' || (cell !== undefined && DATA_TEXT.test(cell)));
+  return row.some((cell) => typeof cell === 'number' || (cell !== undefined && isDataText(cell)));
 }
 
 /** The number of different roles that the cells of `row` name. */

@@ -1,5 +1,6 @@
+import { groupBy, memoize } from '../../collections';
 import type { ImportKind } from '../../ledger/records';
-import { containsPhrase, listPhrases, toPhrase } from '../../words';
+import { containsPhrase, listPhrases, splitWords } from '../../words';
 import type { ImportField } from './fields';
 
 /** What a header cell can name: a field, or a column that must not be taken for one. */
@@ -64,6 +65,7 @@ const BANK_VOCABULARY: Vocabulary = {
     `${PHONE}|العمولة|الرسوم|الفرع|اسم الفرع|رقم الحساب|اسم الحساب|سعر الصرف|المستفيد|اسم المستفيد|` +
       'اسم المستلم|بنك المرسل|البنك المحول|البنك المراسل|المبلغ الأصلي|العملة الأصلية|fee|fees|commission|' +
       'branch|branch name|account|account name|iban|rate|beneficiary|beneficiary name|sender bank|' +
+      'من تاريخ|إلى تاريخ|تاريخ الكشف|مجموع الدائن|from date|to date|statement date|total credit|total credits|' +
       'payer bank|original amount|original currency|foreign amount|credit card|debit card|עמלה',
   ],
 };
@@ -125,33 +127,35 @@ const MAXIMUM_HEADER_LENGTH = 60;
 
 interface Term extends HeaderMatch {
   phrase: string;
+  precedence: number;
 }
 
-function listTerms(vocabulary: Vocabulary): Term[] {
-  return Object.entries(vocabulary).flatMap(([role, ranks]) =>
-    ranks.flatMap((words, rank) =>
-      listPhrases(words).map((phrase) => ({ role: role as HeaderRole, rank, phrase })),
-    ),
+/** Terms by their first word. */
+function indexTerms(vocabulary: Vocabulary): Map<string, Term[]> {
+  const terms = Object.entries(vocabulary).flatMap(([roleName, ranks]) =>
+    ranks.flatMap((words, rank) => {
+      const role = roleName as HeaderRole;
+      // «اليوم» and "time" are common words, so they decide nothing beside another term.
+      const index = words === DATE.at(-1) ? -1 : ROLE_PRECEDENCE.indexOf(role);
+      const precedence = index < 0 ? ROLE_PRECEDENCE.length : index;
+      return listPhrases(words).map((phrase) => ({ role, rank, phrase, precedence }));
+    }),
   );
+  return groupBy(terms, ({ phrase }) => phrase.split(' ')[0] ?? '');
 }
 
-const termsByKind: Partial<Record<ImportKind, Term[]>> = {};
-
-function getPrecedence({ role, phrase }: Term): number {
-  // «اليوم» and "time" are common words, so they decide nothing beside another term.
-  const index =
-    role === 'date' && listPhrases(DATE.at(-1) ?? '').includes(phrase) ? -1 : ROLE_PRECEDENCE.indexOf(role);
-  return index < 0 ? ROLE_PRECEDENCE.length : index;
-}
+const getTermIndex = memoize((kind: ImportKind) =>
+  indexTerms(kind === 'Bank' ? BANK_VOCABULARY : SALES_VOCABULARY),
+);
 
 /** The role that a header cell names. A term that is part of a longer matching term does not count. */
 export function matchHeader(label: string, kind: ImportKind): HeaderMatch | null {
   if (label === '' || label.length > MAXIMUM_HEADER_LENGTH) return null;
-  const phrase = toPhrase(label.replace(/([a-z])([A-Z])/g, '$1 $2'));
-  const terms = (termsByKind[kind] ??= listTerms(kind === 'Bank' ? BANK_VOCABULARY : SALES_VOCABULARY));
-  const candidates = terms.filter(
-    (term) => phrase.includes(term.phrase) && containsPhrase(phrase, term.phrase),
-  );
+  const words = splitWords(label.replace(/([a-z])([A-Z])/g, '$1 $2'));
+  const phrase = words.join(' ');
+  const candidates = words
+    .flatMap((word) => getTermIndex(kind).get(word) ?? [])
+    .filter((term) => containsPhrase(phrase, term.phrase));
   const matches = candidates.filter(
     (term) =>
       !candidates.some((other) => other.phrase !== term.phrase && containsPhrase(other.phrase, term.phrase)),
@@ -160,7 +164,7 @@ export function matchHeader(label: string, kind: ImportKind): HeaderMatch | null
   // «مدين/دائن» heads either signed amounts or direction marks. The cells tell which.
   if (roles.includes('credit') && roles.includes('debit')) return { role: 'amount', rank: 2 };
   const [best] = matches.sort(
-    (first, second) => getPrecedence(first) - getPrecedence(second) || first.rank - second.rank,
+    (first, second) => first.precedence - second.precedence || first.rank - second.rank,
   );
   return best ? { role: best.role, rank: best.rank } : null;
 }

@@ -1,16 +1,20 @@
 import type { ImportKind } from '../../ledger/records';
+import { parsePhone } from '../../phones';
 import { createAmountTokenizer, type AmountToken } from '../cells/amounts';
 import { findCurrency } from '../cells/currency';
 import { isDateCell } from '../cells/dates';
 import { findDirection } from '../cells/direction';
-import { getCellText, isBlankCell, isBlankRow, type Cell, type Row, type Sheet } from '../workbook';
+import { hasDigit } from '../cells/texts';
+import { findPaymentMethod } from '../rows/rowWords';
+import { getCellText, isBlankCell, type Cell, type Row, type Sheet } from '../workbook';
 import { FIELDS_BY_KIND, getNameColumn, type ColumnMap, type ImportField } from './fields';
-import { hasDataCell, listHeaderLabels } from './header';
+import { listHeaderLabels } from './header';
 import { matchHeader, type HeaderMatch } from './headerWords';
 
 const SAMPLE_ROW_COUNT = 40;
 const AMOUNT_FIELDS: readonly ImportField[] = ['credit', 'debit', 'amount', 'balance'];
 const TEXT_FIELDS: readonly ImportField[] = ['payerText', 'payerName', 'customerName'];
+
 const LETTERS = /[a-z\u05d0-\u05ea\u0621-\u064a\ufb50-\ufefc]{2}/i;
 
 interface Column {
@@ -30,7 +34,7 @@ interface CellReaders {
 export function sampleDataRows(sheet: Sheet, headerRowIndex: number): Row[] {
   return sheet.rows
     .slice(headerRowIndex + 1, headerRowIndex + 1 + 5 * SAMPLE_ROW_COUNT)
-    .filter((row) => !isBlankRow(row) && (hasDataCell(row) || /\d|[٠-٩۰-۹]/.test(row.join())))
+    .filter((row) => hasDigit(row.join()))
     .slice(0, SAMPLE_ROW_COUNT);
 }
 
@@ -43,7 +47,7 @@ function isText(cell: Cell): boolean {
 }
 
 function isDirection(cell: Cell): boolean {
-  return typeof cell === 'string' && !/\d/.test(cell) && findDirection(cell) !== null;
+  return typeof cell === 'string' && !hasDigit(cell) && findDirection(cell) !== null;
 }
 
 /** False if the cells contradict the header. The share is low because footers and typing errors count. */
@@ -52,6 +56,7 @@ function canHoldField({ cells }: Column, field: ImportField, readers: CellReader
   if (field === 'date') return getShare(cells, readers.isDate) >= 0.25;
   if (field === 'direction') return getShare(cells, isDirection) > 0;
   if (TEXT_FIELDS.includes(field)) return getShare(cells, isText) >= 0.25;
+  if (field === 'method') return getShare(cells, isText) > 0;
   if (!AMOUNT_FIELDS.includes(field)) return true;
   return getShare(cells, (cell) => readers.tokenizeAmount(cell) !== 'invalid' && !isDirection(cell)) >= 0.25;
 }
@@ -91,6 +96,10 @@ function completeFromCells(
     (cell) => /^\D{1,6}$/.test(getCellText(cell)) && !!findCurrency(String(cell)),
   );
   if (kind === 'Bank' && columnMap.amount !== undefined) assign('direction', columns, isDirection);
+  if (kind === 'Sales') {
+    assign('phone', unnamedColumns, (cell) => parsePhone(getCellText(cell)).ok);
+    assign('method', unnamedColumns, (cell) => findPaymentMethod(getCellText(cell)) !== null);
+  }
   if (getNameColumn(columnMap) !== undefined) return;
   if (kind === 'Sales') assign('customerName', unnamedColumns, isText);
   else

@@ -8,9 +8,16 @@ import { listHeaderLabels } from './header';
 const MAXIMUM_TITLE_ROW_COUNT = 100;
 const MAXIMUM_TITLE_LENGTH = 200;
 const CURRENCY_LABELS = listPhrases('العملة|بعملة|currency|ccy|מטבע');
-const ACCOUNT_LABELS = listPhrases('حساب|كشف|المبالغ|الرصيد|مبيعات|account|statement|amounts|balance|חשבון');
-/** A holder can be called «دينار», and an exchange rate names both currencies. */
-const UNRELATED_LABELS = listPhrases('اسم|صاحب|السيد|سعر|يعادل|name|holder|rate|equivalent');
+const RATE_LABELS = listPhrases('سعر|يعادل|rate|equivalent');
+/** Words that can stand beside an account's currency. Any other word may be part of a name, as «دينار» can. */
+const ACCOUNT_WORDS = new Set(
+  listPhrases(
+    'حساب|كشف|جاري|توفير|المبالغ|الرصيد|مبيعات|أمريكي|أردني|account|current|savings|statement|amounts|balance|' +
+      'in|us|jordanian|חשבון',
+  ),
+);
+/** No name contains a currency's code or sign, or «بال» before a currency. */
+const EXPLICIT_CURRENCY = /\b[A-Z]{3}\b|[₪$€£]|بال\S+/g;
 
 /** The rows above the header that are not blank. */
 export function listTitleRows(sheet: Sheet, headerRowIndex: number): Row[] {
@@ -25,21 +32,33 @@ function hasLabel(text: string, labels: readonly string[]): boolean {
   return labels.some((label) => containsPhrase(phrase, label));
 }
 
-/** The currency that a row outside the table's data states for the account. */
-export function findStatedCurrency(row: Row): Currency | null {
-  const texts = listRowTexts(row).map((text) => text.slice(0, MAXIMUM_TITLE_LENGTH));
-  for (const [index, text] of texts.entries()) {
-    const currency = findCurrency(text);
-    if (!currency) continue;
-    const labelledText = `${texts[index - 1] ?? ''} ${text}`;
-    if (hasLabel(labelledText, CURRENCY_LABELS)) return currency;
-    if (hasLabel(labelledText, UNRELATED_LABELS)) continue;
-    const isCurrencyOnly = splitWords(text).every(
-      (word) => findCurrency(word) || /^(\d+|امريكي|اردني|us)$/.test(word),
+function listTitleTexts(row: Row): string[] {
+  return listRowTexts(row).map((text) => text.slice(0, MAXIMUM_TITLE_LENGTH));
+}
+
+/** The currency that follows a label such as «العملة», in the same cell or the next. */
+export function findLabelledCurrency(row: Row): Currency | null {
+  const texts = listTitleTexts(row);
+  const labelIndex = texts.findIndex((text) => hasLabel(text, CURRENCY_LABELS));
+  if (labelIndex < 0) return null;
+  return (
+    texts
+      .slice(labelIndex, labelIndex + 2)
+      .map(findCurrency)
+      .find(Boolean) ?? null
+  );
+}
+
+/** The currency that a title mentions as the account's: «حساب جاري دولار», "Statement (JOD)". */
+export function findMentionedCurrency(row: Row): Currency | null {
+  const text = listTitleTexts(row).join('|');
+  if (!findCurrency(text) || hasLabel(text, RATE_LABELS)) return null;
+  const accountParts = text
+    .split(/[|:()/–-]/)
+    .filter((part) =>
+      splitWords(part).every((word) => ACCOUNT_WORDS.has(word) || /^\d|^.$/.test(word) || findCurrency(word)),
     );
-    if (isCurrencyOnly || hasLabel(labelledText, ACCOUNT_LABELS)) return currency;
-  }
-  return null;
+  return [...accountParts, ...(text.match(EXPLICIT_CURRENCY) ?? [])].map(findCurrency).find(Boolean) ?? null;
 }
 
 /** The currency in the header of the amount column or, failing that, of the balance column. */
@@ -50,11 +69,13 @@ export function findHeaderCurrency(header: Row, { columnMap }: TableLayout): Cur
   return labels.map(findCurrency).find(Boolean) ?? null;
 }
 
-/** The currency that the header, the nearest title row or the sheet's name states. */
+/** The currency that the header, a title row or the sheet's name states. The nearest title counts. */
 export function findTableCurrency(sheet: Sheet, layout: TableLayout, kind: ImportKind): Currency | null {
+  const titleRows = [...listTitleRows(sheet, layout.headerRowIndex).reverse(), [sheet.name]];
   return (
     findHeaderCurrency(listHeaderLabels(sheet, layout.headerRowIndex, kind), layout) ??
-    listTitleRows(sheet, layout.headerRowIndex).reverse().map(findStatedCurrency).find(Boolean) ??
-    findStatedCurrency([sheet.name])
+    titleRows.map(findLabelledCurrency).find(Boolean) ??
+    titleRows.map(findMentionedCurrency).find(Boolean) ??
+    null
   );
 }

@@ -19,41 +19,79 @@ export interface CheckedRow<Row extends ParsedRow = ParsedRow> {
   status: DuplicateStatus;
 }
 
-/** How to find the stored records that a row may repeat although their hashes differ. */
-interface SimilarityRule<Row, Stored extends RecordMetadata> {
+/** A row probably repeats a stored record that has the same key. Null is no key. */
+interface SimilarityRule<Row, Stored> {
+  getRowKey: (row: Row) => string | null;
+  getStoredKey: (stored: Stored) => string | null;
+  isCompatible?: (row: Row, stored: Stored) => boolean;
+}
+
+interface DuplicateCheck<Row, Stored extends RecordMetadata> {
   table: Pick<Table<Stored, 'month'>, 'getStored' | 'listBy'>;
-  getRowKey: (row: Row) => string;
-  getStoredKey: (stored: Stored) => string;
-  isCompatible: (row: Row, stored: Stored) => boolean;
+  /** The closest kind of similarity first. */
+  rules: SimilarityRule<Row, Stored>[];
 }
 
-function areReferencesCompatible(first: string | null, second: string | null): boolean {
-  return first === null || second === null || normalizeReference(first) === normalizeReference(second);
+type Referenced = Pick<Sale, 'reference'>;
+
+/** Extends `rule` to references: equal ones first, so that a row without one takes no other row's record. */
+function allowAbsentReference<Row extends Referenced, Stored extends Referenced>(
+  rule: SimilarityRule<Row, Stored>,
+): SimilarityRule<Row, Stored>[] {
+  const { getRowKey, getStoredKey } = rule;
+  return [
+    {
+      ...rule,
+      getRowKey: (row) => `${getRowKey(row)}|${normalizeReference(row.reference)}`,
+      getStoredKey: (stored) => `${getStoredKey(stored)}|${normalizeReference(stored.reference)}`,
+    },
+    { ...rule, getStoredKey: (stored) => (stored.reference === null ? getStoredKey(stored) : null) },
+    { ...rule, getRowKey: (row) => (row.reference === null ? getRowKey(row) : null) },
+  ];
 }
 
-export function createBankLineRule(ledger: Ledger): SimilarityRule<BankRow, BankLine> {
-  return {
-    table: ledger.bankLines,
+export function createBankLineCheck(ledger: Ledger): DuplicateCheck<BankRow, BankLine> {
+  const rules = allowAbsentReference<BankRow, BankLine>({
     getRowKey: (row) => `${row.date}|${row.amount}|${row.normalizedName}`,
     getStoredKey: (line) => `${line.date}|${line.amount}|${line.normalizedPayer}`,
     isCompatible: (row, line) =>
-      (row.bankCode === line.bankCode ||
-        row.bankCode === OTHER_BANK_CODE ||
-        line.bankCode === OTHER_BANK_CODE) &&
-      areReferencesCompatible(row.reference, line.reference),
-  };
+      [line.bankCode, OTHER_BANK_CODE].includes(row.bankCode) || line.bankCode === OTHER_BANK_CODE,
+  });
+  return { table: ledger.bankLines, rules };
 }
 
-export function createSaleRule(
+function getReferenceKey({ date, reference }: SaleRow | Sale, detail: string | number): string | null {
+  return reference === null ? null : `${date}|${normalizeReference(reference)}|${detail}`;
+}
+
+export function createSaleCheck(
   ledger: Ledger,
   getCustomerId: (row: SaleRow) => string,
-): SimilarityRule<SaleRow, Sale> {
-  return {
-    table: ledger.sales,
-    getRowKey: (row) => `${row.date}|${row.amount}|${getCustomerId(row)}`,
-    getStoredKey: (sale) => `${sale.date}|${sale.amount}|${resolveCustomerId(ledger, sale.customerId)}`,
-    isCompatible: (row, sale) => areReferencesCompatible(row.reference, sale.reference),
-  };
+): DuplicateCheck<SaleRow, Sale> {
+  const getSaleCustomerId = (sale: Sale): string => resolveCustomerId(ledger, sale.customerId);
+  const rules: SimilarityRule<SaleRow, Sale>[] = [
+    ...allowAbsentReference<SaleRow, Sale>({
+      getRowKey: (row) => `${row.date}|${row.amount}|${getCustomerId(row)}`,
+      getStoredKey: (sale) => `${sale.date}|${sale.amount}|${getSaleCustomerId(sale)}`,
+    }),
+    // A manual sale to a namesake with another phone number.
+    {
+      getRowKey: (row) => `${row.date}|${row.amount}|${row.normalizedName}`,
+      getStoredKey: ({ source, date, amount, customerId }) =>
+        source === 'Manual' ? `${date}|${amount}|${ledger.customers.get(customerId)?.normalizedName}` : null,
+      isCompatible: (row, sale) => row.reference === null || sale.reference === null,
+    },
+    // A row whose name, or whose amount, was corrected in the sheet after its import.
+    {
+      getRowKey: (row) => getReferenceKey(row, row.amount),
+      getStoredKey: (sale) => getReferenceKey(sale, sale.amount),
+    },
+    {
+      getRowKey: (row) => getReferenceKey(row, getCustomerId(row)),
+      getStoredKey: (sale) => getReferenceKey(sale, getSaleCustomerId(sale)),
+    },
+  ];
+  return { table: ledger.sales, rules };
 }
 
 function getExactStatus(stored: RecordMetadata | undefined): DuplicateStatus {
@@ -61,47 +99,49 @@ function getExactStatus(stored: RecordMetadata | undefined): DuplicateStatus {
   return stored.deleted ? 'deleted_earlier' : 'duplicate';
 }
 
+/** Marks the new rows that `rule` pairs with one of `candidates`, and removes those candidates. */
+async function markProbableDuplicates<Row extends ParsedRow, Stored>(
+  checkedRows: readonly CheckedRow<Row>[],
+  candidates: Set<Stored>,
+  { getRowKey, getStoredKey, isCompatible }: SimilarityRule<Row, Stored>,
+  yielder: Yielder,
+): Promise<void> {
+  const candidatesByKey = new Map<string | null, Stored[]>();
+  await visitInSlices([...candidates], yielder, (stored) => {
+    const key = getStoredKey(stored);
+    if (key !== null) appendToGroup(candidatesByKey, key, stored);
+  });
+  if (candidatesByKey.size === 0) return;
+  await visitInSlices(checkedRows, yielder, (checkedRow) => {
+    const group = checkedRow.status === 'new' ? candidatesByKey.get(getRowKey(checkedRow.row)) : undefined;
+    const index = group?.findIndex((stored) => isCompatible?.(checkedRow.row, stored) ?? true) ?? -1;
+    if (!group || index < 0) return;
+    candidates.delete(group[index] as Stored);
+    // Moving the last candidate into the gap takes constant time.
+    group.copyWithin(index, -1).pop();
+    checkedRow.status = 'probable_duplicate';
+  });
+}
+
 /** Compares rows with the ledger. Each stored record accounts for at most one row of the file. */
-export async function checkDuplicates<
-  Row extends ParsedRow,
-  Stored extends RecordMetadata & Pick<Sale, 'reference'>,
->(
+export async function checkDuplicates<Row extends ParsedRow, Stored extends RecordMetadata>(
   { rows, period }: { rows: readonly Row[]; period: Period | null },
   rowHashes: readonly string[],
-  rule: SimilarityRule<Row, Stored>,
+  { table, rules }: DuplicateCheck<Row, Stored>,
   yielder: Yielder,
 ): Promise<CheckedRow<Row>[]> {
+  const candidates = new Set<Stored>();
+  for (const month of period ? listPeriodMonths(period) : []) {
+    await visitInSlices(table.listBy('month', month), yielder, (stored) => candidates.add(stored));
+  }
   const checkedRows: CheckedRow<Row>[] = [];
-  const repeatedIds = new Set<string>();
   await visitInSlices(rows, yielder, (row, index) => {
     const rowHash = rowHashes[index] ?? '';
     const id = deriveIdFromHash(rowHash);
-    const status = getExactStatus(rule.table.getStored(id));
-    if (status === 'duplicate') repeatedIds.add(id);
-    checkedRows.push({ row, rowHash, id, status });
+    const stored = table.getStored(id);
+    if (stored) candidates.delete(stored as Stored);
+    checkedRows.push({ row, rowHash, id, status: getExactStatus(stored) });
   });
-
-  const candidatesByKey = new Map<string, Stored[]>();
-  for (const month of period ? listPeriodMonths(period) : []) {
-    await visitInSlices(rule.table.listBy('month', month), yielder, (stored) => {
-      if (!repeatedIds.has(stored.id)) appendToGroup(candidatesByKey, rule.getStoredKey(stored), stored);
-    });
-  }
-  if (candidatesByKey.size === 0) return checkedRows;
-
-  // Equal references pair first, so that a row without one does not take another row's record.
-  const hasSameReference = (row: Row, stored: Stored): boolean =>
-    normalizeReference(row.reference) === normalizeReference(stored.reference) &&
-    rule.isCompatible(row, stored);
-  for (const isMatch of [hasSameReference, rule.isCompatible]) {
-    await visitInSlices(checkedRows, yielder, (checkedRow) => {
-      if (checkedRow.status !== 'new') return;
-      const candidates = candidatesByKey.get(rule.getRowKey(checkedRow.row)) ?? [];
-      const index = candidates.findIndex((stored) => isMatch(checkedRow.row, stored));
-      if (index < 0) return;
-      candidates.splice(index, 1);
-      checkedRow.status = 'probable_duplicate';
-    });
-  }
+  for (const rule of rules) await markProbableDuplicates(checkedRows, candidates, rule, yielder);
   return checkedRows;
 }

@@ -3,7 +3,7 @@ import type { Ledger } from '../../ledger/ledger';
 import type { Agorot, Customer } from '../../ledger/records';
 import type { ParsedTable } from '../parseTable';
 import type { BankRow, ParsedRow, SaleRow, SkippedRow } from '../rows/parsedRows';
-import { checkDuplicates, createBankLineRule, createSaleRule, type CheckedRow } from './duplicates';
+import { checkDuplicates, createBankLineCheck, createSaleCheck, type CheckedRow } from './duplicates';
 import { resolveCustomers, type CustomerResolution } from './resolveCustomers';
 import { hashRows } from './rowHashes';
 
@@ -33,16 +33,16 @@ export async function planImport(
   const base = { table, ledger, revision: ledger.revision };
   const rowHashes = await hashRows(table.rows, context);
   if (table.kind === 'Bank') {
-    const checkedRows = await checkDuplicates(table, rowHashes, createBankLineRule(ledger), context);
+    const checkedRows = await checkDuplicates(table, rowHashes, createBankLineCheck(ledger), context);
     return { ...base, kind: 'Bank', checkedRows };
   }
   const customers = await resolveCustomers(ledger, table.rows, context);
-  const rule = createSaleRule(ledger, customers.getCustomerId);
+  const check = createSaleCheck(ledger, customers.getCustomerId);
   return {
     ...base,
     kind: 'Sales',
     customers,
-    checkedRows: await checkDuplicates(table, rowHashes, rule, context),
+    checkedRows: await checkDuplicates(table, rowHashes, check, context),
   };
 }
 

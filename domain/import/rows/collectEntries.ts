@@ -2,17 +2,23 @@ import { memoize } from '../../collections';
 import type { ImportKind } from '../../ledger/records';
 import { normalizeName } from '../../names/normalizeName';
 import { createAmountTokenizer, type AmountToken } from '../cells/amounts';
-import { readDateCell, removeTime, type DateReadings } from '../cells/dates';
+import type { Currency } from '../cells/currency';
+import { hasReading, readDateCell, removeTime, type DateReadings } from '../cells/dates';
 import { getAmountColumn, getNameColumn, type ColumnMap, type TableLayout } from '../layout/fields';
 import { countHeaderRoles, hasDataCell, listHeaderLabels } from '../layout/header';
 import { matchHeader } from '../layout/headerWords';
-import { findHeaderCurrency, findStatedCurrency, findTableCurrency } from '../layout/titles';
+import {
+  findHeaderCurrency,
+  findLabelledCurrency,
+  findMentionedCurrency,
+  findTableCurrency,
+  listTitleRows,
+} from '../layout/titles';
 import { visitInSlices, type Yielder } from '../slices';
 import {
   getCell,
   getCellText,
   isBlankCell,
-  isBlankRow,
   listRowTexts,
   type Cell,
   type Row,
@@ -39,6 +45,7 @@ export interface Entry {
 export interface EntryOptions {
   kind: ImportKind;
   isDate1904: boolean;
+  fillsBlankDates: boolean;
   /** `normalizeName`, cached. */
   normalize: (text: string) => string;
 }
@@ -49,6 +56,10 @@ function readName(row: Row, columnMap: ColumnMap): string {
   if (columnMap.payerName === undefined) return name;
   const payerName = getCellText(row[columnMap.payerName]);
   return name.includes(payerName) ? name : [payerName, name].filter(Boolean).join(' - ');
+}
+
+function isNonzeroNumber(token: AmountToken): boolean {
+  return typeof token === 'object' ? /[1-9]/.test(token.digits) : typeof token === 'number' && token !== 0;
 }
 
 function isSummaryRow(row: Row): boolean {
@@ -62,7 +73,10 @@ class EntryCollector {
   private openEntry: Entry | null = null;
   private isForeignAccount: boolean;
   private isOtherTable = false;
+  private lastDateCell: Cell;
   private readonly headerLabels: string[];
+  /** A statement laid out for printing repeats its titles on each page. */
+  private readonly titleTexts: Set<string>;
   private readonly tokenizeAmount = createAmountTokenizer();
   private readonly readDate: (cell: Cell) => DateReadings;
   private readonly fillMergedCells: (row: Row, rowIndex: number) => Row;
@@ -74,6 +88,9 @@ class EntryCollector {
   ) {
     this.isForeignAccount = findTableCurrency(sheet, layout, options.kind) === 'foreign';
     this.headerLabels = listHeaderLabels(sheet, layout.headerRowIndex, options.kind);
+    this.titleTexts = new Set(
+      listTitleRows(sheet, layout.headerRowIndex).map((row) => listRowTexts(row).join(' ')),
+    );
     this.readDate = memoize((cell: Cell) => readDateCell(cell, options.isDate1904));
     this.fillMergedCells = createMergedCellFiller(sheet, layout.columnMap);
   }
@@ -82,16 +99,20 @@ class EntryCollector {
     const { columnMap } = this.layout;
     const amount = this.tokenizeAmount(getCell(ownRow, getAmountColumn(columnMap)));
     const debit = this.tokenizeAmount(getCell(ownRow, columnMap.debit));
-    const hasNumber = typeof amount !== 'string' || typeof debit !== 'string';
+    const hasNumber = isNonzeroNumber(amount) || isNonzeroNumber(debit);
     const row = hasNumber || amount === 'invalid' ? this.fillMergedCells(ownRow, rowIndex) : ownRow;
-    const dateCell = removeTime(getCell(row, columnMap.date));
+    const ownDateCell = removeTime(getCell(row, columnMap.date));
+    const takesDateAbove = this.options.fillsBlankDates && hasNumber && isBlankCell(ownDateCell);
+    const dateCell = takesDateAbove ? this.lastDateCell : ownDateCell;
     const dateReadings = this.readDate(dateCell);
-    const hasDate = dateReadings.dayFirst !== null || dateReadings.monthFirst !== null;
+    const hasDate = hasReading(dateReadings);
     const name = readName(row, columnMap);
-    if (!hasDate && !hasNumber && this.readInterveningRow(ownRow, name, amount)) return;
+    if (hasDate || (hasNumber && !isBlankCell(dateCell))) this.lastDateCell = dateCell;
+    const isTransaction = hasNumber || (hasDate && (name !== '' || amount === 'invalid'));
+    if (!isTransaction && this.readInterveningRow(ownRow, name, amount)) return;
 
-    const isSummary =
-      hasDate && name !== '' ? isSummaryText(this.options.normalize(name)) : isSummaryRow(row);
+    const hasOwnDateAndName = hasDate && !takesDateAbove && name !== '';
+    const isSummary = hasOwnDateAndName ? isSummaryText(this.options.normalize(name)) : isSummaryRow(row);
     const entry: Entry = {
       rowNumber: rowIndex + 1,
       row,
@@ -107,31 +128,38 @@ class EntryCollector {
     this.openEntry = isSummary ? null : entry;
   }
 
-  /** Handles a row with no date and no number. Returns false if it must be listed as skipped. */
+  /** Handles a row that is not a transaction. Returns false if it must be listed as skipped. */
   private readInterveningRow(row: Row, name: string, amount: AmountToken): boolean {
-    if (isBlankRow(row)) {
+    const { kind } = this.options;
+    const texts = listRowTexts(row);
+    if (texts.length === 0) {
       this.openEntry = null;
       return true;
     }
-    const { kind } = this.options;
-    if (!hasDataCell(row) && countHeaderRoles(row, kind) >= 2) {
+    const labelledCurrency = findLabelledCurrency(row);
+    this.updateCurrency(labelledCurrency);
+    if (labelledCurrency) return true;
+    const isWrappedLine = name !== '' && isBlankCell(getCell(row, this.layout.columnMap.date));
+    if (!isWrappedLine && !hasDataCell(row) && countHeaderRoles(row, kind) >= 2) {
       this.readRepeatedHeader(row);
       return true;
     }
-    if (name !== '' && amount === 'invalid' && !isSummaryRow(row)) return false;
 
-    const hasDateText = !isBlankCell(getCell(row, this.layout.columnMap.date));
-    const isRemark = isFooterText(listRowTexts(row).join(' ')) || isSummaryRow(row);
-    if (kind === 'Sales' && name !== '' && !isRemark && listRowTexts(row).length > 1) return false;
-    const isWrappedLine = kind === 'Bank' && name !== '' && !hasDateText && !isRemark;
-    if (isWrappedLine && this.openEntry) {
-      this.openEntry.name = `${this.openEntry.name} ${name}`.trim();
+    const text = texts.join(' ');
+    if (this.titleTexts.has(text) || isFooterText(text)) return true;
+    if (isSummaryRow(row)) {
+      this.openEntry = null;
       return true;
     }
-    const currency = findStatedCurrency(row);
-    if (currency) this.isForeignAccount = currency === 'foreign';
-    if (isSummaryRow(row)) this.openEntry = null;
+    if (name !== '' && (kind === 'Sales' || amount === 'invalid')) return false;
+    if (isWrappedLine && this.openEntry) {
+      this.openEntry.name = `${this.openEntry.name} ${name}`.trim();
+    } else if (kind === 'Bank') this.updateCurrency(findMentionedCurrency(row));
     return true;
+  }
+
+  private updateCurrency(currency: Currency | null): void {
+    if (currency) this.isForeignAccount = currency === 'foreign';
   }
 
   /** A header that moves the date, the name or the amount starts a table that the mapping does not fit. */
@@ -145,8 +173,7 @@ class EntryCollector {
       );
       return role !== undefined && expectedRole !== undefined && role !== expectedRole;
     });
-    const currency = findHeaderCurrency(row, this.layout);
-    if (currency) this.isForeignAccount = currency === 'foreign';
+    this.updateCurrency(findHeaderCurrency(row, this.layout));
   }
 }
 

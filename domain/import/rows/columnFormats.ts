@@ -1,7 +1,7 @@
 import { countDaysBetween } from '../../dates';
 import type { CalendarDate } from '../../ledger/records';
-import { updateDecimalStyle, type AmountToken, type DecimalStyle } from '../cells/amounts';
-import type { DateOrder } from '../cells/dates';
+import { UNDECIDED_STYLE, updateDecimalStyle, type AmountToken, type DecimalStyle } from '../cells/amounts';
+import type { DateOrder, DateReadings } from '../cells/dates';
 import { visitInSlices, type Yielder } from '../slices';
 import type { Entry } from './collectEntries';
 
@@ -15,6 +15,8 @@ export interface DateFormat {
 
 /** Swapped dates scatter over the year. A column that spans less than this is left as it is. */
 const MINIMUM_SCATTERED_DAY_COUNT = 62;
+/** No statement or sales sheet covers more than two years. */
+const MAXIMUM_USUAL_DAY_COUNT = 731;
 
 function swapDayAndMonth(date: CalendarDate): CalendarDate {
   return `${date.slice(0, 4)}-${date.slice(8)}-${date.slice(5, 7)}`;
@@ -41,22 +43,42 @@ function detectSwappedSerials(entries: readonly Entry[], order: DateOrder): bool
   return dayCount > MINIMUM_SCATTERED_DAY_COUNT && swappedDayCount <= dayCount / 2;
 }
 
-/** The order that fits more of the column's dates, and day first where both fit as many. */
-export function decideDateFormat(entries: readonly Entry[], chosenOrder: DateOrder | null): DateFormat {
-  let dayFirstCount = 0;
-  let monthFirstCount = 0;
-  let differingCount = 0;
-  for (const { dateReadings } of entries) {
-    if (dateReadings.dayFirst === dateReadings.monthFirst) continue;
-    differingCount += 1;
-    if (dateReadings.dayFirst) dayFirstCount += 1;
-    if (dateReadings.monthFirst) monthFirstCount += 1;
-  }
-  const order = chosenOrder ?? (monthFirstCount > dayFirstCount ? 'monthFirst' : 'dayFirst');
+function countFits(readings: readonly DateReadings[], order: DateOrder): number {
+  return readings.filter((reading) => reading[order] !== null).length;
+}
+
+/** `26/04/03` and `26/04/21` are days of one month, not one day of distant years. */
+function isYearFirst(readings: readonly DateReadings[]): boolean {
+  const [yearFirstDates = [], dayFirstDates = []] = (['yearFirst', 'dayFirst'] as const).map((order) =>
+    readings.flatMap((reading) => reading[order] ?? []),
+  );
+  if (yearFirstDates.length === 0 || yearFirstDates.length < dayFirstDates.length) return false;
+  const dayCount = countDaysSpanned(yearFirstDates);
+  return dayCount <= MINIMUM_SCATTERED_DAY_COUNT && countDaysSpanned(dayFirstDates) > MAXIMUM_USUAL_DAY_COUNT;
+}
+
+/**
+ * The order that fits more of the column's dates. Where both fit as many, the dates in the titles
+ * decide, and otherwise the day comes first.
+ */
+export function decideDateFormat(
+  entries: readonly Entry[],
+  titleDates: readonly DateReadings[],
+  chosenOrder: DateOrder | null,
+): DateFormat {
+  const readings = [...new Set(entries.map(({ dateReadings }) => dateReadings))].filter(
+    ({ dayFirst, monthFirst, yearFirst }) => dayFirst !== monthFirst || dayFirst !== yearFirst,
+  );
+  const [columnLead = 0, titleLead = 0] = [readings, titleDates].map(
+    (dates) => countFits(dates, 'monthFirst') - countFits(dates, 'dayFirst'),
+  );
+  const monthFirstLead = columnLead || titleLead;
+  const likelyOrder = monthFirstLead > 0 ? 'monthFirst' : 'dayFirst';
+  const order = chosenOrder ?? (isYearFirst(readings) ? 'yearFirst' : likelyOrder);
   return {
-    order,
-    isAmbiguous: differingCount > 0 && dayFirstCount === monthFirstCount,
-    hasSwappedSerials: differingCount > 0 && detectSwappedSerials(entries, order),
+    order: readings.length > 0 ? order : 'dayFirst',
+    isAmbiguous: monthFirstLead === 0 && readings.some(({ dayFirst, monthFirst }) => dayFirst !== monthFirst),
+    hasSwappedSerials: readings.length > 0 && detectSwappedSerials(entries, order),
   };
 }
 
@@ -71,12 +93,12 @@ export async function decideDecimalStyle(
   columnReaders: readonly ((entry: Entry) => AmountToken)[],
   yielder: Yielder,
 ): Promise<DecimalStyle> {
-  let style = 'undecided' as DecimalStyle;
+  let style = UNDECIDED_STYLE;
   for (const readColumn of columnReaders) {
     await visitInSlices(entries, yielder, (entry) => {
       style = updateDecimalStyle(style, readColumn(entry));
     });
-    if (style !== 'undecided') break;
+    if (style.separator !== 'undecided') break;
   }
   return style;
 }

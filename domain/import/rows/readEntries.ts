@@ -1,7 +1,7 @@
 import { memoize } from '../../collections';
 import type { Period } from '../../dates';
 import type { Agorot, CalendarDate } from '../../ledger/records';
-import { readAmount, type DecimalStyle } from '../cells/amounts';
+import { readAmount, UNDECIDED_STYLE, type DecimalStyle } from '../cells/amounts';
 import { readCurrencyCell } from '../cells/currency';
 import { getAmountColumn, type TableLayout } from '../layout/fields';
 import { visitInSlices, type Yielder } from '../slices';
@@ -49,7 +49,7 @@ function createForeignTest({ columnMap }: TableLayout): (entry: Entry) => boolea
 function explainMissingAmount(entry: Entry, amount: ReturnType<typeof readAmount>): SkipReason {
   if (amount === 'invalid') return 'invalid_amount';
   if (amount === 'ambiguous') return 'ambiguous_amount';
-  if (entry.debit !== 'empty' && readAmount(entry.debit, '.') !== 0) return 'debit';
+  if (entry.debit !== 'empty' && readAmount(entry.debit, UNDECIDED_STYLE) !== 0) return 'debit';
   return amount === 'empty' ? 'missing_amount' : 'zero_amount';
 }
 
@@ -100,7 +100,8 @@ export async function readEntries<Row extends object>(
     if (typeof outcome === 'string') result.skippedRows.push(describeSkippedRow(entry, outcome, format));
     else result.rows.push(outcome);
 
-    if (date === null || entry.defect) return;
+    if (date === null || entry.defect || outcome === 'missing_amount' || outcome === 'foreign_currency')
+      return;
     result.period ??= { startDate: date, endDate: date };
     if (date < result.period.startDate) result.period.startDate = date;
     if (date > result.period.endDate) result.period.endDate = date;

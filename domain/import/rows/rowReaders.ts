@@ -71,7 +71,7 @@ function readPhone(cell: Cell): string | null {
   const text = getCellText(cell).replace(/^'|\.0+$/g, '');
   const wholePhone = parsePhone(text);
   if (wholePhone.ok) return wholePhone.value;
-  for (const part of text.split(/[/,،;|\n]| - | أو | او /)) {
+  for (const part of text.split(/[/,،;|\n]| - | أو | او | (?=05\d{8})/)) {
     const phone = parsePhone(part);
     if (phone.ok) return phone.value;
   }
@@ -83,13 +83,15 @@ export function createSaleRowReader(
   normalize: (text: string) => string,
   warnings: RowWarnings,
 ): RowReader<SaleRow> {
+  const readName = memoize((text: string) => text.replace(/\s+/g, ' '));
   const readCachedPhone = memoize(readPhone);
   const readMethod = memoize((cell: Cell) =>
     getCellText(cell) === '' ? 'Bank' : findPaymentMethod(String(cell)),
   );
   const isCancelled = memoize((cell: Cell) => isCancelledText(getCellText(cell)));
 
-  return ({ row, rowNumber, name }, date, amount) => {
+  return ({ row, rowNumber, name: cellText }, date, amount) => {
+    const name = readName(cellText);
     const methodCell = getCell(row, columnMap.method);
     if (isCancelled(getCell(row, columnMap.status)) || isCancelled(methodCell)) return 'not_completed';
     if (amount < 0) return 'negative_amount';

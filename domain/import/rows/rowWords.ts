@@ -25,7 +25,7 @@ const SUMMARY_QUALIFIERS = new Set(
 const SUMMARY_HINT = /مجموع|مجاميع|جمالي|رصيد|total|bal|sum|forward|יתר|סה/;
 const CARRIED_FORWARD = /^(brought|carried) forward/;
 const FOOTER_TEXT =
-  /^(صفحه|page|نهايه كشف|end of|انتهي|هذا كشف|this (is|statement)|تاريخ طباعه|printed|يتبع|continued|ملاحظه|note)( |$)/;
+  /^(صفحه|page|نهايه كشف|end of|انتهي|هذا كشف|this (is|statement)|تاريخ طباعه|printed|يتبع|continued|شكرا|thank you)( |$)/;
 
 /** True for «الرصيد الافتتاحي» and "Total credits", but not for «تحويل رصيد من أحمد». */
 export function isSummaryText(normalizedText: string): boolean {
@@ -44,9 +44,10 @@ export function isSummaryText(normalizedText: string): boolean {
   );
 }
 
-/** True for page numbers and closing remarks, which do not continue the description above them. */
+/** True for rules, page numbers and closing remarks, which do not continue the description above them. */
 export function isFooterText(text: string): boolean {
-  return FOOTER_TEXT.test(toPhrase(text));
+  const phrase = toPhrase(text);
+  return phrase === '' || FOOTER_TEXT.test(phrase);
 }
 
 function hasAnyPhrase(text: string, phrases: readonly string[]): boolean {
