@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useScrollToTop } from '@react-navigation/native';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import type { FlatList } from 'react-native';
 
 import { NewSaleButton } from '@/components/sales/NewSaleButton';
@@ -18,9 +18,6 @@ export function SalesScreen({ route }: BottomTabScreenProps<TabParamList, 'Sales
   const { month, setMonth, filter, updateFilter, clearFilter, list, listFilter } = useSaleList(route.params);
   const listRef = useRef<FlatList<SaleListItem>>(null);
   useScrollToTop(listRef);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [month, listFilter]);
   const isFiltered = Object.values(listFilter).some(Boolean);
 
   return (
@@ -45,6 +42,8 @@ export function SalesScreen({ route }: BottomTabScreenProps<TabParamList, 'Sales
       hasList
     >
       <SaleDayList
+        // A new list starts at the top and mounts one screen of rows, not the old list's whole window.
+        key={JSON.stringify([month, listFilter])}
         ref={listRef}
         days={list.days}
         emptyState={

@@ -1,10 +1,13 @@
 import fc from 'fast-check';
 
-import { applyStep, getStepOrigin, steps } from '@/dev/testing/randomSteps';
+import { buildTextFile, importBytes } from '@/dev/testing/importFiles';
+import { applyStep, getStepOrigin, NAMES, steps } from '@/dev/testing/randomSteps';
 import { openTestStore, TEST_TODAY } from '@/dev/testing/testStore';
 
 import { sumBy } from '../collections';
 import { getCustomerLists } from '../customers/customerSummaries';
+import { listImportBatches, undoImport } from '../import/history';
+import { formatAmountInput } from '../money';
 import { prepareReminder } from '../reminders/reminders';
 import { getAgeing, getMonthTotals } from '../sales/totals';
 import { buildStatement, listStatementEntries } from '../statement/statement';
@@ -62,18 +65,50 @@ function expectConsistentTotals(ledger) {
   });
 }
 
+const IMPORT_FILES = {
+  importSales: {
+    kind: 'Sales',
+    header: 'التاريخ,المبلغ,الاسم,الجوال',
+    formatCustomer: (index) => `${NAMES[index]},059900000${index}`,
+  },
+  importTransfer: {
+    kind: 'Bank',
+    header: 'التاريخ,دائن,البيان',
+    formatCustomer: (index) => `حوالة من ${NAMES[index]}`,
+  },
+};
+
+/** Adds a row to a growing file and imports all of it. Undoing removes any one of the earlier imports. */
+async function importFile(store, step, rowsByStepName) {
+  const { kind, header, formatCustomer } = IMPORT_FILES[step.name];
+  const rows = rowsByStepName[step.name];
+  rows.push(
+    `${step.date},${formatAmountInput(step.amount)},${formatCustomer(step.otherIndex % NAMES.length)}`,
+  );
+  await importBytes(store, buildTextFile(header, ...rows), kind);
+  if (!step.isUndone) return;
+  const batches = listImportBatches(store.ledger);
+  await store.commit((ledger, context) =>
+    undoImport(ledger, batches[step.index % batches.length].id, context),
+  );
+}
+
+async function runAction(store, step) {
+  const balancesBefore = getBalances(store.ledger);
+  const origin = getStepOrigin(step);
+  const commit = await store.commit((ledger, context) => applyStep(ledger, step, context), origin);
+  if (!step.isUndone || origin === 'automatic') return;
+  await store.undo(commit);
+  expect(getBalances(store.ledger)).toEqual(balancesBefore);
+}
+
 test('balances agree and totals add up after every action and every undo', async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(steps, { maxLength: 60, size: 'max' }), async (sequence) => {
       const store = await openTestStore();
+      const rowsByStepName = { importSales: [], importTransfer: [] };
       for (const step of sequence) {
-        const balancesBefore = getBalances(store.ledger);
-        const origin = getStepOrigin(step);
-        const commit = await store.commit((ledger, context) => applyStep(ledger, step, context), origin);
-        if (step.isUndone && origin === 'edit') {
-          await store.undo(commit);
-          expect(getBalances(store.ledger)).toEqual(balancesBefore);
-        }
+        await (step.name in IMPORT_FILES ? importFile(store, step, rowsByStepName) : runAction(store, step));
         expectEqualCustomerBalances(store.ledger);
         expectConsistentTotals(store.ledger);
         // One phone alone never settles more than a sale or a bank line holds.

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import { useLedgerStore } from '@/core/ledger/LedgerProvider';
 import type { TabParamList } from '@/core/routes';
@@ -21,7 +21,7 @@ interface SaleListState {
   updateFilter: (changes: Partial<SaleFilter>) => void;
   clearFilter: () => void;
   list: SaleList;
-  /** The filter that `list` was derived with. It follows `filter` once typing pauses. */
+  /** The filter that `list` was derived with. Its query lags behind typing. */
   listFilter: SaleFilter;
 }
 
@@ -55,7 +55,9 @@ export function useSaleList(params: SalesParams): SaleListState {
       [currentMonth, selectedMonth],
     ),
   );
-  const listFilter = useDeferredValue(filter);
+  const { status, method } = filter;
+  const query = useDeferredValue(filter.query);
+  const listFilter = useMemo(() => ({ query, status, method }), [method, query, status]);
   const list = useLedgerSelector(
     useCallback((ledger) => filterSales(ledger, sales, listFilter), [listFilter, sales]),
   );

@@ -16,6 +16,7 @@ export const sales = {
   form: {
     editTitle: 'تعديل الفاتورة',
     amount: 'المبلغ',
+    next: 'التالي',
     method: 'طريقة الدفع',
     paidNow: 'دفع الآن',
     paidNowOn: 'تُحفظ الفاتورة مدفوعة.',
