@@ -16,6 +16,7 @@ import { useAccountIdentity, useAccountMode, useAccountService } from '@/core/au
 import { t } from '@/core/i18n/translate';
 import { SPACING } from '@/core/theme/tokens';
 import type { SentCode } from '@/hooks/account/useCodeRequest';
+import { useIsKeyboardOpen } from '@/hooks/account/useIsKeyboardOpen';
 
 function Brand(): ReactNode {
   return (
@@ -47,6 +48,7 @@ export function SignInScreen(): ReactNode {
   const mode = useAccountMode();
   const [identity, setIdentity] = useState(useAccountIdentity() ?? '');
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
+  const isKeyboardOpen = useIsKeyboardOpen();
   const isFirstScreen = mode === 'signedOut';
 
   function showCodeForm(nextSentCode: SentCode): void {
@@ -62,7 +64,8 @@ export function SignInScreen(): ReactNode {
   return (
     <Screen title={isFirstScreen ? undefined : t('account.signIn.backupTitle')}>
       <Column gap="lg" style={[styles.content, isFirstScreen && styles.centered]}>
-        {isFirstScreen && !sentCode && <Brand />}
+        {/* Without the brand, the form and its button fit above the keyboard of a small phone. */}
+        {isFirstScreen && !isKeyboardOpen && <Brand />}
         <DeletionNotice />
         <Card style={styles.card}>
           {sentCode ? (
@@ -87,7 +90,7 @@ export function SignInScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, width: '100%', maxWidth: 440, alignSelf: 'center' },
-  centered: { justifyContent: 'center', paddingTop: SPACING.lg },
-  brand: { alignItems: 'center', paddingBottom: SPACING.sm },
+  centered: { justifyContent: 'center', paddingTop: SPACING.md },
+  brand: { alignItems: 'center' },
   card: { padding: SPACING.lg },
 });

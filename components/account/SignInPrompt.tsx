@@ -15,6 +15,7 @@ export function SignInPrompt(): null {
     if (!isUnauthorized) return;
     showToast({
       message: t('account.backupStopped'),
+      isError: true,
       action: { label: t('account.card.signIn'), onPress: () => navigation.navigate('SignIn') },
     });
   }, [isUnauthorized, navigation, showToast]);

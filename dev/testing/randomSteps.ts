@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { mergeCustomers } from '@/domain/customers/customerActions';
 import { getCustomerLists } from '@/domain/customers/customerSummaries';

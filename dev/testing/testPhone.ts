@@ -121,7 +121,7 @@ export class TestPhone {
     );
   }
 
-  private createAdapters(): AccountAdapters {
+  createAdapters(): AccountAdapters {
     return {
       config: { serverUrl: this.server.url, supportPhone: '', version: '' },
       storage: this.storage,

@@ -36,6 +36,7 @@ export async function expectBackupStatus(phone: Phone, status: string, timeout?:
 /** Adds the real server, on its own port and database, and a second phone with separate storage. */
 export const test = base.extend<{ secondPhone: Phone }, { server: RealServer }>({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
     async ({}, provide) => {
       const server = await startRealServer();
       await provide(server);

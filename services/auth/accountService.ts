@@ -95,7 +95,9 @@ export class AccountService {
 
   async skipSignIn(): Promise<void> {
     await this.updateMetadata({ hasSkippedSignIn: true });
-    if (this.state.getState().deletionStatus === 'completed') this.state.setState({ deletionStatus: null });
+    const { deletionStatus } = this.state.getState();
+    const isFinished = deletionStatus === 'completed' || deletionStatus === 'deletedElsewhere';
+    if (isFinished) this.state.setState({ deletionStatus: null });
   }
 
   /** An outstanding deletion finishes first. Otherwise it would delete the account after this sign-in. */

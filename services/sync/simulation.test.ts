@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MemoryServer } from '@/dev/server/memoryServer';
 import { buildTextFile, importBytes } from '@/dev/testing/importFiles';

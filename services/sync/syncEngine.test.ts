@@ -127,6 +127,12 @@ describe('an expired token', () => {
     expect([phone.backupStatus, phone.requestPaths]).toEqual(['unauthorized', ['/sync/push']]);
   });
 
+  it('keeps asking when a later run finds no connection', async () => {
+    phone.setOnline(false);
+    await phone.sync();
+    expect(phone.backupStatus).toBe('unauthorized');
+  });
+
   it('leaves the pending records for the next sign-in', async () => {
     await phone.signIn();
     expect(phone.ledger.customers.list()).toMatchObject([{ syncState: 'Synced' }]);

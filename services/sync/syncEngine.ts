@@ -36,8 +36,9 @@ interface SyncEngineDependencies {
   onAccountDeleted: () => Promise<void>;
 }
 
-function classifyFailure(error: unknown): SyncFailure {
-  if (hasApiErrorCode(error, 'unauthorized')) return 'unauthorized';
+/** A refused token stays the cause until a run succeeds, since signing in is then the way forward. */
+function classifyFailure(error: unknown, previousFailure: SyncFailure | null): SyncFailure {
+  if (previousFailure === 'unauthorized' || hasApiErrorCode(error, 'unauthorized')) return 'unauthorized';
   if (hasApiErrorCode(error, 'network', 'timeout')) return 'network';
   return error instanceof StorageError ? 'storage' : 'server';
 }
@@ -104,7 +105,7 @@ export class SyncEngine {
     const { account } = store.state.getState().sync;
     if (!account) return 'done';
 
-    const previousRejections = this.state.getState().rejectedRecords;
+    const { failure: previousFailure, rejectedRecords: previousRejections } = this.state.getState();
     const newRejections: RejectedRecords[] = [];
     const run = new SyncRun({
       store,
@@ -115,7 +116,10 @@ export class SyncEngine {
       onRejected: (records) => newRejections.push(records),
     });
     this.state.setState({ isRunning: true });
-    const failure = await this.executeRun(run, account.merchantId).then(() => null, classifyFailure);
+    const failure = await this.executeRun(run, account.merchantId).then(
+      () => null,
+      (error: unknown) => classifyFailure(error, previousFailure),
+    );
     if (run.isObsolete) {
       this.state.setState({ isRunning: false });
       return 'done';
