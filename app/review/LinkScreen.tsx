@@ -1,23 +1,25 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
 import { LinkCandidateRow } from '@/components/review/LinkCandidateRow';
 import { LinkEmptyState } from '@/components/review/LinkEmptyState';
 import { LinkFooter } from '@/components/review/LinkFooter';
 import { LinkSourceCard } from '@/components/review/LinkSourceCard';
+import { Spinner } from '@/components/review/Spinner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LIST_PROPS, Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { t } from '@/core/i18n/translate';
 import type { RootStackParamList } from '@/core/routes';
+import { prepareLinkChoices } from '@/domain/review/linkCandidates';
 import { useManualLink } from '@/hooks/review/useManualLink';
+import { usePreparation, type Preparation } from '@/hooks/review/usePreparation';
 
-export function LinkScreen({
-  navigation,
-  route,
-}: NativeStackScreenProps<RootStackParamList, 'Link'>): ReactNode {
+type LinkScreenProps = NativeStackScreenProps<RootStackParamList, 'Link'>;
+
+function ManualLink({ navigation, route }: LinkScreenProps): ReactNode {
   const {
     sourceItem,
     sourceName,
@@ -83,6 +85,20 @@ export function LinkScreen({
           />
         }
       />
+    </Screen>
+  );
+}
+
+export function LinkScreen(props: LinkScreenProps): ReactNode {
+  const source = props.route.params;
+  const isPrepared = usePreparation(
+    useCallback<Preparation>((ledger, context) => prepareLinkChoices(ledger, source, context), [source]),
+  );
+  return isPrepared ? (
+    <ManualLink {...props} />
+  ) : (
+    <Screen title={t('review.link.title')}>
+      <Spinner />
     </Screen>
   );
 }

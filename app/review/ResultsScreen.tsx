@@ -6,6 +6,7 @@ import { ResultsEmptyState } from '@/components/review/ResultsEmptyState';
 import { ResultsList } from '@/components/review/ResultsList';
 import { ResultsListHeader } from '@/components/review/ResultsListHeader';
 import { ReviewSheetHost } from '@/components/review/ReviewSheetHost';
+import { Spinner } from '@/components/review/Spinner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -100,22 +101,26 @@ export function ResultsScreen({
         ))
       }
     >
-      <ResultsList
-        results={results}
-        listName={listName}
-        actions={actions}
-        showSheet={showSheet}
-        header={
-          <ResultsListHeader
-            state={state}
-            onShowConflicts={() => showSheet({ kind: 'conflicts' })}
-            onSelectMonth={(month) =>
-              navigation.setParams({ period: getMonthPeriod(month), tab: 'suggested' })
-            }
-          />
-        }
-        emptyState={<ResultsEmptyState state={state} onSelectTab={selectTab} />}
-      />
+      {state.isPrepared ? (
+        <ResultsList
+          results={results}
+          listName={listName}
+          actions={actions}
+          showSheet={showSheet}
+          header={
+            <ResultsListHeader
+              state={state}
+              onShowConflicts={() => showSheet({ kind: 'conflicts' })}
+              onSelectMonth={(month) =>
+                navigation.setParams({ period: getMonthPeriod(month), tab: 'suggested' })
+              }
+            />
+          }
+          emptyState={<ResultsEmptyState state={state} onSelectTab={selectTab} />}
+        />
+      ) : (
+        <Spinner />
+      )}
       {sheet && <ReviewSheetHost sheet={sheet} actions={actions} showSheet={showSheet} />}
     </Screen>
   );

@@ -58,20 +58,6 @@ export const listOpenSales = memoizeByRevision((ledger): readonly Sale[] => {
   return openSales;
 });
 
-/** Every Unmatched bank line, unordered. The cost depends on the lines with an unallocated amount only. */
-export const listUnmatchedBankLines = memoizeByRevision((ledger): readonly BankLine[] => {
-  const bankLineIds = new Set([
-    ...ledger.bankLineNetAmounts.amountsById.keys(),
-    ...ledger.conflicts.bankLineRefunds.keys(),
-  ]);
-  const unmatchedLines: BankLine[] = [];
-  for (const bankLineId of bankLineIds) {
-    const line = ledger.bankLines.get(bankLineId);
-    if (line && getBankLineStatus(ledger, line) === 'Unmatched') unmatchedLines.push(line);
-  }
-  return unmatchedLines;
-});
-
 /** Every bank line with an unallocated amount, unordered. The cost depends on those lines only. */
 export function listUnallocatedLines(ledger: Ledger): BankLine[] {
   const lineIds = new Set([

@@ -1,4 +1,5 @@
 import { memoize } from '../collections';
+import { getMonth } from '../dates';
 import {
   getRemainingAmount,
   getUnallocatedAmount,
@@ -13,7 +14,8 @@ import type { NameRelation } from '../names/compareNames';
 import { getDayNumber } from './debtIndex';
 import { computeScore } from './formula';
 import { comparePayerName, identifyPayer, REASONS_BY_RELATION, type Identification } from './identifyPayer';
-import { readPayer, type Payer } from './payer/payerReader';
+import { forEachYielding, type Yielder } from './iteration';
+import { preparePayerReaders, readPayer, type Payer } from './payer/payerReader';
 import type { MatchReason } from './reasons';
 
 interface PairRating {
@@ -116,6 +118,21 @@ export function rankSalesForLine(ledger: Ledger, line: BankLine): RankedSale[] {
   return sortRatings(rankedSales, dayGaps);
 }
 
+function isPayerCompared(dayGap: number, dateWindowDays: number): boolean {
+  return dayGap >= -dateWindowDays && dayGap <= NAME_COMPARISON_DAY_COUNT;
+}
+
+/** Reads the payers that the first `rankLinesForSale` would, without blocking the thread. */
+export async function prepareLineRanking(ledger: Ledger, sale: Sale, context: Yielder): Promise<void> {
+  const { dateWindowDays } = getSettings(ledger);
+  const dayNumber = getDayNumber(sale.date);
+  const lines = listUnallocatedLines(ledger).filter((line) =>
+    isPayerCompared(getDayNumber(line.date) - dayNumber, dateWindowDays),
+  );
+  await preparePayerReaders(ledger, new Set(lines.map((line) => getMonth(line.date))), context);
+  await forEachYielding(lines, context, (line) => identifyPayer(ledger, readPayer(ledger, line)));
+}
+
 /** The lines that are not ignored and have an unallocated amount, best candidate for `sale` first. */
 export function rankLinesForSale(ledger: Ledger, sale: Sale): RankedLine[] {
   const { dateWindowDays } = getSettings(ledger);
@@ -132,7 +149,7 @@ export function rankLinesForSale(ledger: Ledger, sale: Sale): RankedLine[] {
     .map((line) => {
       const dayGap = getDayNumber(line.date) - dayNumber;
       dayGaps.push(dayGap);
-      const comparesName = dayGap >= -dateWindowDays && dayGap <= NAME_COMPARISON_DAY_COUNT;
+      const comparesName = isPayerCompared(dayGap, dateWindowDays);
       const isSameAmount = getUnallocatedAmount(ledger, line.id) === amount;
       const { score, reasons } = ratePair(
         comparesName ? ratePayer(readPayer(ledger, line)) : null,

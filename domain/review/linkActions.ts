@@ -3,10 +3,10 @@ import { createMetadata, markDeleted, mergeChanges, type ActionContext } from '.
 import { deriveMatchId } from '../ledger/ids';
 import type { ChangeSet, Ledger } from '../ledger/ledger';
 import type { Match } from '../ledger/records';
+import { listStoredSuggestions } from '../matching/matchChanges';
 import { suggestForPayer } from '../matching/suggestForPayer';
 import { planLinks, type Link, type LinkAllocation } from './linkPlan';
 import { learnPayerAliases, removeUnsupportedAliases } from './payerAliases';
-import { listSuggestedMatches } from './suggestions';
 
 /** The merchant chose the pair, so the matcher's rating does not apply. */
 const MANUAL_LINK_RATING: Pick<Match, 'score' | 'reasons'> = { score: 100, reasons: [] };
@@ -55,7 +55,7 @@ export async function linkBankLines(
   const matchIds = new Set(matches.map(({ id }) => id));
   const lines = [...new Set(allocations.map(({ line }) => line))];
   const replacedSuggestions = lines
-    .flatMap((line) => listSuggestedMatches(ledger, line.id))
+    .flatMap((line) => listStoredSuggestions(ledger, line.id))
     .filter(({ id }) => !matchIds.has(id));
   const confirmation = mergeChanges(
     {

@@ -1,7 +1,8 @@
 import { getRemainingAmount, getUnallocatedAmount } from '../ledger/balances';
 import type { Ledger } from '../ledger/ledger';
 import type { Agorot, BankLine, Sale } from '../ledger/records';
-import { rankLinesForSale, rankSalesForLine } from '../matching/ranking';
+import type { Yielder } from '../matching/iteration';
+import { prepareLineRanking, rankLinesForSale, rankSalesForLine } from '../matching/ranking';
 import type { MatchReason } from '../matching/reasons';
 import type { LinkSource } from './linkSelection';
 import { createReviewFilter } from './reviewSearch';
@@ -36,6 +37,17 @@ function getSourceItem(ledger: Ledger, { kind, id }: LinkSource): LinkItem | und
   }
   const line = ledger.bankLines.get(id);
   return line && toLineItem(ledger, line, []);
+}
+
+/** Fills the caches that `getLinkChoices` reads, without blocking the thread. */
+export async function prepareLinkChoices(
+  ledger: Ledger,
+  source: LinkSource,
+  context: Yielder,
+): Promise<void> {
+  const sourceItem = getSourceItem(ledger, source);
+  if (sourceItem?.kind === 'sale') await prepareLineRanking(ledger, sourceItem.record, context);
+  await context.yieldThread();
 }
 
 export function getLinkChoices(ledger: Ledger, source: LinkSource): LinkChoices {

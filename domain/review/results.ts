@@ -4,15 +4,15 @@ import {
   compareSalesByAge,
   getAllocation,
   getBankLineStatus,
+  getRemainingAmount,
   getUnallocatedAmount,
   isEffectiveMatch,
-  listOpenSales,
 } from '../ledger/balances';
 import type { Ledger } from '../ledger/ledger';
 import { getSettings } from '../ledger/merchant';
-import { listInPeriod } from '../ledger/periods';
-import type { Agorot, BankLine, CalendarDate, CalendarMonth, Match, Sale } from '../ledger/records';
+import type { Agorot, BankLine, CalendarMonth, Match, Sale } from '../ledger/records';
 import type { SaleAllocation } from '../matching/allocation';
+import { listLinesByDate, listSalesByDate } from './periodRows';
 import { getPendingSuggestions, type Suggestion } from './suggestions';
 
 export const RESULTS_TABS = ['matched', 'suggested', 'unmatchedSales', 'unmatchedLines'] as const;
@@ -39,13 +39,6 @@ export interface LinkedSale extends SaleAllocation {
 export interface MonthCount {
   month: CalendarMonth;
   count: number;
-}
-
-/** Linear, since a period has few dates. Rows of one date keep the order of their file. */
-function sortByDate<Row extends { date: CalendarDate }>(rows: readonly Row[]): Row[] {
-  return [...groupBy(rows, (row) => row.date)]
-    .sort(([firstDate], [secondDate]) => compareStrings(firstDate, secondDate))
-    .flatMap(([, group]) => group);
 }
 
 /** Linear, since there are at most 101 scores. */
@@ -79,8 +72,8 @@ function listUnmatchedSales(ledger: Ledger, period: Period): Sale[] {
   getPendingSuggestions(ledger).forEach(({ sales }) => {
     for (const sale of sales) suggestedSales.add(sale);
   });
-  return listOpenSales(ledger).filter(
-    (sale) => sale.method === 'Bank' && isInPeriod(sale.date, period) && !suggestedSales.has(sale),
+  return listSalesByDate(ledger.sales, period).filter(
+    (sale) => sale.method === 'Bank' && !suggestedSales.has(sale) && getRemainingAmount(ledger, sale.id) > 0,
   );
 }
 
@@ -89,12 +82,12 @@ export function getResults(ledger: Ledger, period: Period): Results {
   const results: Results = {
     matched: [],
     suggested: [],
-    unmatchedSales: sortByDate(listUnmatchedSales(ledger, period)),
+    unmatchedSales: listUnmatchedSales(ledger, period),
     unmatchedLines: [],
     ignoredLines: [],
     leftoverLines: [],
   };
-  for (const line of sortByDate(listInPeriod(ledger.bankLines, period))) {
+  for (const line of listLinesByDate(ledger.bankLines, period)) {
     const suggestion = pendingSuggestions.get(line.id);
     const status = getBankLineStatus(ledger, line);
     if (suggestion) results.suggested.push(suggestion);

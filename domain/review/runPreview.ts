@@ -1,6 +1,11 @@
 import { sumBy } from '../collections';
 import { addDays, getMonthPeriod, isInPeriod, type Period } from '../dates';
-import { listOpenSales, listUnmatchedBankLines, sumRemainingAmounts } from '../ledger/balances';
+import {
+  getBankLineStatus,
+  listOpenSales,
+  listUnallocatedLines,
+  sumRemainingAmounts,
+} from '../ledger/balances';
 import type { Ledger } from '../ledger/ledger';
 import { getSettings } from '../ledger/merchant';
 import { listInPeriod } from '../ledger/periods';
@@ -21,7 +26,9 @@ export interface RunPreview {
 }
 
 export function getRunPreview(ledger: Ledger, period: Period): RunPreview {
-  const allUnmatchedLines = listUnmatchedBankLines(ledger);
+  const allUnmatchedLines = listUnallocatedLines(ledger).filter(
+    (line) => getBankLineStatus(ledger, line) === 'Unmatched',
+  );
   const unmatchedLines = allUnmatchedLines.filter((line) => isInPeriod(line.date, period));
   const lastSaleDate = addDays(period.endDate, getSettings(ledger).dateWindowDays);
   const openSales = listOpenSales(ledger).filter(

@@ -2,9 +2,10 @@ import { getRemainingAmount } from '../ledger/balances';
 import { markDeleted, type ActionContext } from '../ledger/changes';
 import type { ChangeSet, Ledger } from '../ledger/ledger';
 import type { Agorot } from '../ledger/records';
+import { listStoredSuggestions } from '../matching/matchChanges';
 import { isStrongSuggestion } from '../matching/reasons';
 import { linkBankLines, markRejected } from './linkActions';
-import { getPendingSuggestion, listSuggestedMatches, type Suggestion } from './suggestions';
+import { getPendingSuggestion, type Suggestion } from './suggestions';
 
 /** The pending suggestion of the same line, unless it now names other sales than the merchant saw. */
 function refreshSuggestion(ledger: Ledger, shown: Suggestion): Suggestion | null {
@@ -54,7 +55,7 @@ export function rejectSuggestion(ledger: Ledger, shown: Suggestion, context: Act
   const pending = refreshSuggestion(ledger, shown);
   if (!pending) return {};
   return {
-    matches: listSuggestedMatches(ledger, pending.line.id).map((match) =>
+    matches: listStoredSuggestions(ledger, pending.line.id).map((match) =>
       pending.matches.includes(match) ? markRejected(match, context) : markDeleted(match),
     ),
   };

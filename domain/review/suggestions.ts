@@ -4,6 +4,7 @@ import { resolveCustomerId } from '../ledger/customerIdentity';
 import { memoizeByRevision, type Ledger } from '../ledger/ledger';
 import { getSettings } from '../ledger/merchant';
 import type { Agorot, BankLine, Match, Sale } from '../ledger/records';
+import { listStoredSuggestions } from '../matching/matchChanges';
 import type { MatchReason } from '../matching/reasons';
 
 /** A bank line and the sales that it probably pays. */
@@ -13,6 +14,10 @@ export interface Suggestion {
   matches: [Match, ...Match[]];
   /** Oldest first. */
   sales: Sale[];
+}
+
+function isNonEmpty(matches: Match[]): matches is Suggestion['matches'] {
+  return matches.length > 0;
 }
 
 /** Two phones can each suggest something for one line. The newer suggestion replaces the older. */
@@ -36,11 +41,11 @@ function isIncompleteSum(ledger: Ledger, { reasons }: Match, excessAmount: Agoro
 function buildSuggestion(ledger: Ledger, bankLineId: string, suggestedMatches: Match[]): Suggestion | null {
   const line = ledger.bankLines.get(bankLineId);
   const matches = selectNewestMatches(suggestedMatches);
-  const [firstMatch, ...otherMatches] = matches;
-  if (!line || line.ignored || !firstMatch) return null;
+  if (!line || line.ignored || !isNonEmpty(matches)) return null;
   const excessAmount =
     getUnallocatedAmount(ledger, line.id) - sumBy(matches, (match) => match.allocatedAmount);
-  if (excessAmount < 0 || isIncompleteSum(ledger, firstMatch, excessAmount)) return null;
+  if (excessAmount < 0 || (excessAmount > 0 && isIncompleteSum(ledger, matches[0], excessAmount)))
+    return null;
 
   const sales: Sale[] = [];
   for (const { saleId, allocatedAmount } of matches) {
@@ -48,16 +53,11 @@ function buildSuggestion(ledger: Ledger, bankLineId: string, suggestedMatches: M
     if (!sale || getRemainingAmount(ledger, saleId) < Math.max(1, allocatedAmount)) return null;
     sales.push(sale);
   }
-  return { line, matches: [firstMatch, ...otherMatches], sales: sales.sort(compareSalesByAge) };
-}
-
-/** Every stored suggestion of the line, including stale and replaced ones. */
-export function listSuggestedMatches(ledger: Ledger, bankLineId: string): Match[] {
-  return ledger.matches.listBy('bankLineId', bankLineId).filter((match) => match.state === 'Suggested');
+  return { line, matches, sales: sales.sort(compareSalesByAge) };
 }
 
 export function getPendingSuggestion(ledger: Ledger, bankLineId: string): Suggestion | null {
-  return buildSuggestion(ledger, bankLineId, listSuggestedMatches(ledger, bankLineId));
+  return buildSuggestion(ledger, bankLineId, listStoredSuggestions(ledger, bankLineId));
 }
 
 /** The suggestions that wait for the merchant, by bank line id. Settled history adds no cost. */

@@ -1,7 +1,8 @@
 import { useCallback, useDeferredValue, useState } from 'react';
 
-import type { Period } from '@/domain/dates';
+import { listPeriodMonths, type Period } from '@/domain/dates';
 import type { Ledger } from '@/domain/ledger/ledger';
+import { preparePayerReaders } from '@/domain/matching/payer/payerReader';
 import {
   countSuggestionsInOtherMonths,
   getInitialTab,
@@ -15,6 +16,7 @@ import { selectStrongSuggestions } from '@/domain/review/suggestionActions';
 import type { Suggestion } from '@/domain/review/suggestions';
 
 import { useLedgerSelector } from '../useLedgerSelector';
+import { usePreparation, type Preparation } from './usePreparation';
 
 export const LINE_FILTERS = ['unmatchedLines', 'leftoverLines', 'ignoredLines'] as const;
 
@@ -28,6 +30,8 @@ export interface ResultsState {
   otherMonths: MonthCount[];
   /** The period has Unmatched lines, and none that is matched or suggested. */
   hasOnlyUnmatchedLines: boolean;
+  /** False until the cards can name their payers without blocking the thread. */
+  isPrepared: boolean;
   tab: ResultsTab;
   /** The list that the tab shows: the last tab has three. */
   listName: keyof Results;
@@ -65,6 +69,12 @@ export function useResults(period: Period, requestedTab: ResultsTab | undefined)
       [allResults, searchText],
     ),
   );
+  const isPrepared = usePreparation(
+    useCallback<Preparation>(
+      (ledger, context) => preparePayerReaders(ledger, listPeriodMonths(period), context),
+      [period],
+    ),
+  );
   const [initialTab] = useState(() => getInitialTab(allResults));
   const tab = requestedTab ?? initialTab;
 
@@ -74,6 +84,7 @@ export function useResults(period: Period, requestedTab: ResultsTab | undefined)
     otherMonths,
     hasOnlyUnmatchedLines:
       allResults.unmatchedLines.length > 0 && allResults.matched.length + allResults.suggested.length === 0,
+    isPrepared,
     tab,
     listName: tab === 'unmatchedLines' ? lineFilter : tab,
     query,
