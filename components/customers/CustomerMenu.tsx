@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MessageSheet } from '@/components/reminders/ReminderMessage';
+import { MessageSheet } from '@/components/reminders/MessageSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { OptionSheet, type SheetOption } from '@/components/ui/OptionSheet';
 import { Row } from '@/components/ui/Stack';

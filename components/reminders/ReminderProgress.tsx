@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { BalanceCard } from '@/components/customers/BalanceCard';
 import { SuggestionNotice } from '@/components/customers/SuggestionNotice';
+import { MessagePreview } from '@/components/settings/MessagePreview';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -17,10 +18,10 @@ import { SPACING } from '@/core/theme/tokens';
 import type { CustomerSummary } from '@/domain/customers/customerSummaries';
 import type { QueueItem } from '@/domain/reminders/reminderQueue';
 import { formatCount } from '@/domain/text';
+import { useReminderMessage } from '@/hooks/reminders/reminderMessage';
 import { useSendReminder } from '@/hooks/reminders/useSendReminder';
 
 import { QueueRow } from './QueueRow';
-import { MessageBubble, useReminderMessage } from './ReminderMessage';
 
 interface ReminderProgressProps {
   items: QueueItem[];
@@ -34,7 +35,7 @@ function NextReminder({ summary }: { summary: CustomerSummary }): ReactNode {
     <>
       <SuggestionNotice customerId={summary.customer.id} />
       <BalanceCard summary={summary} showsName>
-        <MessageBubble text={message} />
+        <MessagePreview text={message} />
         <AppText variant="caption" color="muted" isCentered>
           {t('reminders.queue.hint')}
         </AppText>

@@ -11,7 +11,7 @@ export const reminders = {
   reminded: 'ذُكِّر %{age}',
   message: 'نص التذكير',
   messageDescription: 'الرسالة كما تصل الزبون',
-  editTemplate: 'غيّر النص من الإعدادات',
+  editTemplate: 'غيّر النص لكل الزبائن',
   copy: 'انسخ الرسالة',
   copied: 'تم نسخ الرسالة',
   whatsAppMissing: 'تعذّر فتح واتساب على هذا الجوال',
