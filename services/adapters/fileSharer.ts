@@ -6,6 +6,8 @@ import type { FileSharer } from './types';
 
 /** In points. The `margins` option works on iOS only, so the HTML pads its own pages. */
 const A4_PAGE = { width: 595, height: 842 };
+/** In percent. Android's WebView otherwise follows the system's font size, and rows overflow their page. */
+const TEXT_ZOOM = 100;
 const PDF_TYPE = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
 const WORKBOOK_TYPE = {
   mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -37,7 +39,7 @@ function createSharedFile(fileName: string): File {
 
 export const deviceFileSharer: FileSharer = {
   async sharePdf({ fileName, html }) {
-    const printedFile = new File((await printToFileAsync({ html, ...A4_PAGE })).uri);
+    const printedFile = new File((await printToFileAsync({ html, ...A4_PAGE, textZoom: TEXT_ZOOM })).uri);
     const file = createSharedFile(fileName);
     await printedFile.move(file);
     await shareAsync(file.uri, PDF_TYPE);

@@ -37,7 +37,7 @@ b, h1, th { font-weight: 700; }
 table { width: 100%; table-layout: fixed; border-collapse: collapse; }
 th, td { height: 30px; padding: 0 10px; text-align: right; border-bottom: 1px solid #dbe3ee; }
 th { color: #566479; background: #f5f7fb; white-space: nowrap; }
-.date { width: 98px; }
+.date { width: 104px; }
 .amount { width: 112px; }
 td.amount { text-overflow: clip; }
 .credit { color: #15803d; }
