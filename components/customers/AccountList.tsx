@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { StatementFooter, StatementHeader } from '@/components/statement/StatementFrame';
@@ -32,7 +32,8 @@ interface AccountListProps {
 export function AccountList({ account, onChangePeriod, children }: AccountListProps): ReactNode {
   const today = useToday();
   const openEntry = useOpenEntry();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('statement');
+  const [selectedTab, setSelectedTab] = useState<(typeof TABS)[number]>('statement');
+  const tab = useDeferredValue(selectedTab);
   const layout = useStatementLayout(account?.statement);
   const rows = useMemo((): readonly (StatementEntry | Sale)[] => {
     if (!account) return [];
@@ -65,8 +66,8 @@ export function AccountList({ account, onChangePeriod, children }: AccountListPr
                   key={value}
                   label={t(`customers.detail.tabs.${value}`)}
                   count={value === 'statement' ? undefined : account?.sales[value].length}
-                  isSelected={value === tab}
-                  onPress={() => setTab(value)}
+                  isSelected={value === selectedTab}
+                  onPress={() => setSelectedTab(value)}
                 />
               ))}
             </ChipRow>

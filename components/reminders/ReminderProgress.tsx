@@ -115,6 +115,7 @@ export function ReminderProgress({ items, onSkip, onEnd }: ReminderProgressProps
     >
       <FlatList
         {...LIST_PROPS}
+        initialNumToRender={4}
         data={items}
         keyExtractor={({ summary }) => summary.customer.id}
         renderItem={({ item, index }) => (

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { startTransition, useCallback, useEffect, useState } from 'react';
 
 import { useAdapters } from '@/core/adapters/AdaptersProvider';
 import { useShowToast } from '@/core/feedback/ToastProvider';
@@ -43,7 +43,7 @@ export function useReminderQueue(): ReminderQueueControls {
   );
 
   useEffect(() => {
-    void readReminderQueue(storage).then(setQueue);
+    void readReminderQueue(storage).then((storedQueue) => startTransition(() => setQueue(storedQueue)));
   }, [storage]);
 
   // A finished batch stays on screen as a summary, and must not resume later.
