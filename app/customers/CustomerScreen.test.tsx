@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { buildBankLine, buildCustomer, buildMatch, buildPayment, buildSale } from '@/dev/testing/builders';
 import { renderApp } from '@/dev/testing/renderApp';
@@ -6,19 +6,28 @@ import { createTestId } from '@/dev/testing/testStore';
 import { getCustomerBalance } from '@/domain/ledger/balances';
 import { createMetadata, mergeChanges } from '@/domain/ledger/changes';
 
+// A list schedules its next rows on a timer, which must not fire outside `act`.
+jest.useFakeTimers();
+
 const REMIND_BUTTON = 'ذكّره على واتساب';
 
 const ahmad = buildCustomer('أحمد خليل', { phone: '+970599000001' });
 const other = buildCustomer('Ahmad Khalil');
 const sale = buildSale(ahmad, { note: 'ملاحظة خاصة' });
 
-function openAhmad(changes = {}, adapters = {}) {
+async function openAhmad(changes = {}, adapters = {}) {
   const records = mergeChanges({ customers: [ahmad, other], sales: [sale, buildSale(other)] }, changes);
-  return renderApp({ records, adapters, route: { name: 'Customer', params: { customerId: ahmad.id } } });
+  const app = await renderApp({
+    records,
+    adapters,
+    route: { name: 'Customer', params: { customerId: ahmad.id } },
+  });
+  await screen.findByRole('button', { name: /^فترة الكشف/ });
+  return app;
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 function typeText(label, text) {

@@ -3,6 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCustomer, buildPayment, buildSale } from '@/dev/testing/builders';
 import { renderApp } from '@/dev/testing/renderApp';
 
+// A list schedules its next rows on a timer, which must not fire outside `act`.
+jest.useFakeTimers();
+
 const route = { name: 'Tabs', params: { screen: 'Customers' } };
 const customers = ['أحمد خليل', 'خالد عمر', 'لينا حسن'].map((name) => buildCustomer(name));
 const [ahmad, khaled, lina] = customers;

@@ -1,10 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { MemoryStorage } from '@/dev/standIns/memoryStorage';
 import { buildBankLine, buildCustomer, buildMatch, buildPayment, buildSale } from '@/dev/testing/builders';
 import { renderApp } from '@/dev/testing/renderApp';
 import { mergeChanges } from '@/domain/ledger/changes';
 import { readReminderQueue, writeReminderQueue } from '@/services/reminderQueueStorage';
+
+// A list schedules its next rows on a timer, which must not fire outside `act`.
+jest.useFakeTimers();
 
 const ahmad = buildCustomer('أحمد', { phone: '+970599000001' });
 const lina = buildCustomer('لينا', { phone: '+970599000002' });
@@ -23,7 +26,7 @@ async function resumeQueue(changes = {}) {
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 function listOpenedUrls({ linkOpener }) {

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import type { Ledger } from '@/domain/ledger/ledger';
 import { getCustomerAccount, type CustomerAccount } from '@/domain/statement/customerAccount';
@@ -8,6 +8,7 @@ import {
   selectDefaultPeriod,
   type StatementPeriod,
 } from '@/domain/statement/statementPeriods';
+import { useHasPainted } from '@/hooks/useHasPainted';
 import { useLedgerSelector } from '@/hooks/useLedgerSelector';
 import { useToday } from '@/hooks/useToday';
 
@@ -16,14 +17,14 @@ export interface AccountView extends CustomerAccount {
   statement: Statement;
 }
 
-/** `account` is null in the first render, so that the balance paints before years of history are read. */
+/** `account` is null in the first frame, so that the balance paints before years of history are read. */
 export function useCustomerAccount(customerId: string): {
   account: AccountView | null;
   setPeriod: (period: StatementPeriod) => void;
 } {
   const today = useToday();
   const [chosenPeriod, setPeriod] = useState<StatementPeriod | null>(null);
-  const hasPainted = useDeferredValue(true, false);
+  const hasPainted = useHasPainted();
   const customerAccount = useLedgerSelector(
     useCallback(
       (ledger: Ledger) => (hasPainted ? getCustomerAccount(ledger, customerId) : null),
