@@ -93,6 +93,11 @@ export class CustomerDebts {
   }
 
   listNearestWithAmount(customerId: string, amount: Agorot, dayNumber: number, count: number): OpenDebt[] {
-    return this.byCustomerAndAmount.listAround(customerId + amount, dayNumber, count, count);
+    const key = customerId + amount;
+    const debts = this.byCustomerAndAmount.listAround(key, dayNumber, count, count);
+    const oldest = debts[count - 1];
+    if (!oldest || oldest.dayNumber > dayNumber) return debts;
+    // `count` may have cut off the first sales of a busy day, and those win ties.
+    return [...debts, ...this.byCustomerAndAmount.listAround(key, oldest.dayNumber - 1, 0, count)];
   }
 }

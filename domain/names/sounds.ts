@@ -43,6 +43,12 @@ const FINAL_SPELLINGS: Record<string, string> = {
   ن: 'ne?',
 };
 
+/** The و of «عمرو» is silent, and so may be the ل of «الدين». */
+const IRREGULAR_ENDINGS = [
+  ['عمرو', 'amr(?:ou?|u)?'],
+  ['الدين', '[aeiu]?l?d(?:i|ee)ne?'],
+] as const;
+
 /** Arabic does not write short vowels. */
 const SHORT_VOWEL = '(?:[aeiou]|ou)?';
 /** Before the last consonant of a given name, `o` or `u` stands for a long vowel, as in MAHMUD. */
@@ -96,9 +102,10 @@ function getSpellings(letters: string, index: number): string {
     CONSONANT_SPELLINGS[letter] ??
     VOWEL_SPELLINGS[letter] ??
     '';
-  // LENA is لينا, but SAMER is not سمير.
+  // LENA is لينا and RAED is رائد, but SAMER is not سمير.
   const isInLastSyllable = index === letters.length - 2 && !letters.endsWith('ه');
-  return letter === 'ي' && index > 0 && !isInLastSyllable ? `${spellings}|e` : spellings;
+  const allowsE = !isInLastSyllable || letters[index - 1] === 'ا';
+  return letter === 'ي' && index > 0 && allowsE ? `${spellings}|e` : spellings;
 }
 
 function getPrecedingVowel(letters: string, index: number, isFamilyName: boolean): string {
@@ -118,13 +125,13 @@ function isOptionalLetter(letters: string, index: number): boolean {
 
 /** The source of a regular expression for the Latin spellings of `word`, without doubled consonants. */
 export function buildSpellingPattern(word: string, isFamilyName: boolean): string {
-  const letters = word === 'عمرو' ? 'عمر' : word;
+  const [ending = '', endingPattern = ''] = IRREGULAR_ENDINGS.find(([text]) => word.endsWith(text)) ?? [];
+  const letters = word.slice(0, word.length - ending.length);
   const patterns = [...letters].map((_, index) => {
     const quantifier = isOptionalLetter(letters, index) ? '?' : '';
     return `${getPrecedingVowel(letters, index, isFamilyName)}(?:${getSpellings(letters, index)})${quantifier}`;
   });
-  // The و of «عمرو» is silent, though some write it.
-  return patterns.join('') + (letters === word ? '' : '(?:ou?|u)?');
+  return patterns.join('') + endingPattern;
 }
 
 /** Writes each `c` outside `ch` as the `s` or `k` that it sounds like. */

@@ -21,9 +21,9 @@ const GAP_AND_WORD = new RegExp(
 );
 const DIGIT = /\d/;
 const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'’`]/g;
-/** Statements pad fields with spaces and abbreviate with a period, so neither ends a name by itself. */
-const SPACE_GAP = /^[ \u00a0]*$/;
-const COMPOUND_GAP = /^[ \u00a0]*[-.]?[ \u00a0]*$/;
+/** Two spaces inside a name are a slip. More pad a field of the statement. */
+const SPACE_GAP = /^[ \u00a0]{0,2}$/;
+const COMPOUND_GAP = /^ ?[-.] ?$/;
 
 /** Words that form one name with the next word. */
 const LEADING_PARTICLE = /^(?:(?:ابو|عبد)?ال|ابو|(?:abou|ab[ou]|abe?d)?[aeu]l|(?:abou|ab[ou])l?|abd)$/;

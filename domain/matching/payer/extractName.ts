@@ -1,3 +1,4 @@
+import { LIMITS } from '../../ledger/limits';
 import { compareNames, removeTitle, type CustomerName } from '../../names/compareNames';
 import type { NameIndex } from '../../names/nameIndex';
 import type { NameWord } from '../../names/nameWord';
@@ -67,7 +68,10 @@ function compareCandidates(first: Candidate, second: Candidate): number {
 }
 
 function toKey(tokens: readonly Token[]): string {
-  return tokens.map(({ word }) => word.text).join(' ');
+  return tokens
+    .map(({ word }) => word.text)
+    .join(' ')
+    .slice(0, LIMITS.normalizedTextLength);
 }
 
 function listTokens({ tokens, start, words }: Phrase): Token[] {

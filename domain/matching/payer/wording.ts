@@ -101,15 +101,25 @@ class LayerLearner {
     if (sequence.length === 0) return { kind: 'none', children };
 
     const whole = (groups.get(undefined) ?? []).filter(({ phrase }) => phrase.introduction !== 'origin');
-    // What follows wording varies. Occurrences that continue alike belong to a longer sequence, or to one payer.
-    const continuations = [...groups].flatMap(([word, group]) => (word ? [group] : []));
-    const partial = continuations.flatMap((group) =>
-      group.length > occurrences.length / 2 ? group.slice(0, 1) : group,
-    );
+    const partial = this.listVariedContinuations(occurrences, sequence.length);
     const kind = this.takesNames
       ? this.classifyNames(whole, partial, sequence, occurrences.length / parentCount)
       : this.classifyPlainWords([...whole, ...partial], sequence);
     return { kind, children };
+  }
+
+  /**
+   * What follows wording varies. Where most occurrences continue alike, they belong to a longer
+   * sequence or to one payer, and count once. Many payers may share the name that follows plain words.
+   */
+  private listVariedContinuations(occurrences: Occurrence[], length: number): Occurrence[] {
+    const groups = groupBy(
+      occurrences.filter(({ words }) => words.length > length),
+      ({ words }) => `${words[length]?.text} ${this.takesNames ? '' : words[length + 1]?.text}`,
+    );
+    return [...groups.values()].flatMap((group) =>
+      group.length > occurrences.length / 2 ? group.slice(0, 1) : group,
+    );
   }
 
   private classifyPlainWords(occurrences: Occurrence[], sequence: NameWord[]): SequenceKind {
@@ -151,7 +161,10 @@ class LayerLearner {
 
   private isShared(occurrences: Occurrence[], sequence: NameWord[], minimumShare: number): boolean {
     const share = occurrences.length / this.descriptionCount;
-    const payerCount = share >= SHORT_STATEMENT_SHARE ? 2 : MINIMUM_PAYER_COUNT;
+    // What follows «من» is most likely a name, and taking a son's given name away would leave his father's.
+    const isShortStatement =
+      share >= SHORT_STATEMENT_SHARE && occurrences.some(({ phrase }) => phrase.introduction !== 'origin');
+    const payerCount = isShortStatement ? 2 : MINIMUM_PAYER_COUNT;
     // A frequent payer's name also repeats beside different memos, and a memo may sound like one name.
     return share >= minimumShare && hasPayers(occurrences, sequence, payerCount, this.takesNames ? 2 : 1);
   }

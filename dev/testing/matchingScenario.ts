@@ -1,0 +1,26 @@
+import { getMonthPeriod } from '@/domain/dates';
+import { createMetadata } from '@/domain/ledger/changes';
+import { applyChanges, type ChangeSet, type Ledger } from '@/domain/ledger/ledger';
+import type { CalendarMonth, Customer, Match, PayerAlias } from '@/domain/ledger/records';
+import { runMatching } from '@/domain/matching/runMatching';
+
+import { buildLedger } from './builders';
+import { createTestContext, createTestId } from './testStore';
+
+export function buildPayerAlias(customer: Customer, normalizedPayer: string): PayerAlias {
+  return { ...createMetadata(createTestId()), customerId: customer.id, normalizedPayer };
+}
+
+/** Runs matching for `month`, applies the result and returns it. */
+export async function applyMatching(ledger: Ledger, month: CalendarMonth = '2026-03'): Promise<ChangeSet> {
+  const changes = await runMatching(ledger, getMonthPeriod(month), createTestContext());
+  applyChanges(ledger, changes);
+  return changes;
+}
+
+/** The confirmed and suggested matches after a run for March 2026 over `changeSets`. */
+export async function listMatchesAfterRun(...changeSets: ChangeSet[]): Promise<Match[]> {
+  const ledger = buildLedger(...changeSets);
+  await applyMatching(ledger);
+  return ledger.matches.list().filter((match) => match.state !== 'Rejected');
+}

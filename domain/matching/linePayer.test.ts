@@ -1,0 +1,179 @@
+import * as fc from 'fast-check';
+
+import { buildBankLine, buildCustomer, buildLedger } from '@/dev/testing/builders';
+import { createTestContext, createTestId } from '@/dev/testing/testStore';
+
+import { createMetadata } from '../ledger/changes';
+import { applyChanges } from '../ledger/ledger';
+import { LIMITS } from '../ledger/limits';
+import { updateSettings } from '../ledger/merchant';
+import { formatPayerAlias, getLinePayer, listLineAliases } from './linePayer';
+
+const PAYERS = [
+  'أحمد سعيد حسن خليل',
+  'هبة عمر علي منصور',
+  'رامي فؤاد نبيل النابلسي',
+  'ليلى كمال زياد عودة',
+  'باسل جميل رائد الخطيب',
+  'منى وليد طارق شاهين',
+];
+const CUSTOMERS = PAYERS.map((name) => buildCustomer(name.replace(/ .* /, ' ')));
+
+function buildStatement(descriptions) {
+  const bankLines = descriptions.map((description) => buildBankLine(description));
+  return { ledger: buildLedger({ customers: CUSTOMERS, bankLines }), bankLines };
+}
+
+function readPayers(descriptions) {
+  const { ledger, bankLines } = buildStatement(descriptions);
+  return bankLines.map((line) => getLinePayer(ledger, line));
+}
+
+function readNames(descriptions) {
+  return readPayers(descriptions).map((payer) => payer.displayText);
+}
+
+describe('the payer of a one-line statement', () => {
+  it.each([
+    ['حوالة من أحمد خليل', 'أحمد خليل'],
+    ['حوالة من منصور خليل', 'منصور خليل'],
+    ['حوالة فورية واردة رقم ٤٤١٢ بواسطة: عبد الله أبو زيد', 'عبد الله أبو زيد'],
+    ['دفعة من سامي يوسف إلى أحمد خليل', 'سامي يوسف'],
+    ['لصالح أحمد خليل من سامي يوسف', 'سامي يوسف'],
+    ['قيد دائن - أحمد خليل - ملاحظات: هبة منصور', 'أحمد خليل'],
+    ['تحويل من بنك القدس - أحمد خليل', 'أحمد خليل'],
+    ['تحويل رامي النابلسي قمصان', 'رامي النابلسي'],
+    ['إيداع نقدي أحمد خليل', 'أحمد خليل'],
+    ['INWARD TRF B/O SAMI AL-MASRI REF88213', 'SAMI AL-MASRI'],
+    ['Credit-SAMI YOUSEF-99120', 'SAMI YOUSEF'],
+    ['\u200fحوالة من\u200f بيان راتب الصراف', 'بيان راتب الصراف'],
+  ])('is read from %s', (description, name) => {
+    expect(readNames([description])).toEqual([name]);
+  });
+
+  it.each([
+    'إيداع نقدي',
+    'إيداع نقدي فرع رام الله',
+    'ATM CASH DEPOSIT 4412 MAIN STREET',
+    '4412',
+    'حوالة من سامي',
+  ])('is not learned from %s', (description) => {
+    expect(readPayers([description])[0].key).toBeNull();
+  });
+
+  it('is the phone number if there is no name', () => {
+    const payers = readPayers(['استلام حوالة من 00970599000001', 'اشعار لحظي ٠٥٩٩٠٠٠٠٠١']);
+
+    expect(payers.map((payer) => payer.key)).toEqual(['0599000001', '0599000001']);
+  });
+
+  it('is not the business name', () => {
+    const { ledger, bankLines } = buildStatement(['TX88/AHMAD KHALIL/SAMI YOUSEF']);
+    applyChanges(ledger, updateSettings(ledger, { businessName: 'أحمد خليل' }, createTestContext()));
+
+    expect(getLinePayer(ledger, bankLines[0]).displayText).toBe('SAMI YOUSEF');
+  });
+
+  it('is learned with both names if either could be the merchant', () => {
+    expect(readPayers(['TX88/AHMAD KHALIL/SAMI YOUSEF'])[0].key).toBe('ahmad khalil sami yousef');
+  });
+
+  it('has a storable key, whatever the text', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: 'grapheme', maxLength: 100 }), (text) => {
+        expect(readPayers([text])[0].key?.length ?? 0).toBeLessThanOrEqual(LIMITS.normalizedTextLength);
+      }),
+    );
+  });
+
+  it('has a storable key if normalization expands the text', () => {
+    const { key } = readPayers([`من ${'ﷺ'.repeat(200)} ${'ﷺ'.repeat(200)}`])[0];
+
+    expect(key?.length ?? 0).toBeLessThanOrEqual(LIMITS.normalizedTextLength);
+  });
+});
+
+describe('wording that the statement teaches', () => {
+  it.each([
+    'اشعار اضافة لحظي {payer}',
+    '{payer} قناة الويب',
+    'مقبوضات {payer} 7731 مقبولة',
+    '{payer} / سامي عادل ماهر يوسف',
+    'أحمد عمر زياد خليل | {payer}',
+    'اشعار {payer} لدى أحمد عمر زياد خليل',
+  ])('is removed from %s', (template) => {
+    expect(readNames(PAYERS.map((payer) => template.replace('{payer}', payer)))).toEqual(PAYERS);
+  });
+
+  it('does not include a given name that many payers share', () => {
+    const names = PAYERS.map((payer) => payer.replace(/^\S+/, 'أحمد'));
+
+    expect(readNames(names.map((name) => `اشعار لحظي ${name}`))).toEqual(names);
+  });
+
+  it('does not include the given name of two sons in a two-line statement', () => {
+    const names = ['زيد أحمد سعيد خليل', 'زيد باسل جميل الخطيب'];
+
+    expect(readNames(names.map((name) => `حوالة من ${name}`))).toEqual(names);
+  });
+
+  it('does not include a family name that many payers share', () => {
+    const names = PAYERS.map((payer) => payer.replace(/\S+$/, 'الخطيب'));
+
+    expect(readNames(names.map((name) => `اشعار لحظي ${name}`))).toEqual(names);
+  });
+
+  it('does not include the name of a payer who sends most transfers', () => {
+    const memos = ['قمصان', 'أحذية', 'توصيل', 'هدية', 'قسط', 'طرد'];
+    const names = readNames([...memos.map((memo) => `تحويل ${PAYERS[0]} - ${memo}`), `تحويل ${PAYERS[1]}`]);
+
+    expect(names).toEqual([...memos.map(() => PAYERS[0]), PAYERS[1]]);
+  });
+
+  it("includes the merchant's phone number", () => {
+    const descriptions = [...PAYERS.map((payer) => `${payer} 0599000009`), 'حوالة 0599000009'];
+
+    expect(readPayers(descriptions).at(-1).key).toBeNull();
+  });
+
+  it('serves a short statement of the next month', () => {
+    const { ledger } = buildStatement(PAYERS.map((payer) => `اشعار لحظي ${payer}`));
+    const line = buildBankLine('اشعار لحظي سامي يوسف', { date: '2026-04-02' });
+    applyChanges(ledger, { bankLines: [line] });
+
+    expect(getLinePayer(ledger, line).displayText).toBe('سامي يوسف');
+  });
+});
+
+describe('aliases', () => {
+  it.each(['اشعار لحظي {payer}', 'سامي عادل ماهر يوسف | {payer}'])(
+    'are still found once %s is known to be wording',
+    (template) => {
+      const [firstText, ...otherTexts] = PAYERS.map((payer) => template.replace('{payer}', payer));
+      const { ledger, bankLines } = buildStatement([firstText]);
+      const { key } = getLinePayer(ledger, bankLines[0]);
+      const alias = { ...createMetadata(createTestId()), customerId: CUSTOMERS[0].id, normalizedPayer: key };
+
+      applyChanges(ledger, {
+        payerAliases: [alias],
+        bankLines: otherTexts.map((text) => buildBankLine(text)),
+      });
+
+      expect(getLinePayer(ledger, bankLines[0]).key).not.toBe(key);
+      expect(listLineAliases(ledger, bankLines[0])).toEqual([alias]);
+    },
+  );
+
+  it('have one key for the spacings and cases of a name', () => {
+    const payers = readPayers(['from SAMI AL-MASRI', 'Transfer 12 Sami Al Masri', 'by sami almasri']);
+
+    expect(new Set(payers.map((payer) => payer.key)).size).toBe(1);
+  });
+
+  it.each([
+    ['sami yousef', 'SAMI YOUSEF'],
+    ['عبدالله ابوزيد', 'عبد الله ابو زيد'],
+  ])('show %s as %s', (normalizedPayer, text) => {
+    expect(formatPayerAlias({ normalizedPayer })).toBe(text);
+  });
+});
