@@ -1,3 +1,5 @@
+import { generateShop } from '@/dev/demo/generateShop';
+import { buildShopRecords } from '@/dev/demo/shopRecords';
 import { buildBankLine, buildCustomer, buildMatch, buildPayment, buildSale } from '@/dev/testing/builders';
 import { createTestId } from '@/dev/testing/testStore';
 import { createMetadata } from '@/domain/ledger/changes';
@@ -128,4 +130,29 @@ test('reminders', async ({ phone }) => {
   await expect(phone.getText('الزبون 3 من 3')).toBeVisible();
   await phone.tap('افتح واتساب');
   await captureScreen(phone, 'reminders-finished');
+});
+
+test('many rows', async ({ phone }) => {
+  const period = { startDate: '2025-04-01', endDate: '2026-03-28' };
+  const shop = generateShop({ seed: 1, period, saleCount: 3_000, customerCount: 40 });
+  await phone.open({
+    records: buildShopRecords(shop, '2026-03-20'),
+    controls: { isWhatsAppInstalled: false },
+  });
+  await phone.openTab('الزبائن');
+  await captureScreen(phone, 'customers-many');
+  await phone
+    .getButton(/فاتورة|فواتير/)
+    .first()
+    .click();
+  await captureScreen(phone, 'customer-opening-balance');
+  await phone.tap(/^فترة الكشف/);
+  await captureScreen(phone, 'customer-period');
+  await phone.tap('إغلاق');
+  await phone.tap('رجوع');
+  await phone.tap('تذكير');
+  await captureScreen(phone, 'reminders-many');
+  await phone.tap(/أرسل التذكيرات/);
+  await phone.tap('افتح واتساب');
+  await captureScreen(phone, 'reminders-no-whatsapp');
 });

@@ -37,7 +37,7 @@ export function useSendReminder(): (customerId: string) => Promise<void> {
     const text = buildReminderMessage(store.ledger, draft.value);
     if ((await openWhatsAppChat(linkOpener, { phone: draft.value.phone, text })) === 'unavailable') {
       const action = { label: t('reminders.copy'), onPress: () => copyMessage(text) };
-      return showToast({ message: t('reminders.whatsAppMissing'), action });
+      return showToast({ message: t('reminders.whatsAppMissing'), isError: true, action });
     }
     await commit((_ledger, context) => recordReminder(draft.value, context));
   };

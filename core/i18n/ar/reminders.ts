@@ -27,7 +27,7 @@ export const reminders = {
     recently_reminded: 'ذُكِّر خلال 24 ساعة',
   },
   selection: {
-    coverage: 'كشف البنك يصل حتى %{date}. من حوّل بعده يظهر هنا كأنه لم يدفع.',
+    coverage: 'كشف البنك يصل حتى %{date}. من حوّل بعده، أو لم تُطابَق حوالته، يظهر هنا كأنه لم يدفع.',
     noCoverage: 'لم تستورد كشف البنك بعد، فقد يكون بعضهم حوّل المبلغ.',
     count: 'حدّدت %{selectedCount} من %{count}',
     selectAll: 'حدّد الكل',
