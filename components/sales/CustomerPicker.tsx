@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode, type Ref } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactNode, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -80,7 +80,9 @@ function CustomerOption({ customerId, isPicked, onPress }: CustomerOptionProps):
 /** A picked customer, or a name field with suggestions and, for a new customer, a phone field. */
 export function CustomerPicker({ form, nameRef }: { form: SaleForm; nameRef: Ref<TextInput> }): ReactNode {
   const { values, errors, customer, updateValues, markVisited } = form;
-  const name = values.name.trim();
+  const [isChanging, setIsChanging] = useState(false);
+  // The first search sorts every customer, so the keystroke paints before the suggestions.
+  const name = useDeferredValue(values.name.trim());
   const query = values.customerId === null && !values.isNewCustomer ? name : '';
   const suggestions = useLedgerSelector(
     useCallback(
@@ -96,7 +98,10 @@ export function CustomerPicker({ form, nameRef }: { form: SaleForm; nameRef: Ref
           <CustomerOption
             customerId={values.customerId}
             isPicked
-            onPress={() => updateValues({ customerId: null })}
+            onPress={() => {
+              setIsChanging(true);
+              updateValues({ customerId: null });
+            }}
           />
         </RowGroup>
       </Field>
@@ -104,7 +109,8 @@ export function CustomerPicker({ form, nameRef }: { form: SaleForm; nameRef: Ref
   }
 
   const hasSuggestions = suggestions.length > 0;
-  const newCustomerHint = customer && !hasSuggestions ? t('sales.customer.isNew') : undefined;
+  const isUnlisted = name !== '' && !hasSuggestions;
+  const newCustomerHint = customer && isUnlisted ? t('sales.customer.isNew') : undefined;
   return (
     <Column gap="sm">
       <TextField
@@ -112,6 +118,7 @@ export function CustomerPicker({ form, nameRef }: { form: SaleForm; nameRef: Ref
         label={t('sales.customer.label')}
         placeholder={t('sales.customer.placeholder')}
         icon="person-outline"
+        autoFocus={isChanging}
         autoCorrect={false}
         autoCapitalize="words"
         returnKeyType="done"
@@ -134,7 +141,7 @@ export function CustomerPicker({ form, nameRef }: { form: SaleForm; nameRef: Ref
           />
         </RowGroup>
       )}
-      {((name !== '' && !hasSuggestions) || values.phone !== '') && (
+      {(isUnlisted || values.phone !== '') && (
         <PhoneField
           value={values.phone}
           hint={getPhoneHint(values.phone)}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 
 import { useTheme } from '@/core/theme/ThemeProvider';
+import { THEMES } from '@/core/theme/tokens';
 
 import { RowGroup } from './Card';
 import { ListRow } from './ListRow';
@@ -16,6 +17,9 @@ interface SwitchRowProps {
 /** The whole row is the control, and the platform's switch only shows its state. */
 export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps): ReactNode {
   const { colors, tones } = useTheme();
+  const thumbColor = THEMES.light.colors.card;
+  // react-native-web takes the thumb's colour in the on state from a prop of its own.
+  const thumbProps = { thumbColor, activeThumbColor: thumbColor };
   return (
     <RowGroup>
       <ListRow
@@ -27,7 +31,11 @@ export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps
         onPress={() => onChange(!isOn)}
         trailing={
           <View aria-hidden style={{ pointerEvents: 'none' }}>
-            <Switch value={isOn} trackColor={{ false: tones.neutral.accent, true: colors.primary }} />
+            <Switch
+              {...thumbProps}
+              value={isOn}
+              trackColor={{ false: tones.neutral.accent, true: colors.primary }}
+            />
           </View>
         }
       />
