@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildTextFile, importBytes } from '@/dev/testing/importFiles';
 import { applyStep, getStepOrigin, NAMES, steps } from '@/dev/testing/randomSteps';
