@@ -39,16 +39,21 @@ export function ReconcileScreen({
   // A statement usually arrives after its month has ended, so the button follows the waiting lines.
   const waitingMonth = preview.unmatchedLineCount === 0 ? preview.otherMonths[0]?.month : undefined;
   const footer = (
-    <>
-      <Button
-        label={
-          waitingMonth
-            ? t('review.reconcile.runMonth', { month: formatMonth(waitingMonth) })
-            : t('review.reconcile.run')
-        }
-        icon="git-compare-outline"
-        onPress={() => startRun(waitingMonth ? getMonthPeriod(waitingMonth) : period)}
-      />
+    <Button
+      label={
+        waitingMonth
+          ? t('review.reconcile.runMonth', { month: formatMonth(waitingMonth) })
+          : t('review.reconcile.run')
+      }
+      icon="git-compare-outline"
+      onPress={() => startRun(waitingMonth ? getMonthPeriod(waitingMonth) : period)}
+    />
+  );
+  return (
+    <Screen title={t('review.reconcile.title')} subtitle={t('review.reconcile.subtitle')} footer={footer}>
+      <PeriodPicker period={period} onChange={selectPeriod} />
+      <RunSummary preview={preview} />
+      <OtherMonths period={period} preview={preview} onSelect={selectPeriod} />
       {(preview.lineCount > 0 || waitingMonth !== undefined) && (
         <Button
           label={t('review.reconcile.showResults', { period: formatPeriod(period, today) })}
@@ -57,13 +62,6 @@ export function ReconcileScreen({
           onPress={() => navigation.replace('Results', { period })}
         />
       )}
-    </>
-  );
-  return (
-    <Screen title={t('review.reconcile.title')} subtitle={t('review.reconcile.subtitle')} footer={footer}>
-      <PeriodPicker period={period} onChange={selectPeriod} />
-      <RunSummary preview={preview} />
-      <OtherMonths period={period} preview={preview} onSelect={selectPeriod} />
     </Screen>
   );
 }

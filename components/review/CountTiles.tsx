@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { t } from '@/core/i18n/translate';
 import { useTheme } from '@/core/theme/ThemeProvider';
-import { RADII, SPACING, type Tone } from '@/core/theme/tokens';
+import { RADII, SPACING, type TextVariant, type Tone } from '@/core/theme/tokens';
 import { RESULTS_TABS, type Results, type ResultsTab } from '@/domain/review/results';
 import { formatCount } from '@/domain/text';
 
@@ -18,8 +18,11 @@ const TAB_TONES: Record<ResultsTab, Tone> = {
   unmatchedLines: 'danger',
 };
 
-/** From here a count no longer fits a tile of a 320-point screen at the full size. */
-const LONG_COUNT = 10_000;
+/** The largest size at which `count` fits a tile of a 320-point screen. */
+function getCountVariant(count: number): TextVariant {
+  if (count < 1000) return 'figure';
+  return count < 10_000 ? 'heading' : 'rowTitle';
+}
 
 interface CountTilesProps {
   results: Results;
@@ -30,6 +33,7 @@ interface CountTilesProps {
 /** The four tabs of Results, each with its count. */
 export function CountTiles({ results, selectedTab, onSelect }: CountTilesProps): ReactNode {
   const { tones } = useTheme();
+  const largestCount = Math.max(...RESULTS_TABS.map((tab) => results[tab].length));
   return (
     <Row role="tablist" style={styles.row}>
       {RESULTS_TABS.map((tab) => {
@@ -51,7 +55,8 @@ export function CountTiles({ results, selectedTab, onSelect }: CountTilesProps):
             ]}
           >
             <AppText
-              variant={count < LONG_COUNT ? 'figure' : 'heading'}
+              variant={getCountVariant(largestCount)}
+              weight="bold"
               color={tone}
               numberOfLines={1}
               adjustsFontSizeToFit

@@ -18,6 +18,9 @@ import { DIRECTIONAL_ICONS, Icon, METHOD_ICONS } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 
+const EN_SPACE = '\u2002';
+const NO_BREAK_SPACE = '\u00a0';
+
 /** What a screen reader says for a sale or a bank line. */
 export function formatRecordLabel(
   kind: 'sale' | 'line',
@@ -40,7 +43,7 @@ interface PartyRowProps {
   onPress?: () => void;
 }
 
-/** The caption moves below a long name, because the merchant decides by reading the whole name. */
+/** A long name wraps, because the merchant decides by reading the whole name. */
 function PartyRow({ kind, name, caption, amount, note, isShaded, onPress }: PartyRowProps): ReactNode {
   const styles = useStyles();
   const style = [styles.row, isShaded && styles.shaded];
@@ -49,16 +52,14 @@ function PartyRow({ kind, name, caption, amount, note, isShaded, onPress }: Part
     <>
       <Icon name={kind === 'sale' ? 'receipt-outline' : METHOD_ICONS.Bank} size={18} />
       <Column isFlexible>
-        <View style={styles.text}>
-          <AppText variant="rowTitle" numberOfLines={3} style={styles.name}>
-            {name}
-          </AppText>
+        <AppText variant="rowTitle" numberOfLines={4}>
+          {isolateUserText(name) + EN_SPACE}
           <AppText variant="caption" color="muted">
-            {caption}
+            {caption.replaceAll(' ', NO_BREAK_SPACE)}
           </AppText>
-        </View>
+        </AppText>
         {note ? (
-          <AppText variant="caption" color="muted" numberOfLines={1}>
+          <AppText variant="caption" color="muted" numberOfLines={2}>
             {note}
           </AppText>
         ) : null}
@@ -120,7 +121,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADII.input,
   },
   shaded: { backgroundColor: colors.background },
-  text: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
-  name: { flexShrink: 1 },
   withChevron: { marginEnd: -SPACING.xs },
 }));

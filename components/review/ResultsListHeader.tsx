@@ -26,13 +26,13 @@ export function ResultsListHeader({
   onShowConflicts,
   onSelectMonth,
 }: ResultsListHeaderProps): ReactNode {
-  const { results, tab, listName, otherMonths, setLineFilter } = state;
+  const { results, listName, otherMonths, setLineFilter } = state;
   const conflictCount = useLedgerSelector(countSettlementConflicts);
   const lineFilters = LINE_FILTERS.filter(
     (filter) => filter === 'unmatchedLines' || filter === listName || results[filter].length > 0,
   );
-  const hasMonths = tab === 'suggested' && otherMonths.length > 0;
-  const hasFilters = tab === 'unmatchedLines' && lineFilters.length > 1;
+  const hasMonths = listName === 'suggested' && otherMonths.length > 0;
+  const hasFilters = lineFilters.length > 1 && lineFilters.some((filter) => filter === listName);
   if (conflictCount === 0 && !hasMonths && !hasFilters) return null;
 
   return (

@@ -33,7 +33,7 @@ export interface ResultsState {
   /** False until the cards can name their payers without blocking the thread. */
   isPrepared: boolean;
   tab: ResultsTab;
-  /** The list that the tab shows: the last tab has three. */
+  /** The list that the tab shows: the last tab has three. It follows `tab` after the tap has painted. */
   listName: keyof Results;
   /** Null while the search field is closed. */
   query: string | null;
@@ -77,6 +77,7 @@ export function useResults(period: Period, requestedTab: ResultsTab | undefined)
   );
   const [initialTab] = useState(() => getInitialTab(allResults));
   const tab = requestedTab ?? initialTab;
+  const listName = useDeferredValue(tab === 'unmatchedLines' ? lineFilter : tab);
 
   return {
     results,
@@ -86,7 +87,7 @@ export function useResults(period: Period, requestedTab: ResultsTab | undefined)
       allResults.unmatchedLines.length > 0 && allResults.matched.length + allResults.suggested.length === 0,
     isPrepared,
     tab,
-    listName: tab === 'unmatchedLines' ? lineFilter : tab,
+    listName,
     query,
     isSearching: searchText !== '',
     setQuery,
