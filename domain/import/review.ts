@@ -6,6 +6,7 @@ import type { ImportKind } from '../ledger/records';
 import { listMissingFields } from './layout/fields';
 import { getSheet, proposeSheetLayout } from './layout/findTable';
 import { listHeaderLabels } from './layout/header';
+import { matchHeader } from './layout/headerWords';
 import { sampleDataRows } from './layout/proposeColumns';
 import type { ImportSummary } from './plan/planImport';
 import { isRoutineSkip, type SkippedRow, type SkipReason } from './rows/parsedRows';
@@ -68,7 +69,10 @@ export function getOtherKind(kind: ImportKind): ImportKind {
 }
 
 /** A sales sheet imported as a statement would mark every sale in it as paid, so the review asks. */
-export function looksLikeOtherKind(source: ImportSource, { sheetIndex, columnMap }: ImportSettings): boolean {
+export function looksLikeOtherKind(
+  source: ImportSource,
+  { sheetIndex, headerRowIndex, columnMap }: ImportSettings,
+): boolean {
   const kind = getOtherKind(source.kind);
   const otherMap = proposeSheetLayout(
     { ...source, kind, rememberedBatches: new Map() },
@@ -81,8 +85,10 @@ export function looksLikeOtherKind(source: ImportSource, { sheetIndex, columnMap
     (index) => index !== undefined,
   );
   if (kind === 'Bank') return hasBankColumns;
-  const hasSalesColumns = salesMap.method !== undefined || salesMap.customerName === bankMap.payerName;
-  return !hasBankColumns && bankMap.balance === undefined && hasSalesColumns;
+  const labels = listHeaderLabels(getSheet(source.workbook, sheetIndex), headerRowIndex, 'Bank');
+  // A statement's own terms, such as «المرسل» and «البيان», have the first rank. «الاسم» does not.
+  const namesPayer = matchHeader(labels[salesMap.customerName ?? -1] ?? '', 'Bank')?.rank === 0;
+  return !hasBankColumns && bankMap.balance === undefined && !namesPayer;
 }
 
 /** The whole months that a file touches: a statement's first transfers pay for sales from days before. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildTextFile, buildWorkbookFile, importBytes, parseBytes } from '@/dev/testing/importFiles';
 import { openTestStore } from '@/dev/testing/testStore';

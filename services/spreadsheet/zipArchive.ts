@@ -1,7 +1,9 @@
-import { Inflate, ZipPassThrough } from 'fflate';
+import { Inflate } from 'fflate';
 
 import { sumBy } from '@/domain/collections';
 import type { Yielder } from '@/domain/import/slices';
+
+import { computeCrc32 } from './crc32';
 
 export interface ZipEntry {
   /** As the archive has it, undecoded. */
@@ -26,7 +28,6 @@ const ZIP64_MARKER = 0xffffffff;
 const ZIP64_FIELD_ID = 1;
 /** Spreadsheet XML inflates about ten times, and no data more than about a thousand times. */
 const COMPRESSED_SLICE_LENGTH = 4096;
-const CHECKSUM_SLICE_LENGTH = 65_536;
 
 function createView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
@@ -73,18 +74,6 @@ export function listZipEntries(bytes: Uint8Array): ZipEntry[] {
   return entries;
 }
 
-async function computeChecksum(content: Uint8Array, { yieldThread }: Yielder): Promise<number> {
-  // fflate exposes its CRC-32 only through this stream.
-  const stream = new ZipPassThrough('');
-  stream.ondata = () => {};
-  for (let start = 0; start < content.length; start += CHECKSUM_SLICE_LENGTH) {
-    await yieldThread();
-    const end = start + CHECKSUM_SLICE_LENGTH;
-    stream.push(content.subarray(start, end), end >= content.length);
-  }
-  return stream.crc >>> 0;
-}
-
 /** Fills `content`, whose length is `entry.size`. Throws if the data outgrows it or fails its checksum. */
 export async function extractEntry(entry: ZipEntry, content: Uint8Array, yielder: Yielder): Promise<void> {
   const { compressedData, isDeflated, checksum } = entry;
@@ -99,7 +88,7 @@ export async function extractEntry(entry: ZipEntry, content: Uint8Array, yielder
     const end = start + COMPRESSED_SLICE_LENGTH;
     inflater.push(compressedData.subarray(start, end), end >= compressedData.length);
   }
-  if ((await computeChecksum(content, yielder)) !== checksum) throw new Error(`CRC-32 is not ${checksum}`);
+  if ((await computeCrc32(content, yielder)) !== checksum) throw new Error(`CRC-32 is not ${checksum}`);
 }
 
 /** An uncompressed archive of `entries`, and a view of each entry's content in it, still to be filled. */
