@@ -48,7 +48,7 @@ function ResultCard({ summary, caption }: { summary: ImportSummary; caption: str
           })}
         </AppText>
         {skippedRows.length > 0 && <SkipBreakdown skippedRows={skippedRows} isCentered />}
-      </Column>{' '}
+      </Column>
       {hasImported && (
         <Column style={styles.total}>
           <AmountText amount={importedTotal} variant="hero" isCentered />
