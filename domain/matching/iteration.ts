@@ -1,11 +1,11 @@
-import { compareStrings, groupBy } from '../collections';
 import type { ActionContext } from '../ledger/changes';
-import type { CalendarDate } from '../ledger/records';
 
 export type Yielder = Pick<ActionContext, 'yieldThread'>;
 
 /** The costliest step takes under a millisecond an item without a JIT, so a batch stays far below 100 ms. */
 const BATCH_SIZE = 32;
+/** This many records sort in about 10 ms. */
+const NATIVE_SORT_LENGTH = 2000;
 
 /** Calls `visit` for each item, and lets the screen draw between batches. */
 export async function forEachYielding<Item>(
@@ -21,17 +21,26 @@ export async function forEachYielding<Item>(
   }
 }
 
-/** Sorts by date, then by `compare`, one day at a time so that a large import does not block the thread. */
-export async function sortByDate<Item extends { date: CalendarDate }>(
+/** A sorted copy of `items`, by a merge sort that lets the screen draw during a large one. */
+export async function sortYielding<Item extends object>(
   items: readonly Item[],
   compare: (first: Item, second: Item) => number,
   context: Yielder,
 ): Promise<Item[]> {
-  const groups = groupBy(items, (item) => item.date);
-  const sortedGroups: Item[][] = [];
-  for (const date of [...groups.keys()].sort(compareStrings)) {
-    sortedGroups.push(groups.get(date)?.sort(compare) ?? []);
-    await context.yieldThread();
-  }
-  return sortedGroups.flat();
+  await context.yieldThread();
+  if (items.length <= NATIVE_SORT_LENGTH) return [...items].sort(compare);
+  const middle = Math.floor(items.length / 2);
+  const left = await sortYielding(items.slice(0, middle), compare, context);
+  const right = await sortYielding(items.slice(middle), compare, context);
+
+  const merged: Item[] = [];
+  let rightIndex = 0;
+  await forEachYielding(left, context, (item) => {
+    for (let other = right[rightIndex]; other && compare(other, item) < 0; other = right[rightIndex]) {
+      merged.push(other);
+      rightIndex += 1;
+    }
+    merged.push(item);
+  });
+  return merged.concat(right.slice(rightIndex));
 }

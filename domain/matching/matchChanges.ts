@@ -1,11 +1,13 @@
 import { getBankLineStatus } from '../ledger/balances';
-import { createMetadata, markDeleted } from '../ledger/changes';
+import { createMetadata, markDeleted, type ActionContext } from '../ledger/changes';
 import { deriveMatchId } from '../ledger/ids';
 import type { Ledger } from '../ledger/ledger';
 import type { Agorot, Match, Timestamp } from '../ledger/records';
 import type { Debt } from './allocation';
-import type { Assignment } from './assignment';
+import type { Assigner, Assignment } from './assignment';
 import { CONFIRMATION_SCORE } from './formula';
+import { forEachYielding } from './iteration';
+import type { Transfer } from './transfers';
 
 export function listStoredSuggestions(ledger: Ledger, bankLineId: string): Match[] {
   return ledger.matches.listBy('bankLineId', bankLineId).filter((match) => match.state === 'Suggested');
@@ -41,7 +43,7 @@ function isSameMatch(first: Match, second: Match): boolean {
  * The records that replace the stored suggestions of a line with `assignment`. Empty if they are
  * equal already. A line's matches are always written together, so they share `createdAt`.
  */
-export function replaceSuggestions(
+function replaceSuggestions(
   ledger: Ledger,
   bankLineId: string,
   assignment: Assignment | undefined,
@@ -60,6 +62,22 @@ export function replaceSuggestions(
   if (isUnchanged) return [];
   const staleMatches = storedMatches.filter((stored) => !matches.some((match) => match.id === stored.id));
   return [...staleMatches.map(markDeleted), ...matches];
+}
+
+/** The records that store what `assigner` decided for `transfers`. */
+export async function listAssignedMatches(
+  ledger: Ledger,
+  transfers: readonly Transfer[],
+  assigner: Assigner,
+  context: ActionContext,
+): Promise<Match[]> {
+  const matches: Match[] = [];
+  await forEachYielding(transfers, context, (transfer) => {
+    matches.push(
+      ...replaceSuggestions(ledger, transfer.line.id, assigner.assignments.get(transfer), context.now),
+    );
+  });
+  return matches;
 }
 
 /**

@@ -10,12 +10,13 @@ import { listCustomerIds, resolveCustomerId } from '../ledger/customerIdentity';
 import type { Ledger } from '../ledger/ledger';
 import { getSettings } from '../ledger/merchant';
 import type { BankLine, Sale } from '../ledger/records';
-import type { NameRelation } from '../names/compareNames';
+import { compareNames, sharesSound, type NameRelation } from '../names/compareNames';
+import { getCustomerName } from './customerDirectory';
 import { getDayNumber } from './debtIndex';
 import { computeScore } from './formula';
-import { comparePayerName, identifyPayer, REASONS_BY_RELATION, type Identification } from './identifyPayer';
+import { identifyPayer, REASONS_BY_RELATION, type Identification } from './identifyPayer';
 import { forEachYielding, type Yielder } from './iteration';
-import { preparePayerReaders, readPayer, type Payer } from './payer/payerReader';
+import { createPayerReader, preparePayerReaders, readPayer, type Payer } from './payer/payerReader';
 import type { MatchReason } from './reasons';
 
 interface PairRating {
@@ -42,7 +43,6 @@ const PARTIAL_SIMILARITIES: Partial<Record<NameRelation, number>> = {
   kunya: 0.3,
   closeRelative: 0.3,
   family: 0.2,
-  similarFamily: 0.1,
   namesake: 0.1,
 };
 /** Names are compared only within this many days, so that years of history add little to the cost. */
@@ -58,7 +58,10 @@ function rateName(
 ): NameRating {
   const identification = identifications.find((other) => other.customerId === customerId);
   if (identification) return identification;
-  const { relation } = comparePayerName(ledger, payer, customerId);
+  const words = payer.name?.words ?? [];
+  const customerName = getCustomerName(ledger, customerId);
+  if (!sharesSound(words, customerName)) return null;
+  const { relation } = compareNames(words, customerName);
   const similarity = PARTIAL_SIMILARITIES[relation];
   return similarity ? { reason: REASONS_BY_RELATION[relation], similarity } : null;
 }
@@ -122,6 +125,18 @@ function isPayerCompared(dayGap: number, dateWindowDays: number): boolean {
   return dayGap >= -dateWindowDays && dayGap <= NAME_COMPARISON_DAY_COUNT;
 }
 
+/** Passes the few payers who may identify the customer, so that the others need no lookup. */
+function createIdentificationFilter(ledger: Ledger, customerId: string): (payer: Payer) => boolean {
+  const ids = listCustomerIds(ledger, customerId);
+  const names = ids.map((id) => getCustomerName(ledger, id));
+  const aliases = ids.flatMap((id) => ledger.payerAliases.listBy('customerId', id));
+  const aliasKeys = new Set(aliases.map((alias) => alias.normalizedPayer));
+  return ({ name, phoneNumbers, keys }) =>
+    phoneNumbers.length > 0 ||
+    keys.some((key) => aliasKeys.has(key)) ||
+    (name !== null && names.some((customerName) => sharesSound(name.words, customerName)));
+}
+
 /** Reads the payers that the first `rankLinesForSale` would, without blocking the thread. */
 export async function prepareLineRanking(ledger: Ledger, sale: Sale, context: Yielder): Promise<void> {
   const { dateWindowDays } = getSettings(ledger);
@@ -139,8 +154,10 @@ export function rankLinesForSale(ledger: Ledger, sale: Sale): RankedLine[] {
   const amount = getRemainingAmount(ledger, sale.id);
   const dayNumber = getDayNumber(sale.date);
   const customerId = resolveCustomerId(ledger, sale.customerId);
+  const readLinePayer = createPayerReader(ledger);
+  const couldIdentify = createIdentificationFilter(ledger, customerId);
   const ratePayer = memoize((payer: Payer) =>
-    rateName(ledger, payer, identifyPayer(ledger, payer), customerId),
+    rateName(ledger, payer, couldIdentify(payer) ? identifyPayer(ledger, payer) : [], customerId),
   );
 
   const dayGaps: number[] = [];
@@ -152,7 +169,7 @@ export function rankLinesForSale(ledger: Ledger, sale: Sale): RankedLine[] {
       const comparesName = isPayerCompared(dayGap, dateWindowDays);
       const isSameAmount = getUnallocatedAmount(ledger, line.id) === amount;
       const { score, reasons } = ratePair(
-        comparesName ? ratePayer(readPayer(ledger, line)) : null,
+        comparesName ? ratePayer(readLinePayer(line)) : null,
         isSameAmount,
         dayGap,
         dateWindowDays,

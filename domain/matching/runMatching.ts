@@ -13,8 +13,8 @@ import { getCustomerDirectory, getCustomerName } from './customerDirectory';
 import { createOpenDebt, CustomerDebts, isPayableByTransfer } from './debtIndex';
 import { createPaymentRater } from './evidence';
 import { CONFIRMATION_SCORE, proposeByFormula, SUGGESTION_SCORE } from './formula';
-import { forEachYielding, sortByDate } from './iteration';
-import { replaceSuggestions, reserveSuggestion } from './matchChanges';
+import { forEachYielding, sortYielding } from './iteration';
+import { listAssignedMatches, reserveSuggestion } from './matchChanges';
 import { preparePayerReaders } from './payer/payerReader';
 import { Progress } from './progress';
 import { runSuggestionPass } from './suggestionPass';
@@ -30,7 +30,8 @@ class MatchingRun {
   private readonly identifiedCustomerIds = new Set<string>();
   private readonly debts = new CustomerDebts();
   private readonly assigner: Assigner;
-  readonly matches: Match[] = [];
+  /** Deletions of other periods' suggestions. */
+  private readonly staleMatches: Match[] = [];
 
   constructor(
     private readonly ledger: Ledger,
@@ -58,7 +59,7 @@ class MatchingRun {
 
   async readDebts(): Promise<void> {
     const { ledger, context, progress } = this;
-    const sales = await sortByDate(
+    const sales = await sortYielding(
       listOpenSales(ledger).filter(isPayableByTransfer),
       compareSalesByAge,
       context,
@@ -89,7 +90,7 @@ class MatchingRun {
     );
     for (const { line } of this.transfers) otherLineIds.delete(line.id);
     await forEachYielding([...otherLineIds].sort(), this.context, (bankLineId) => {
-      this.matches.push(...reserveSuggestion(this.ledger, bankLineId, this.debts.bySaleId));
+      this.staleMatches.push(...reserveSuggestion(this.ledger, bankLineId, this.debts.bySaleId));
     });
   }
 
@@ -122,11 +123,10 @@ class MatchingRun {
     await runSuggestionPass(ledger, transfers, this.assigner, input, context);
   }
 
-  async writeMatches(): Promise<void> {
-    await forEachYielding(this.transfers, this.context, (transfer) => {
-      const assignment = this.assigner.assignments.get(transfer);
-      this.matches.push(...replaceSuggestions(this.ledger, transfer.line.id, assignment, this.context.now));
-    });
+  async listChangedMatches(): Promise<Match[]> {
+    return this.staleMatches.concat(
+      await listAssignedMatches(this.ledger, this.transfers, this.assigner, this.context),
+    );
   }
 }
 
@@ -141,14 +141,14 @@ export async function runMatching(
   onProgress?: (fraction: number) => void,
 ): Promise<ChangeSet> {
   const progress = new Progress(onProgress);
-  const lines = await sortByDate(listInPeriod(ledger.bankLines, period), compareLinesByDate, context);
+  const lines = await sortYielding(listInPeriod(ledger.bankLines, period), compareLinesByDate, context);
   const run = new MatchingRun(ledger, lines, context, progress);
   await run.readTransfers();
   await run.readDebts();
   await run.applyFormula();
   await run.reserveOtherSuggestions();
   await run.suggestLeftovers();
-  await run.writeMatches();
+  const matches = await run.listChangedMatches();
   progress.finish();
-  return run.matches.length > 0 ? { matches: run.matches } : {};
+  return matches.length > 0 ? { matches } : {};
 }

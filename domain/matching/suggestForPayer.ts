@@ -12,8 +12,8 @@ import { createOpenDebt, CustomerDebts, isPayableByTransfer } from './debtIndex'
 import { createPaymentRater } from './evidence';
 import { proposeByFormula, SUGGESTION_SCORE } from './formula';
 import { removeCertainty } from './identifyPayer';
-import { forEachYielding } from './iteration';
-import { listStoredSuggestions, replaceSuggestions } from './matchChanges';
+import { forEachYielding, sortYielding } from './iteration';
+import { listAssignedMatches, listStoredSuggestions } from './matchChanges';
 import { listPayerLines, readPayer } from './payer/payerReader';
 import { isStrongSuggestion } from './reasons';
 import { runSuggestionPass } from './suggestionPass';
@@ -64,12 +64,13 @@ async function findOtherLines(
 }
 
 /** What the customers will still owe after `confirmedMatches`, less the suggestions that stay. */
-function collectDebts(
+async function collectDebts(
   ledger: Ledger,
   customerIds: ReadonlySet<string>,
   confirmedMatches: readonly Match[],
   replacedLineIds: ReadonlySet<string>,
-): CustomerDebts {
+  context: ActionContext,
+): Promise<CustomerDebts> {
   const paidAmounts = new Map<string, Agorot>();
   for (const match of confirmedMatches) {
     const stored = ledger.matches.get(match.id);
@@ -82,7 +83,7 @@ function collectDebts(
     .flatMap((customerId) => listCustomerIds(ledger, customerId))
     .flatMap((id) => ledger.sales.listBy('customerId', id))
     .filter((sale) => isPayableByTransfer(sale) && getRemainingAmount(ledger, sale.id) > 0);
-  for (const sale of sales.sort(compareSalesByAge)) {
+  await forEachYielding(await sortYielding(sales, compareSalesByAge, context), context, (sale) => {
     const keptSuggestions = ledger.matches
       .listBy('saleId', sale.id)
       .filter((match) => match.state === 'Suggested' && !replacedLineIds.has(match.bankLineId));
@@ -91,7 +92,7 @@ function collectDebts(
       (paidAmounts.get(sale.id) ?? 0) -
       sumBy(keptSuggestions, sumAllocation);
     if (amount > 0) debts.add(createOpenDebt(ledger, sale, amount));
-  }
+  });
   return debts;
 }
 
@@ -110,7 +111,7 @@ export async function suggestForPayer(
   const customerIdsByLine = await findOtherLines(ledger, confirmedMatches, context);
   if (customerIdsByLine.size === 0) return {};
 
-  const lines = [...customerIdsByLine.keys()].sort(compareLinesByDate);
+  const lines = await sortYielding([...customerIdsByLine.keys()], compareLinesByDate, context);
   const readTransfer = createTransferReader(ledger);
   const transfers: Transfer[] = [];
   // The customer of an earlier guess stays a candidate: one payer may pay for two relatives.
@@ -122,15 +123,15 @@ export async function suggestForPayer(
     const lineGuessedIds = getSaleCustomerIds(ledger, listStoredSuggestions(ledger, line.id));
     transfers.push(transfer);
     guessedIds.set(transfer, lineGuessedIds);
-    for (const id of [...lineGuessedIds, ...transfer.identifications.map((other) => other.customerId)])
-      customerIds.add(id);
+    for (const id of lineGuessedIds) customerIds.add(id);
+    for (const { customerId } of transfer.identifications) customerIds.add(customerId);
   });
 
   const replacedLineIds = new Set([
     ...lines.map(({ id }) => id),
     ...confirmedMatches.map((match) => match.bankLineId),
   ]);
-  const debts = collectDebts(ledger, customerIds, confirmedMatches, replacedLineIds);
+  const debts = await collectDebts(ledger, customerIds, confirmedMatches, replacedLineIds, context);
   const settings = getSettings(ledger);
   const assigner = new Assigner(settings.amountTolerance, context);
   await assigner.assignGreedily(transfers, (transfer) =>
@@ -144,8 +145,5 @@ export async function suggestForPayer(
   };
   await runSuggestionPass(ledger, transfers, assigner, input, context);
 
-  const matches = transfers.flatMap((transfer) =>
-    replaceSuggestions(ledger, transfer.line.id, assigner.assignments.get(transfer), context.now),
-  );
-  return { matches };
+  return { matches: await listAssignedMatches(ledger, transfers, assigner, context) };
 }

@@ -1,11 +1,10 @@
 import { compareStrings, memoize } from '../collections';
-import { getMonth } from '../dates';
 import { resolveCustomerId } from '../ledger/customerIdentity';
 import type { Ledger } from '../ledger/ledger';
 import type { Agorot, BankLine } from '../ledger/records';
 import { getDayNumber, type OpenDebt } from './debtIndex';
 import { identifyPayer, markAmbiguous, type Identification } from './identifyPayer';
-import { getPayerReader, type Payer } from './payer/payerReader';
+import { createPayerReader, type Payer } from './payer/payerReader';
 
 /** A bank line with what the matcher knows about it. */
 export interface Transfer {
@@ -37,10 +36,10 @@ export function compareLinesByDate(first: BankLine, second: BankLine): number {
 
 /** The result caches what it learns about each payer, so use it for one revision of `ledger` only. */
 export function createTransferReader(ledger: Ledger): TransferReader {
-  const getReader = memoize((date: string) => getPayerReader(ledger, getMonth(date)));
+  const readPayer = createPayerReader(ledger);
   const identify = memoize((payer: Payer) => identifyPayer(ledger, payer));
   return (line, learnedCustomerIds) => {
-    const payer = getReader(line.date)(line);
+    const payer = readPayer(line);
     const identifications = learnedCustomerIds
       ? identifyPayer(ledger, payer, learnedCustomerIds)
       : identify(payer);

@@ -150,3 +150,11 @@ export function compareNames(payer: NameWord[], customer: CustomerName): NameCom
   const isIdentical = rest.length === 0 && payerGiven.stem === given.stem;
   return { relation: isIdentical ? 'same' : 'given', sharedWords: [given] };
 }
+
+/** A quick test that passes names whose given or family names agree, and few others. */
+export function sharesSound(payer: readonly NameWord[], { given, rest }: CustomerName): boolean {
+  const familyKey = payer[payer.length - 1]?.soundKey;
+  if (given && given.soundKey === payer[0]?.soundKey) return true;
+  for (const word of rest) if (word.soundKey === familyKey) return true;
+  return payer.length > FULL_NAME_LENGTH;
+}

@@ -2,7 +2,7 @@ import { appendToGroup, memoize } from '../../collections';
 import { addMonths, getMonth } from '../../dates';
 import type { Ledger } from '../../ledger/ledger';
 import { getSettings } from '../../ledger/merchant';
-import type { BankLine, CalendarMonth } from '../../ledger/records';
+import type { BankLine, CalendarDate, CalendarMonth } from '../../ledger/records';
 import { parseCustomerName } from '../../names/compareNames';
 import { getNationalNumber } from '../../phones';
 import { getCustomerDirectory, prepareCustomerDirectory } from '../customerDirectory';
@@ -94,7 +94,7 @@ function listKeys(name: PayerName | null, phoneNumbers: string[]): string[] {
   return name?.isLikelyName ? [...name.keys, phoneKey] : [phoneKey, ...(name?.keys ?? [])];
 }
 
-function createReader(ledger: Ledger, month: CalendarMonth, cache: ReaderCache): PayerReader {
+function learnMonth(ledger: Ledger, month: CalendarMonth, cache: ReaderCache): PayerReader {
   const { businessName, phone } = getSettings(ledger);
   const { nameIndex } = getCustomerDirectory(ledger);
   const texts = listDistinctTexts(sampleLines(ledger, month), cache);
@@ -121,12 +121,18 @@ function createReader(ledger: Ledger, month: CalendarMonth, cache: ReaderCache):
 
 /** Reads the payer of `line` with the wording learned from its month. Its cost does not grow with history. */
 export function readPayer(ledger: Ledger, line: BankLine): Payer {
-  return getPayerReader(ledger, getMonth(line.date))(line);
+  return getMonthReader(ledger, getMonth(line.date))(line);
 }
 
-export function getPayerReader(ledger: Ledger, month: CalendarMonth): PayerReader {
+/** A faster `readPayer` for many lines. Use it for one revision of `ledger` only. */
+export function createPayerReader(ledger: Ledger): PayerReader {
+  const getReader = memoize((date: CalendarDate) => getMonthReader(ledger, getMonth(date)));
+  return (line) => getReader(line.date)(line);
+}
+
+function getMonthReader(ledger: Ledger, month: CalendarMonth): PayerReader {
   const cache = getCache(ledger);
-  const reader = cache.readersByMonth.get(month) ?? createReader(ledger, month, cache);
+  const reader = cache.readersByMonth.get(month) ?? learnMonth(ledger, month, cache);
   cache.readersByMonth.set(month, reader);
   return reader;
 }
@@ -138,12 +144,16 @@ export async function preparePayerReaders(
   context: Yielder,
 ): Promise<void> {
   await prepareCustomerDirectory(ledger, context);
+  const { nameIndex } = getCustomerDirectory(ledger);
   for (const month of months) {
     const { split, readersByMonth } = getCache(ledger);
     if (readersByMonth.has(month)) continue;
-    await forEachYielding(sampleLines(ledger, month), context, (line) => split(line.payerText));
+    await forEachYielding(sampleLines(ledger, month), context, (line) => {
+      // The first lookup of a word compiles spelling patterns, which is most of what learning costs.
+      for (const { words } of split(line.payerText).description.phrases) words.forEach(nameIndex.listStems);
+    });
     await context.yieldThread();
-    getPayerReader(ledger, month);
+    getMonthReader(ledger, month);
   }
 }
 
@@ -159,7 +169,7 @@ export async function listPayerLines(
   const lines = lineIdsByMonth.has(month) ? [] : ledger.bankLines.listBy('month', month);
   if (lines.length > 0) {
     await preparePayerReaders(ledger, [month], context);
-    const read = getPayerReader(ledger, month);
+    const read = getMonthReader(ledger, month);
     await forEachYielding(lines, context, (line) => {
       for (const lineKey of read(line).keys) appendToGroup(lineIdsByKey, lineKey, line.id);
     });
