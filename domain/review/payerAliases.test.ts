@@ -5,7 +5,7 @@ import { mergeChanges } from '../ledger/changes';
 import { releaseSaleMatches } from '../ledger/release';
 import { linkBankLines, unlinkBankLines } from './linkActions';
 import { removePayerAlias, removeUnsupportedAliases } from './payerAliases';
-import { countPendingSuggestions } from './suggestions';
+import { getPendingSuggestions } from './suggestions';
 
 const customer = buildCustomer('سامي يوسف');
 const otherCustomer = buildCustomer('لينا حسن');
@@ -108,7 +108,7 @@ describe('removing an alias', () => {
       matches: [buildSuggestedMatch(sales[1], lines[1], { reasons: ['known_payer'] })],
     }));
     await store.commit((ledger) => removePayerAlias(ledger, ledger.payerAliases.list()[0].id));
-    expect(countPendingSuggestions(store.ledger)).toBe(0);
+    expect(getPendingSuggestions(store.ledger).size).toBe(0);
   });
 
   it('removes the copy that another phone learned', async () => {

@@ -6,7 +6,7 @@ import { getBankLineStatus, getSaleStatus } from '../ledger/balances';
 import { updateSettings } from '../ledger/merchant';
 import { runMatching } from '../matching/runMatching';
 import { confirmSuggestions, rejectSuggestion, selectStrongSuggestions } from './suggestionActions';
-import { countPendingSuggestions, getPendingSuggestion, getPendingSuggestions } from './suggestions';
+import { getPendingSuggestion, getPendingSuggestions } from './suggestions';
 
 const customer = buildCustomer('سامي يوسف');
 const sale = buildSale(customer);
@@ -107,6 +107,6 @@ describe('rejectSuggestion', () => {
       matches: [match, buildSuggestedMatch(otherSale, line, { createdAt: 1 })],
     });
     await rejectLine(store);
-    expect(countPendingSuggestions(store.ledger)).toBe(0);
+    expect(getPendingSuggestions(store.ledger).size).toBe(0);
   });
 });

@@ -9,7 +9,7 @@ import {
 import { buildSuggestedMatch } from '@/dev/testing/reviewScenario';
 
 import { markDeleted } from '../ledger/changes';
-import { countPendingSuggestions, getCustomerIdsWithSuggestions, getPendingSuggestion } from './suggestions';
+import { getCustomerIdsWithSuggestions, getPendingSuggestion, getPendingSuggestions } from './suggestions';
 
 const customer = buildCustomer();
 const sales = [buildSale(customer), buildSale(customer), buildSale(customer)];
@@ -31,11 +31,13 @@ describe('pending suggestions', () => {
   const sumBase = { customers: [customer], sales, bankLines: [sumLine], matches: sumMatches };
 
   it('counts a suggestion of several sales once', () => {
-    expect(countPendingSuggestions(buildLedger(sumBase))).toBe(1);
+    expect(getPendingSuggestions(buildLedger(sumBase)).size).toBe(1);
   });
 
   it('leaves out a sum that lost one of its sales', () => {
-    expect(countPendingSuggestions(buildLedger(sumBase, { matches: [markDeleted(sumMatches[0])] }))).toBe(0);
+    expect(getPendingSuggestions(buildLedger(sumBase, { matches: [markDeleted(sumMatches[0])] })).size).toBe(
+      0,
+    );
   });
 
   it.each([
@@ -48,7 +50,7 @@ describe('pending suggestions', () => {
     ['the line was ignored', { bankLines: [{ ...line, ignored: true }] }],
     ['the line was deleted', { bankLines: [markDeleted(line)] }],
   ])('leaves out a suggestion when %s', (_, changes) => {
-    expect(countPendingSuggestions(buildLedger(base, changes))).toBe(0);
+    expect(getPendingSuggestions(buildLedger(base, changes)).size).toBe(0);
   });
 
   it("prefers another phone's newer suggestion for the line", () => {

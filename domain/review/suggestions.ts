@@ -72,10 +72,6 @@ export const getPendingSuggestions = memoizeByRevision((ledger): ReadonlyMap<str
   return suggestions;
 });
 
-export function countPendingSuggestions(ledger: Ledger): number {
-  return getPendingSuggestions(ledger).size;
-}
-
 /** The ids, after merges, of the customers who may already have paid. */
 export const getCustomerIdsWithSuggestions = memoizeByRevision((ledger): ReadonlySet<string> => {
   const customerIds = new Set<string>();
