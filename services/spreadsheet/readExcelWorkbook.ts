@@ -6,8 +6,10 @@ import { IMPORT_LIMITS, refuse, type ImportResult } from '@/domain/import/refusa
 import { visitInSlices, type Yielder } from '@/domain/import/slices';
 import type { Cell, Row, Sheet, Workbook } from '@/domain/import/workbook';
 
+import { extractWorkbookStream } from './compoundFile';
 import { inflateWorkbook } from './inflateWorkbook';
 import { loadSheetJs } from './loadSheetJs';
+import { keepCellRecords } from './xlsRecords';
 
 /** SheetJS's defaults guess dates and numbers in text, and format every cell, which is slow. */
 const PARSING_OPTIONS: ParsingOptions = {
@@ -22,6 +24,7 @@ const PARSING_OPTIONS: ParsingOptions = {
 
 const BLANK_ROW: Row = [];
 const EXCEL_ROW_COUNT = 1_048_576;
+
 const CELL_ERROR = '#ERROR';
 
 /** The foreign currency that a number format displays, such as `$` or `JOD`, or an empty string. */
@@ -91,18 +94,23 @@ async function parseWorkbook(data: Uint8Array | string, { yieldThread }: Yielder
   return sheetJs.read(data, { ...PARSING_OPTIONS, type: typeof data === 'string' ? 'string' : 'array' });
 }
 
-/** Reads .xlsx, .xlsb and .ods (`zip`), .xls (`binary`) and XML Spreadsheet 2003 (`xml`). */
-export async function readExcelWorkbook(
-  data: Uint8Array | string,
-  container: 'zip' | 'binary' | 'xml',
-  yielder: Yielder,
-): Promise<ImportResult<Workbook>> {
+/** `zip` holds .xlsx, .xlsb and .ods, `compound` and `records` hold .xls, and `xml` is XML Spreadsheet 2003. */
+type ExcelFile =
+  { container: 'zip' | 'compound' | 'records'; data: Uint8Array } | { container: 'xml'; data: string };
+
+async function openContainer(file: ExcelFile, yielder: Yielder): Promise<ImportResult<Uint8Array | string>> {
+  if (file.container === 'zip') return inflateWorkbook(file.data, yielder);
+  if (file.container === 'xml') return { ok: true, value: file.data };
+  if (file.container === 'records') return keepCellRecords(file.data);
+  const stream = extractWorkbookStream(file.data);
+  return stream.ok ? keepCellRecords(stream.value) : stream;
+}
+
+export async function readExcelWorkbook(file: ExcelFile, yielder: Yielder): Promise<ImportResult<Workbook>> {
   try {
-    const content =
-      container === 'zip' && typeof data !== 'string' ? await inflateWorkbook(data, yielder) : null;
-    if (content?.ok === false) return content;
-    const workbook = await parseWorkbook(content?.value ?? data, yielder);
-    return { ok: true, value: await convertWorkbook(workbook, yielder) };
+    const content = await openContainer(file, yielder);
+    if (!content.ok) return content;
+    return { ok: true, value: await convertWorkbook(await parseWorkbook(content.value, yielder), yielder) };
   } catch (error) {
     return refuse(/password|encrypt/i.test(String(error)) ? 'password_protected' : 'unreadable_file');
   }

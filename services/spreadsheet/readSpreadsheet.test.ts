@@ -44,6 +44,27 @@ describe('workbooks', () => {
     expect(await readRows(writeAs(bookType))).toEqual(EXPECTED_ROWS);
   });
 
+  test('reads an .xls file that is too long for mini sectors', async () => {
+    const rows = [...ROWS, ...Array(3_000).fill(ROWS[1])];
+    expect(await readRows(writeAs('biff8', { rows }))).toHaveLength(3_002);
+  });
+
+  test("reads a formula's stored result from .xls records, even if its expression is damaged", async () => {
+    const stream = Buffer.from(CFB.find(CFB.read(writeAs('biff8'), { type: 'array' }), 'Workbook').content);
+    const numberOffset = stream.indexOf(Buffer.from('03020e0001000200', 'hex'));
+    const formula = Buffer.concat([
+      Buffer.from('06001900', 'hex'),
+      stream.subarray(numberOffset + 4, numberOffset + 18),
+      Buffer.from('000000000000f07f1e6400', 'hex'),
+    ]);
+    const bytes = Buffer.concat([
+      stream.subarray(0, numberOffset),
+      formula,
+      stream.subarray(numberOffset + 18),
+    ]);
+    expect(await readRows(bytes)).toEqual(EXPECTED_ROWS);
+  });
+
   test('reads a workbook whose dates count from 1904', async () => {
     const rows = ROWS.map(([date, ...cells], index) => [index === 0 ? date : date - 1_462, ...cells]);
     const workbookFields = { Workbook: { WBProps: { date1904: true } } };
@@ -201,6 +222,11 @@ describe('refusals', () => {
       () => editSheetXml((xml) => xml.replace('r="C3"', 'r="C2000000000"')),
     ],
     ['an encrypted workbook', 'password_protected', buildEncryptedWorkbook],
+    [
+      'encrypted .xls records',
+      'password_protected',
+      () => Buffer.from('09080400000605002f0002000100', 'hex'),
+    ],
     ['20,001 rows', 'too_many_rows', () => buildLongStatement(20_001)],
     [
       'a sheet of 30,000 rows',
@@ -238,10 +264,6 @@ describe('refusals', () => {
 });
 
 describe('damage', () => {
-  // SheetJS logs each .xls record that it does not know.
-  beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
-  afterEach(() => jest.restoreAllMocks());
-
   const damage = fc.array(fc.record({ position: fc.nat(), value: fc.nat(255) }), {
     minLength: 1,
     maxLength: 4,
@@ -265,6 +287,13 @@ describe('damage', () => {
       fc.asyncProperty(damage, (changes) => expectSameRowsOrRefusal(applyDamage(bytes, changes))),
       { seed: 1, numRuns: 300 },
     );
+  });
+
+  test('refuses an .xls file whose sector chain is a cycle', async () => {
+    const bytes = Buffer.from(writeAs('biff8'));
+    const [directorySector, tableSector] = [bytes.readInt32LE(48), bytes.readInt32LE(76)];
+    bytes.writeInt32LE(directorySector, 512 * (tableSector + 1) + 4 * directorySector);
+    expect(await readRefusal(bytes)).toBe('unreadable_file');
   });
 
   test.each(['xlsx', 'biff8', 'xlml'])(

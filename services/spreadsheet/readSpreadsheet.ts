@@ -18,8 +18,9 @@ const SIGNATURE_LENGTH = 1024;
 const MARKUP_START =
   /^<(?:[!?]|(?:html|head|meta|style|body|div|table|form|center|p|h\d|br|span|font|link|script|(?:\w+:)?Workbook)\b)/i;
 const ZIP_SIGNATURE = /^PK[\x03\x05]/;
-/** A compound file, or the bare record stream of Excel 2 to 4. */
-const BINARY_WORKBOOK_SIGNATURE = /^(?:\xd0\xcf\x11\xe0|\x09[\x00\x02\x04\x08][\x04-\x10]\x00)/;
+const COMPOUND_FILE_SIGNATURE = /^\xd0\xcf\x11\xe0/;
+/** The bare record stream of Excel 2 to 4, which some reporting systems still write. */
+const RECORD_STREAM_SIGNATURE = /^\x09[\x00\x02\x04\x08][\x04-\x10]\x00/;
 /** Text can hold a stray control character, but not three. */
 const BINARY_CONTENT = /(?:[\x00-\x08][^\x00-\x08]*){3}/;
 /** A web archive, which is a mail message with an encoded page in it. */
@@ -38,7 +39,7 @@ async function readText(text: string, yielder: Yielder): Promise<ImportResult<Wo
     return wrapSheet({ rows: await readDelimitedText(text, yielder), mergedRanges: [], isDelimited: true });
   }
   if (/<(?:\w+:)?(?:Workbook|document)\b/.test(start))
-    return readExcelWorkbook(text.trimStart(), 'xml', yielder);
+    return readExcelWorkbook({ container: 'xml', data: text.trimStart() }, yielder);
   if (!hasClosedTable(text)) return refuse('unreadable_file');
   const { rows, mergedRanges } = await readHtmlTables(text, yielder);
   return wrapSheet({ rows, mergedRanges, isDelimited: false });
@@ -51,8 +52,11 @@ function readByContent(
   yielder: Yielder,
 ): Promise<ImportResult<Workbook>> {
   const signature = String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH));
-  if (ZIP_SIGNATURE.test(signature)) return readExcelWorkbook(bytes, 'zip', yielder);
-  if (BINARY_WORKBOOK_SIGNATURE.test(signature)) return readExcelWorkbook(bytes, 'binary', yielder);
+  if (ZIP_SIGNATURE.test(signature)) return readExcelWorkbook({ container: 'zip', data: bytes }, yielder);
+  if (COMPOUND_FILE_SIGNATURE.test(signature))
+    return readExcelWorkbook({ container: 'compound', data: bytes }, yielder);
+  if (RECORD_STREAM_SIGNATURE.test(signature))
+    return readExcelWorkbook({ container: 'records', data: bytes }, yielder);
   if (signature.includes('%PDF-')) return Promise.resolve(refuse('unsupported_pdf'));
   return readText(legacyHookDecode(bytes, encoding), yielder);
 }
