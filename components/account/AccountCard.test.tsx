@@ -30,7 +30,7 @@ beforeEach(async () => {
 
 test('"sync now" sends the pending changes', async () => {
   await renderWithServerDown();
-  await pressButton('زامن الآن');
+  fireEvent.press(screen.getByRole('button', { name: 'زامن الآن' }));
   expect(await screen.findByText('اكتملت المزامنة')).toBeOnTheScreen();
   expect(screen.getByText(SYNCED_TITLE)).toBeOnTheScreen();
 });

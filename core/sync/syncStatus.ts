@@ -5,7 +5,7 @@ import { useLedgerStore } from '@/core/ledger/LedgerProvider';
 import type { StoredRecord } from '@/domain/ledger/records';
 import { getBackupStatus, type BackupStatus } from '@/services/sync/backupStatus';
 
-export type RecordSyncStatus = 'pending' | 'rejected' | 'synced';
+type RecordSyncStatus = 'pending' | 'rejected' | 'synced';
 
 export function useBackupStatus(): BackupStatus {
   const syncState = useStore(useAccountService().syncEngine.state);

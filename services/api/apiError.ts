@@ -1,7 +1,7 @@
 import type { components } from './schema.generated';
 
 /** The server's codes, and the failures in which no answer came from the server. */
-export type ApiErrorCode = components['schemas']['ErrorCode'] | 'network' | 'timeout' | 'unexpected_response';
+type ApiErrorCode = components['schemas']['ErrorCode'] | 'network' | 'timeout' | 'unexpected_response';
 
 export class ApiError extends Error {
   readonly retryAfterSeconds: number | undefined;

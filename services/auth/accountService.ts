@@ -32,7 +32,7 @@ export type LocalDataAction = 'keep' | 'merge' | 'replace' | 'discard';
 /** `refused`: the server did not accept the token, so the backup may still exist. */
 export type DeletionStatus = 'pending' | 'completed' | 'refused' | 'deletedElsewhere';
 
-export interface AccountState {
+interface AccountState {
   isOnline: boolean;
   deletionStatus: DeletionStatus | null;
 }

@@ -5,7 +5,7 @@ import { StorageError } from '@/services/storage/storageError';
 
 const credentialSchema = struct.object({ merchantId: struct.string(), token: struct.string() });
 
-export type Credential = struct.Infer<typeof credentialSchema>;
+type Credential = struct.Infer<typeof credentialSchema>;
 
 /** `session` signs requests. `deletion` is the token of an account that the server has yet to delete. */
 type CredentialName = 'session' | 'deletion';

@@ -11,7 +11,7 @@ import { createThreadYielder } from '@/services/yieldThread';
 import { resolvePushedRecords, selectPulledChanges, toRecordSet, type RejectedRecords } from './recordSets';
 import { markAllPending } from './rewriteRecords';
 
-export interface SyncRunOptions {
+interface SyncRunOptions {
   store: LedgerStore;
   api: ApiClient;
   clock: Clock;
