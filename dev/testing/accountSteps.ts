@@ -2,16 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { MemoryServer } from '@/dev/server/memoryServer';
 import type { Adapters } from '@/services/adapters/types';
-import { waitForNextTask } from '@/services/yieldThread';
 
 import { TEST_IDENTITY, type TestPhone } from './testPhone';
 
 /** Adapters with which the rendered app continues from `phone`'s storage, keychain and network. */
 export function getPhoneAdapters(phone: TestPhone): Partial<Adapters> {
   const { storage, tokenStore, fetch, connectivity, clock } = phone.createAdapters();
-  // Answering in a later task, as the keychain does, starts each sync while the test waits for the screen.
-  const read = (key: string): Promise<string | null> => waitForNextTask().then(() => tokenStore.read(key));
-  return { storage, tokenStore: { ...tokenStore, read }, fetch, connectivity, clock };
+  return { storage, tokenStore, fetch, connectivity, clock };
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {
