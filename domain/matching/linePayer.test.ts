@@ -45,6 +45,7 @@ describe('the payer of a one-line statement', () => {
     ['تحويل رامي النابلسي قمصان', 'رامي النابلسي'],
     ['إيداع نقدي أحمد خليل', 'أحمد خليل'],
     ['INWARD TRF B/O SAMI AL-MASRI REF88213', 'SAMI AL-MASRI'],
+    ['Incoming transfer, details: AHMAD KHALIL', 'AHMAD KHALIL'],
     ['Credit-SAMI YOUSEF-99120', 'SAMI YOUSEF'],
     ['\u200fحوالة من\u200f بيان راتب الصراف', 'بيان راتب الصراف'],
   ])('is read from %s', (description, name) => {
@@ -56,6 +57,7 @@ describe('the payer of a one-line statement', () => {
     'إيداع نقدي فرع رام الله',
     'ATM CASH DEPOSIT 4412 MAIN STREET',
     '4412',
+    'حوالة إلى أحمد خليل',
     'حوالة من سامي',
   ])('is not learned from %s', (description) => {
     expect(readPayers([description])[0].key).toBeNull();
@@ -78,6 +80,10 @@ describe('the payer of a one-line statement', () => {
     expect(readPayers(['TX88/AHMAD KHALIL/SAMI YOUSEF'])[0].key).toBe('ahmad khalil sami yousef');
   });
 
+  it('is learned with both names if the first could be a bank’s', () => {
+    expect(readPayers(['من صندوق منصور: سامي الخطيب'])[0].key).toBe('صندوق منصور سامي الخطيب');
+  });
+
   it('has a storable key, whatever the text', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'grapheme', maxLength: 100 }), (text) => {
@@ -97,6 +103,7 @@ describe('wording that the statement teaches', () => {
   it.each([
     'اشعار اضافة لحظي {payer}',
     '{payer} قناة الويب',
+    'من صندوق خليل منصور: {payer}',
     'مقبوضات {payer} 7731 مقبولة',
     '{payer} / سامي عادل ماهر يوسف',
     'أحمد عمر زياد خليل | {payer}',

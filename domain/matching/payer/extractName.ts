@@ -1,7 +1,7 @@
 import { LIMITS } from '../../ledger/limits';
 import { compareNames, removeTitle, type CustomerName } from '../../names/compareNames';
 import type { NameIndex } from '../../names/nameIndex';
-import type { NameWord } from '../../names/nameWord';
+import { isFamilyShaped, type NameWord } from '../../names/nameWord';
 import type { Token } from '../../names/tokenize';
 import type { Description, Phrase } from './description';
 import { removeWording, type Wording } from './wording';
@@ -49,11 +49,18 @@ function createCandidate(phrase: Phrase, nameIndex: NameIndex): Candidate {
   };
 }
 
-function isMerchantOrMemo({ introduction, start, words }: Phrase, businessName: CustomerName): boolean {
+function isMerchant({ introduction, start, words }: Phrase, businessName: CustomerName): boolean {
   if (introduction === 'origin') return false;
-  if (introduction === 'other' && start === 0) return true;
+  if (introduction === 'recipient' && start === 0) return true;
   const { relation } = compareNames(words, businessName);
   return relation === 'same' || relation === 'sound';
+}
+
+/** Leaves out the memos, unless only a memo holds a name. */
+function removeMemos(candidates: Candidate[]): Candidate[] {
+  const others = candidates.filter(({ introduction }) => introduction !== 'memo');
+  const hasName = others.some(({ words, knownWordCount }) => words.length > 1 || knownWordCount > 0);
+  return hasName ? others : candidates.filter((other) => others.includes(other) || other.knownWordCount > 0);
 }
 
 /** The likeliest payer first. */
@@ -65,6 +72,12 @@ function compareCandidates(first: Candidate, second: Candidate): number {
     second.knownWordCount - first.knownWordCount ||
     Number(second.introduction === 'origin') - Number(first.introduction === 'origin')
   );
+}
+
+/** Even the phrase after «من» may be a bank's name, so another that looks like a person's still counts. */
+function couldBePayer({ words, knownWordCount }: Candidate, best: Candidate): boolean {
+  if (words.length < 2) return false;
+  return !best.isIntroduced || (!best.isCustomerName && (knownWordCount > 0 || words.some(isFamilyShaped)));
 }
 
 function toKey(tokens: readonly Token[]): string {
@@ -103,7 +116,11 @@ function listKeys(best: Phrase, guesses: Phrase[], allPhrases: Phrase[]): string
   if (best.words.length < 2) return [];
   const keys = [...(guesses.length > 1 ? [getGuessKey(guesses)] : []), ...listWiderKeys(best)];
   if (allPhrases.length > 1)
-    keys.push(getGuessKey(allPhrases.filter(({ introduction }) => introduction !== 'other')));
+    keys.push(
+      getGuessKey(
+        allPhrases.filter(({ introduction }) => introduction !== 'recipient' && introduction !== 'memo'),
+      ),
+    );
   return keys.length > 1 ? [...new Set(keys)] : keys;
 }
 
@@ -112,19 +129,19 @@ export function extractName(
   { phrases, mentionsCash }: Description,
   model: ExtractionModel,
 ): PayerName | null {
-  const candidates = removeWording(phrases, model.wording)
-    .filter((phrase) => !isMerchantOrMemo(phrase, model.businessName))
-    .map((phrase) => createCandidate(phrase, model.nameIndex));
+  const candidates = removeMemos(
+    removeWording(phrases, model.wording)
+      .filter((phrase) => !isMerchant(phrase, model.businessName))
+      .map((phrase) => createCandidate(phrase, model.nameIndex)),
+  );
   const [best] = candidates.length > 1 ? [...candidates].sort(compareCandidates) : candidates;
   if (!best || (mentionsCash && best.introduction !== 'origin' && best.knownWordCount < 2)) return null;
 
-  const guesses = best.isIntroduced
-    ? [best]
-    : candidates.filter((other) => other === best || other.words.length > 1);
+  const guesses = candidates.filter((other) => other === best || couldBePayer(other, best));
   return {
     words: best.words,
     spelling: best.isCustomerName ? getSpelling(best) : guesses.map(getSpelling).join(' / '),
-    hasRival: guesses.some((other) => other !== best && other.knownWordCount > 0),
+    hasRival: !best.isIntroduced && guesses.some((other) => other !== best && other.knownWordCount > 0),
     isLikelyName: best.introduction === 'origin' || best.knownWordCount > 0,
     keys: listKeys(best, guesses, phrases),
   };

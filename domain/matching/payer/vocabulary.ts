@@ -4,11 +4,12 @@ import { foldText } from '../../names/normalizeName';
 
 /**
  * - `origin`: the payer's name follows.
- * - `other`: what follows is the merchant, a branch or a memo.
+ * - `recipient`: the merchant or their branch follows.
+ * - `memo`: free text follows, which names the payer only if nothing else does.
  * - `cash`: the line may be a deposit that names no payer.
  * - `filler`: any other word of banking.
  */
-export type WordRole = 'origin' | 'other' | 'cash' | 'filler';
+export type WordRole = 'origin' | 'recipient' | 'memo' | 'cash' | 'filler';
 
 /**
  * Everyday words of banking, for statements too short to learn their wording from. None may be a
@@ -17,14 +18,16 @@ export type WordRole = 'origin' | 'other' | 'cash' | 'filler';
 const WORDS_BY_ROLE: Record<WordRole, string> = {
   origin: `من بواسطة مرسل دافع آمر مودع
     from frm by sender payer remitter ordering originator depositor`,
-  other: `إلى لصالح مستفيد مستلم فرع ملاحظة ملاحظات سبب غرض البيان مقابل عن ثمن بدل
-    to for beneficiary payee recipient favor favour branch note notes memo purpose reason details remarks`,
+  recipient: `إلى لصالح مستفيد مستلم فرع
+    to beneficiary payee recipient favor favour branch`,
+  memo: `ملاحظة ملاحظات سبب غرض البيان مقابل عن ثمن بدل
+    for note notes memo purpose reason details remarks`,
   cash: `نقدي نقدا نقد كاش صراف شيك شيكات مقاصة فائدة فوائد أرباح
     cash atm cheque check chq clearing interest profit`,
   filler: `حوالة حوالات تحويل تحويلات محول وارد واردة صادر صادرة إيداع دفع دفعة دفعات استلام قبض قيد دائن سداد تسديد
     إلكتروني إلكترونية فوري فورية داخلي داخلية خارجي خارجية محلي محلية بنكي بنكية بنك مصرف مصرفي مصرفية
     موبايل جوال هاتف إنترنت تطبيق خدمة محفظة حساب حسابك حسابكم حسابات رقم مرجع مبلغ أموال مالية قيمة
-    شيكل شيقل تاريخ عملية حركة عميل زبون تاجر اسم طرف قبل عبر في تم عمولة رسوم عكس رصيد
+    شيكل شيقل تاريخ عملية حركة عميل زبون تاجر اسم طرف طريق قبل عبر في تم عمولة رسوم عكس رصيد
     فاتورة طلبية بضاعة مشتريات لصديق للآخرين
     transfer transfers trf trsf tfr xfer ft remittance payment payments pay pmt paid deposit dep credit cr
     credited incoming inward received receive instant internal external local domestic wire swift

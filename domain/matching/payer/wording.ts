@@ -88,7 +88,7 @@ class LayerLearner {
     private readonly takesNames: boolean,
   ) {}
 
-  /** All of `occurrences` start with `sequence`, and `parentCount` of them lack only its last word. */
+  /** All of `occurrences` start with `sequence`. `parentCount` occurrences start with all but its last word. */
   buildTree(occurrences: Occurrence[], sequence: NameWord[], parentCount: number): SequenceTree {
     const groups = groupBy(occurrences, ({ words }) => words[sequence.length]);
     const children = new Map<NameWord, SequenceTree>();
@@ -100,7 +100,7 @@ class LayerLearner {
     });
     if (sequence.length === 0) return { kind: 'none', children };
 
-    const whole = (groups.get(undefined) ?? []).filter(({ phrase }) => phrase.introduction !== 'origin');
+    const whole = groups.get(undefined) ?? [];
     const partial = this.listVariedContinuations(occurrences, sequence.length);
     const kind = this.takesNames
       ? this.classifyNames(whole, partial, sequence, occurrences.length / parentCount)
@@ -140,9 +140,9 @@ class LayerLearner {
     share: number,
   ): SequenceKind {
     if (!this.isFixedSequence(sequence, share)) return 'none';
-    const roomy = partial.filter(({ words }) => leavesName(words, sequence.length));
-    if (this.isShared(roomy, sequence, MINIMUM_INNER_SHARE)) return 'frequentName';
-    const long = roomy.filter(({ words }) => words.length > FULL_NAME_LENGTH);
+    const removable = partial.filter(({ words }) => leavesName(words, sequence.length));
+    if (this.isShared(removable, sequence, MINIMUM_INNER_SHARE)) return 'frequentName';
+    const long = removable.filter(({ words }) => words.length > FULL_NAME_LENGTH);
     const isWording =
       this.isShared(whole, sequence, MINIMUM_SHARE) ||
       this.isShared([...whole, ...long], sequence, MINIMUM_NAME_SHARE);
@@ -190,9 +190,9 @@ function learnLayer(
   return { leading: learner.buildTree(forward, [], 0), trailing: learner.buildTree(backward, [], 0) };
 }
 
-function isRemovable(kind: SequenceKind, { words, introduction }: Phrase, length: number): boolean {
+function isRemovable(kind: SequenceKind, { words }: Phrase, length: number): boolean {
   if (kind === 'none' || kind === 'plain') return kind === 'plain';
-  if (length === words.length) return introduction !== 'origin';
+  if (length === words.length) return true;
   return leavesName(words, length) && (kind === 'frequentName' || words.length > FULL_NAME_LENGTH);
 }
 
@@ -228,9 +228,9 @@ function removeLayer(phrases: Phrase[], { leading, trailing }: WordingLayer): Ph
 }
 
 /**
- * Learns a bank's wording from distinct descriptions: text that repeats around
- * different payers is not a payer's name. Words that are no one's name go first, then repeated
- * names such as the merchant's own, then the words that joined those to the payer.
+ * Learns a bank's wording from distinct descriptions: text that repeats around different payers
+ * is not a payer's name. Words that are no one's name go first, then repeated names
+ * such as the merchant's own, then the words that joined those to the payer.
  */
 export function learnWording(descriptions: SampleDescription[], nameIndex: NameIndex): Wording {
   let remainingDescriptions = descriptions;
