@@ -41,6 +41,13 @@ describe('getMonthTotals', () => {
     const ledger = buildLedger({ sales: [sale], bankLines, matches: [buildMatch(sale, matchedLine)] });
     expect(getMonthTotals(ledger, '2026-03').unmatchedLineCount).toBe(1);
   });
+
+  test('does not count a bank line that has a pending suggestion', () => {
+    const line = buildBankLine();
+    const matches = [buildMatch(sale, line, { state: 'Suggested' })];
+    const ledger = buildLedger({ customers: [customer], sales: [sale], bankLines: [line], matches });
+    expect(getMonthTotals(ledger, '2026-03').unmatchedLineCount).toBe(0);
+  });
 });
 
 describe('getAgeing', () => {

@@ -10,6 +10,7 @@ import {
 import type { Ledger } from '../ledger/ledger';
 import { LIMITS } from '../ledger/limits';
 import type { Agorot, CalendarDate, CalendarMonth } from '../ledger/records';
+import { getPendingSuggestions } from '../review/suggestions';
 import { getAgeBand, getAgeInDays, type AgeBand } from './ageBands';
 
 export interface MonthTotals {
@@ -20,6 +21,7 @@ export interface MonthTotals {
   outstandingAmount: Agorot;
   saleCount: number;
   openSaleCount: number;
+  /** Lines with a pending suggestion are counted as suggestions instead, as in Results. */
   unmatchedLineCount: number;
   unmatchedLineAmount: Agorot;
 }
@@ -36,9 +38,10 @@ export function getMonthTotals(ledger: Ledger, month: CalendarMonth): MonthTotal
   const salesAmount = sumBy(sales, (sale) => sale.amount);
   const openSales = sales.filter((sale) => getRemainingAmount(ledger, sale.id) > 0);
   const outstandingAmount = sumRemainingAmounts(ledger, openSales);
+  const suggestions = getPendingSuggestions(ledger);
   const unmatchedLines = ledger.bankLines
     .listBy('month', month)
-    .filter((line) => getBankLineStatus(ledger, line) === 'Unmatched');
+    .filter((line) => getBankLineStatus(ledger, line) === 'Unmatched' && !suggestions.has(line.id));
   return {
     salesAmount,
     collectedAmount: salesAmount - outstandingAmount,
