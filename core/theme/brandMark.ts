@@ -1,6 +1,6 @@
 import { THEMES } from './tokens';
 
-export const BRAND_COLOR = THEMES.light.colors.primary;
+const BRAND_COLOR = THEMES.light.colors.primary;
 
 /** The letter و of وصلت, whose tail turns up into a tick. Drawn in a 100 × 100 box. */
 const GLYPH_PATH = 'M69 47H59.5A13.5 13.5 0 1 1 73 33.5V43Q73 52.5 66 59L46 77L26 57';
