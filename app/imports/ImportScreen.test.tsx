@@ -22,7 +22,7 @@ function findText(text) {
 
 async function press(name) {
   const button = await screen.findByRole('button', { name, disabled: false }, WAIT);
- await act(async () => fireEvent.press(button));
+  await act(async () => fireEvent.press(button));
 }
 
 async function pickFile(kind, bytes, { records, adapters } = {}) {

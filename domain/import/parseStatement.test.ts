@@ -29,6 +29,9 @@ describe('rows between transactions', () => {
     '30/04/2026,Brought forward,,5000',
     '30/04/2026,TOTAL CREDITS:,,5000',
     '30/04/2026,סה"כ,,5000',
+    '30/04/2026,مجموع الإيداعات والسحوبات,,5000',
+    '01/04/2026,رصيد افتتاحي لحساب متجر النور,,5000',
+    '30/04/2026,Total Turnover,,5000',
     'المجمـــوع,,5,5000',
   ])('skips the summary row %p', async (line) => {
     expect(await describeStatement(HEADER, ROW, line)).toEqual({
@@ -43,8 +46,14 @@ describe('rows between transactions', () => {
     'شركة المجموعة العربية',
     'Balance payment Rami',
     'SUMAYA BALAWI',
+    'صافي',
   ])('imports a transfer described as %p', async (description) => {
     expect((await describeStatement(HEADER, `13/04/2026,${description},,200`)).rows).toHaveLength(1);
+  });
+
+  test('skips a balance that a type column names', async () => {
+    const table = await describeStatement('التاريخ,النوع,البيان,دائن', '01/04/2026,رصيد افتتاحي,-,5000');
+    expect(table.skipped).toEqual(['2 summary_row']);
   });
 
   test('joins a wrapped description across a repeated header', async () => {
@@ -177,6 +186,19 @@ describe('direction', () => {
     expect((await describeStatement('التاريخ,البيان,المبلغ,الرصيد', ...rows)).rows).toEqual([TRANSFER]);
   });
 
+  test("does not take the balance's CR column for the amount's", async () => {
+    const table = await describeStatement(
+      'Date,Details,Amount,Balance,Dr/Cr',
+      ...unsignedRows.map((row) => `${row},CR`),
+    );
+    expect(table.rows).toEqual([TRANSFER]);
+  });
+
+  test('trusts the credit marks of an export that leaves the debits out', async () => {
+    const rows = [900, 850, 300].map((balance) => `13/04/2026,منى,50,${balance},CR`);
+    expect((await describeStatement('Date,Details,Amount,Balance,Dr/Cr', ...rows)).rows).toHaveLength(3);
+  });
+
   test('lists the first unsigned amount when no earlier balance explains it', async () => {
     const table = await describeStatement('التاريخ,البيان,المبلغ,الرصيد', ...unsignedRows.slice(1));
     expect(table.skipped).toEqual(['2 unknown_direction', '3 debit']);
@@ -201,6 +223,7 @@ describe('currency', () => {
     ['a value below its label', ['رقم الحساب,العملة', '1234,EUR', HEADER, ROW]],
     ["the credit column's header", ['Date,Details,Credit ($)', '13/04/2026,Mona,200']],
     ["the balance column's header", [`${HEADER},الرصيد (دينار)`, `${ROW},900`]],
+    ['a footer', [HEADER, ROW, '', 'All amounts are in USD']],
     ['every amount', [HEADER, '13/04/2026,منى,,$200']],
     ['a currency column', [`${HEADER},العملة`, `${ROW},TRY`]],
   ])('refuses a foreign currency stated in %s', async (_, lines) => {
@@ -310,6 +333,11 @@ describe('other cells', () => {
   test("takes each row's bank from a bank column", async () => {
     const table = await parseBytes(buildTextFile(`${HEADER},البنك`, `${ROW},Quds Bank`, `${ROW},بنك الريف`));
     expect(table.rows).toMatchObject([{ bankCode: 'ALDN' }, { bankCode: 'Other', bankName: 'بنك الريف' }]);
+  });
+
+  test('cuts a description at the length that the server stores', async () => {
+    const table = await parseBytes(buildTextFile(HEADER, ROW, ...Array(200).fill(',عودة,,')));
+    expect(table.rows[0].name).toHaveLength(500);
   });
 
   test('removes the characters that the server cannot store', async () => {

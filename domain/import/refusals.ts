@@ -7,6 +7,8 @@ export const IMPORT_LIMITS = {
   sheetRowCount: 25_000,
   /** A statement of 20,000 rows inflates to about a fifth of this. */
   inflatedBytes: 50 * 1024 * 1024,
+  /** Excel's last row. Blank rows count towards it. */
+  lastRowNumber: 1_048_576,
   /** Columns further right are not read. */
   columnCount: 100,
 } as const;

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { IMPORT_LIMITS, refuse, type ImportResult } from '@/domain/import/refusals';
 import type { Yielder } from '@/domain/import/slices';
 import type { Row } from '@/domain/import/workbook';
 
@@ -49,13 +50,18 @@ function uncoverQuotes(line: string, delimiter: string): string {
 }
 
 /** Splits separated text into cells, all kept as text. */
-export async function readDelimitedText(text: string, { yieldThread }: Yielder): Promise<Row[]> {
+export async function readDelimitedText(
+  text: string,
+  { yieldThread }: Yielder,
+): Promise<ImportResult<Row[]>> {
   const unixText = text.replace(/\r\n?/g, '\n');
   const declaration = DELIMITER_DECLARATION.exec(unixText);
   const delimiter =
     DELIMITERS.find((candidate) => candidate === declaration?.[1]) ?? chooseDelimiter(unixText);
   await yieldThread();
-  const lines = unixText.split('\n').slice(declaration ? 1 : 0);
+  const lines = unixText.split('\n', IMPORT_LIMITS.lastRowNumber + 1);
+  if (lines.length > IMPORT_LIMITS.lastRowNumber) return refuse('too_many_rows');
+  if (declaration) lines.shift();
 
   const rows: Row[] = [];
   for (let start = 0; start < lines.length;) {
@@ -73,5 +79,10 @@ export async function readDelimitedText(text: string, { yieldThread }: Yielder):
       start += lineCount;
     }
   }
-  return rows;
+  return {
+    ok: true,
+    value: rows.map((row) =>
+      row.length > IMPORT_LIMITS.columnCount ? row.slice(0, IMPORT_LIMITS.columnCount) : row,
+    ),
+  };
 }

@@ -23,7 +23,6 @@ const PARSING_OPTIONS: ParsingOptions = {
 };
 
 const BLANK_ROW: Row = [];
-const EXCEL_ROW_COUNT = 1_048_576;
 
 const CELL_ERROR = '#ERROR';
 
@@ -52,7 +51,8 @@ function createCellConverter(): (cell: CellObject | undefined) => Cell {
 /** Reads the cells that exist, since the range that a sheet declares can be wrong. */
 async function convertRows(worksheet: WorkSheet, yielder: Yielder): Promise<Row[]> {
   const sourceRows: (CellObject[] | undefined)[] = worksheet['!data'] ?? [];
-  if (sourceRows.length > EXCEL_ROW_COUNT) throw new RangeError(`Row ${sourceRows.length} cannot exist`);
+  if (sourceRows.length > IMPORT_LIMITS.lastRowNumber)
+    throw new RangeError(`Row ${sourceRows.length} cannot exist`);
   const convertCell = createCellConverter();
   const rows: Row[] = [];
   await visitInSlices(sourceRows, yielder, (sourceRow, rowIndex) => {

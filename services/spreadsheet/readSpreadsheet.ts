@@ -36,7 +36,8 @@ async function readText(text: string, yielder: Yielder): Promise<ImportResult<Wo
     return refuse('unreadable_file');
   if (text.includes('\ufffd')) return refuse('invalid_encoding');
   if (!MARKUP_START.test(start)) {
-    return wrapSheet({ rows: await readDelimitedText(text, yielder), mergedRanges: [], isDelimited: true });
+    const rows = await readDelimitedText(text, yielder);
+    return rows.ok ? wrapSheet({ rows: rows.value, mergedRanges: [], isDelimited: true }) : rows;
   }
   if (/<(?:\w+:)?(?:Workbook|document)\b/.test(start))
     return readExcelWorkbook({ container: 'xml', data: text.trimStart() }, yielder);

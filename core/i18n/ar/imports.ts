@@ -175,6 +175,7 @@ export const imports = {
     currency: 'العملة',
     status: 'الحالة',
     customerName: 'اسم الزبون',
+    familyName: 'اسم العائلة',
     phone: 'رقم الجوال',
     method: 'طريقة الدفع',
     note: 'ملاحظة',

@@ -16,7 +16,18 @@ export const FIELDS_BY_KIND = {
     'balance',
     'status',
   ],
-  Sales: ['customerName', 'amount', 'date', 'phone', 'method', 'reference', 'note', 'currency', 'status'],
+  Sales: [
+    'customerName',
+    'amount',
+    'date',
+    'familyName',
+    'phone',
+    'method',
+    'reference',
+    'note',
+    'currency',
+    'status',
+  ],
 } as const satisfies Record<ImportKind, readonly string[]>;
 
 export type ImportField = (typeof FIELDS_BY_KIND)[ImportKind][number];

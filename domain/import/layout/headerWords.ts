@@ -4,7 +4,7 @@ import { containsPhrase, listPhrases, splitWords } from '../../words';
 import type { ImportField } from './fields';
 
 /** What a header cell can name: a field, or a column that must not be taken for one. */
-export type HeaderRole = ImportField | 'other';
+export type HeaderRole = ImportField | 'quantity' | 'other';
 
 export interface HeaderMatch {
   role: HeaderRole;
@@ -83,6 +83,8 @@ const SALES_VOCABULARY: Vocabulary = {
     'المبلغ|القيمة|amount|amt|value|sum|סכום',
     'السعر|الثمن|الحساب|التحصيل|price|מחיר',
   ],
+  familyName: ['العائلة|اسم العائلة|الاسم الأخير|last name|family name|surname|שם משפחה'],
+  quantity: ['الكمية|العدد|quantity|qty|כמות'],
   phone: [PHONE],
   method: [
     'طريقة الدفع|وسيلة الدفع|نوع الدفع|طريقة السداد|الطريقة|payment method|payment type|method|אמצעי תשלום',
@@ -101,12 +103,15 @@ const SALES_VOCABULARY: Vocabulary = {
   currency: CURRENCY,
   status: ['الحالة|حالة الطلب|حالة الدفع|حالة الفاتورة|status|payment status|order status|סטטוס'],
   other: [
-    `${BALANCE}|الكمية|العدد|الصنف|المنتج|اسم الصنف|اسم المنتج|اسم المندوب|اسم السائق|اسم البائع|سعر الوحدة|` +
-      'سعر القطعة|الخصم|الضريبة|التوصيل|المدفوع|المتبقي|الباقي|العنوان|المدينة|رقم الحساب|quantity|qty|item|' +
+    `${BALANCE}|الصنف|المنتج|اسم الصنف|اسم المنتج|اسم المندوب|اسم السائق|اسم البائع|سعر الوحدة|` +
+      'سعر القطعة|الخصم|الضريبة|التوصيل|المدفوع|المتبقي|الباقي|العنوان|المدينة|رقم الحساب|item|' +
       'product|item name|product name|unit price|discount|tax|vat|shipping|paid|remaining|address|city|' +
       'email|customer id|subtotal',
   ],
 };
+
+/** The rank of «السعر» and "price", which can be the price of one unit. */
+export const PRICE_RANK = 3;
 
 /** A word of these roles decides a header wherever it stands: "customer phone", «مبلغ الرصيد». */
 const ROLE_PRECEDENCE: readonly HeaderRole[] = [
@@ -135,9 +140,10 @@ function indexTerms(vocabulary: Vocabulary): Map<string, Term[]> {
   const terms = Object.entries(vocabulary).flatMap(([roleName, ranks]) =>
     ranks.flatMap((words, rank) => {
       const role = roleName as HeaderRole;
-      // «اليوم» and "time" are common words, so they decide nothing beside another term.
-      const index = words === DATE.at(-1) ? -1 : ROLE_PRECEDENCE.indexOf(role);
-      const precedence = index < 0 ? ROLE_PRECEDENCE.length : index;
+      // Words as common as «اليوم», «الفاتورة» and "payment" decide nothing beside another term.
+      const isCommonWord = ['date', 'reference', 'method'].includes(role) && rank === ranks.length - 1;
+      const index = ROLE_PRECEDENCE.includes(role) ? ROLE_PRECEDENCE.indexOf(role) : ROLE_PRECEDENCE.length;
+      const precedence = isCommonWord ? ROLE_PRECEDENCE.length + 1 : index;
       return listPhrases(words).map((phrase) => ({ role, rank, phrase, precedence }));
     }),
   );

@@ -81,6 +81,15 @@ describe('statement columns', () => {
     expect(table.rows).toHaveLength(2);
   });
 
+  test("leaves out a column that repeats the account holder's name", async () => {
+    const table = await describeStatement(
+      'اسم العميل,التاريخ,البيان,دائن',
+      'متجر النور,13/04/2026,منى عودة,200',
+      'متجر النور,14/04/2026,رامي,5',
+    );
+    expect(table.rows[0]).toBe(TRANSFER);
+  });
+
   test('joins a payer column to the description', async () => {
     const table = await describeStatement(
       'التاريخ,اسم المحول,البيان,دائن',
@@ -116,6 +125,28 @@ describe('sales columns', () => {
       '13/04/2026,زيت,منى,2,50,100',
     );
     expect(columnMap).toEqual({ date: 0, customerName: 2, amount: 5 });
+  });
+
+  test('asks for the amount where a price stands beside quantities', async () => {
+    const file = buildTextFile('الاسم,الكمية,السعر,التاريخ', 'منى,3,50,13/04/2026');
+    expect((await tryParseBytes(file, 'Sales')).error).toBe('mapping_required');
+  });
+
+  test("takes the invoice's value, not what was paid or remains", async () => {
+    const columnMap = await proposeColumnMap(
+      'Sales',
+      'اسم الزبون,المبلغ المدفوع,قيمة الفاتورة,المبلغ المتبقي,تاريخ الفاتورة',
+      'منى,40,100,60,13/04/2026',
+    );
+    expect(columnMap).toEqual({ customerName: 0, amount: 2, date: 4 });
+  });
+
+  test('joins a first name and a family name', async () => {
+    const table = await parseBytes(
+      buildTextFile('First Name,Last Name,Total,Date', 'منى,عودة,200,13/04/2026'),
+      'Sales',
+    );
+    expect(describeTable(table).rows).toEqual([TRANSFER]);
   });
 
   test('tells the columns that mention the customer apart', async () => {

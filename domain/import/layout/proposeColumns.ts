@@ -9,11 +9,11 @@ import { findPaymentMethod } from '../rows/rowWords';
 import { getCellText, isBlankCell, type Cell, type Row, type Sheet } from '../workbook';
 import { FIELDS_BY_KIND, getNameColumn, type ColumnMap, type ImportField } from './fields';
 import { listHeaderLabels } from './header';
-import { matchHeader, type HeaderMatch } from './headerWords';
+import { matchHeader, PRICE_RANK, type HeaderMatch } from './headerWords';
 
 const SAMPLE_ROW_COUNT = 40;
 const AMOUNT_FIELDS: readonly ImportField[] = ['credit', 'debit', 'amount', 'balance'];
-const TEXT_FIELDS: readonly ImportField[] = ['payerText', 'payerName', 'customerName'];
+const TEXT_FIELDS: readonly ImportField[] = ['payerName', 'customerName'];
 
 const LETTERS = /[a-z\u05d0-\u05ea\u0621-\u064a\ufb50-\ufefc]{2}/i;
 
@@ -64,8 +64,25 @@ function canHoldField({ cells }: Column, field: ImportField, readers: CellReader
 /** Lower is better: a filled column, then one in shekels, then the header's own rank. */
 function rankColumn({ cells, label, header }: Column, field: ImportField): number {
   const isForeign = AMOUNT_FIELDS.includes(field) && findCurrency(label) === 'foreign';
-  const isEmpty = cells.length === 0 && field !== 'credit';
+  const isEmpty = field === 'payerText' ? !cells.some(isText) : cells.length === 0 && field !== 'credit';
   return (isForeign ? 100 : 0) + (isEmpty ? 10 : 0) + (header?.rank ?? 0);
+}
+
+function removeMisleadingColumns(columnMap: ColumnMap, columns: Column[]): void {
+  if (columnMap.credit !== undefined) {
+    delete columnMap.amount;
+    delete columnMap.direction;
+  }
+  const countValues = (index = -1): number => new Set(columns[index]?.cells).size;
+  // One name beside different descriptions is the account holder's.
+  const isHolder =
+    columns[columnMap.payerName ?? -1]?.header?.rank !== 0 && countValues(columnMap.payerName) === 1;
+  if (isHolder && countValues(columnMap.payerText) > 1) delete columnMap.payerName;
+  // A price beside quantities may or may not include them, which only the merchant knows.
+  const hasQuantities = columns.some(
+    ({ header, cells }) => header?.role === 'quantity' && cells.some((cell) => Number(cell) !== 1),
+  );
+  if (hasQuantities && columns[columnMap.amount ?? -1]?.header?.rank === PRICE_RANK) delete columnMap.amount;
 }
 
 function findOnlyColumn(columns: Column[], isOfType: (cell: Cell) => boolean): number | undefined {
@@ -139,10 +156,7 @@ export function proposeColumns(
     const needsChoice = isTie && (field === 'amount' || field === 'credit');
     if (best && !needsChoice) columnMap[field] = best.index;
   }
-  if (columnMap.credit !== undefined) {
-    delete columnMap.amount;
-    delete columnMap.direction;
-  }
+  removeMisleadingColumns(columnMap, columns);
   completeFromCells(columnMap, columns, kind, readers);
   return columnMap;
 }

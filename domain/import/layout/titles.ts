@@ -3,11 +3,11 @@ import { containsPhrase, listPhrases, splitWords, toPhrase } from '../../words';
 import { findCurrency, type Currency } from '../cells/currency';
 import { getCellText, isBlankRow, listRowTexts, type Row, type Sheet } from '../workbook';
 import { getAmountColumn, type TableLayout } from './fields';
-import { listHeaderLabels } from './header';
+import { hasDataCell, listHeaderLabels } from './header';
 
 const MAXIMUM_TITLE_ROW_COUNT = 100;
 const MAXIMUM_TITLE_LENGTH = 200;
-const CURRENCY_LABELS = listPhrases('العملة|بعملة|currency|ccy|מטבע');
+const CURRENCY_LABELS = listPhrases('العملة|بعملة|جميع المبالغ|currency|ccy|all amounts|מטבע');
 const RATE_LABELS = listPhrases('سعر|يعادل|rate|equivalent');
 /** Words that can stand beside an account's currency. Any other word may be part of a name, as «دينار» can. */
 const ACCOUNT_WORDS = new Set(
@@ -69,13 +69,20 @@ export function findHeaderCurrency(header: Row, { columnMap }: TableLayout): Cur
   return labels.map(findCurrency).find(Boolean) ?? null;
 }
 
-/** The currency that the header, a title row or the sheet's name states. The nearest title counts. */
+/** The rows that end the sheet and hold no date or amount. */
+function listFooterRows({ rows }: Sheet, headerRowIndex: number): Row[] {
+  const lastRows = rows.slice(Math.max(headerRowIndex + 1, rows.length - MAXIMUM_TITLE_ROW_COUNT)).reverse();
+  return lastRows.slice(0, Math.max(lastRows.findIndex(hasDataCell), 0));
+}
+
+/** The currency that the header, the nearest title, the sheet's name or a footer states. */
 export function findTableCurrency(sheet: Sheet, layout: TableLayout, kind: ImportKind): Currency | null {
   const titleRows = [...listTitleRows(sheet, layout.headerRowIndex).reverse(), [sheet.name]];
   return (
     findHeaderCurrency(listHeaderLabels(sheet, layout.headerRowIndex, kind), layout) ??
     titleRows.map(findLabelledCurrency).find(Boolean) ??
     titleRows.map(findMentionedCurrency).find(Boolean) ??
+    listFooterRows(sheet, layout.headerRowIndex).map(findLabelledCurrency).find(Boolean) ??
     null
   );
 }

@@ -1,6 +1,8 @@
 import { memoize } from '../../collections';
+import { LIMITS } from '../../ledger/limits';
 import type { ImportKind } from '../../ledger/records';
 import { normalizeName } from '../../names/normalizeName';
+import { truncateText } from '../../text';
 import { createAmountTokenizer, type AmountToken } from '../cells/amounts';
 import type { Currency } from '../cells/currency';
 import { hasReading, readDateCell, removeTime, type DateReadings } from '../cells/dates';
@@ -50,12 +52,24 @@ export interface EntryOptions {
   normalize: (text: string) => string;
 }
 
-/** A statement can have both a payer column and a description. */
+/** A name this short is a dash or two. */
+const PLACEHOLDER_LENGTH = 2;
+
+function readText(cell: Cell): string {
+  return truncateText(getCellText(cell), LIMITS.payerTextLength);
+}
+
+function joinTexts(first: string, separator: string, second: string): string {
+  return readText(first === '' || second === '' ? first + second : first + separator + second);
+}
+
+/** A statement can have both a payer column and a description, and a sales sheet a family name column. */
 function readName(row: Row, columnMap: ColumnMap): string {
-  const name = getCellText(getCell(row, getNameColumn(columnMap)));
+  const name = readText(getCell(row, getNameColumn(columnMap)));
+  if (columnMap.familyName !== undefined) return joinTexts(name, ' ', readText(row[columnMap.familyName]));
   if (columnMap.payerName === undefined) return name;
-  const payerName = getCellText(row[columnMap.payerName]);
-  return name.includes(payerName) ? name : [payerName, name].filter(Boolean).join(' - ');
+  const payerName = readText(row[columnMap.payerName]);
+  return name.includes(payerName) ? name : joinTexts(payerName, ' - ', name);
 }
 
 function isNonzeroNumber(token: AmountToken): boolean {
@@ -111,7 +125,7 @@ class EntryCollector {
     const isTransaction = hasNumber || (hasDate && (name !== '' || amount === 'invalid'));
     if (!isTransaction && this.readInterveningRow(ownRow, name, amount)) return;
 
-    const hasOwnDateAndName = hasDate && !takesDateAbove && name !== '';
+    const hasOwnDateAndName = hasDate && !takesDateAbove && name.length > PLACEHOLDER_LENGTH;
     const isSummary = hasOwnDateAndName ? isSummaryText(this.options.normalize(name)) : isSummaryRow(row);
     const entry: Entry = {
       rowNumber: rowIndex + 1,
@@ -153,7 +167,7 @@ class EntryCollector {
     }
     if (name !== '' && (kind === 'Sales' || amount === 'invalid')) return false;
     if (isWrappedLine && this.openEntry) {
-      this.openEntry.name = `${this.openEntry.name} ${name}`.trim();
+      this.openEntry.name = joinTexts(this.openEntry.name, ' ', name);
     } else if (kind === 'Bank') this.updateCurrency(findMentionedCurrency(row));
     return true;
   }

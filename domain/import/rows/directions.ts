@@ -69,26 +69,25 @@ export async function createDirectionReader(
 ): Promise<DirectionReader> {
   if (columnMap.credit !== undefined) return () => 'credit';
   const transactions = entries.filter(({ defect }) => defect === null);
-  const negativeCount = transactions.filter(isNegative).length;
+  const findCachedDirection = memoize(findDirection);
+  const readMark: DirectionReader = ({ row }) =>
+    findCachedDirection(getCellText(getCell(row, columnMap.direction)));
+  let unsignedDebitCount = 0;
+  await visitInSlices(transactions, yielder, (entry) => {
+    if (readMark(entry) === 'debit' && !isNegative(entry)) unsignedDebitCount += 1;
+  });
+  const readMarkOrSign: DirectionReader = (entry) => readMark(entry) ?? (hasSign(entry) ? 'credit' : null);
+  if (unsignedDebitCount > 0) return readMarkOrSign;
+  if (transactions.some(isNegative)) return () => 'credit';
 
-  if (columnMap.direction !== undefined) {
-    const findCachedDirection = memoize(findDirection);
-    const readMark: DirectionReader = ({ row }) =>
-      findCachedDirection(getCellText(getCell(row, columnMap.direction)));
-    let unsignedDebitCount = 0;
-    await visitInSlices(transactions, yielder, (entry) => {
-      if (readMark(entry) === 'debit' && !isNegative(entry)) unsignedDebitCount += 1;
-    });
-    const isSignedColumn = negativeCount > 0 && unsignedDebitCount === 0;
-    return (entry) => readMark(entry) ?? (isSignedColumn || hasSign(entry) ? 'credit' : null);
+  const hasCreditMarks = columnMap.direction !== undefined || transactions.some(hasSign);
+  if (columnMap.balance !== undefined) {
+    const directions = await readBalanceDirections(entries, columnMap.balance, style, yielder);
+    // A CR on every row can be describing the balance. It yields only to a balance without gaps.
+    const isTrusted = !hasCreditMarks || directions.size >= transactions.length - 1;
+    if (isTrusted && [...directions.values()].includes('debit'))
+      return (entry) => directions.get(entry) ?? null;
   }
-  if (negativeCount > 0 || columnMap.debit !== undefined) return () => 'credit';
-  // Only the credits are marked, so an amount without a mark may be a debit.
-  if (transactions.some(hasSign)) return (entry) => (hasSign(entry) ? 'credit' : null);
-  if (columnMap.balance === undefined) return () => 'credit';
-
-  const directions = await readBalanceDirections(entries, columnMap.balance, style, yielder);
-  return [...directions.values()].includes('debit')
-    ? (entry) => directions.get(entry) ?? null
-    : () => 'credit';
+  // Where only the credits are marked, an amount without a mark may be a debit.
+  return hasCreditMarks ? readMarkOrSign : () => 'credit';
 }

@@ -3,7 +3,7 @@ import { memoize } from '../../collections';
 import { LIMITS } from '../../ledger/limits';
 import type { Agorot, CalendarDate } from '../../ledger/records';
 import { parsePhone } from '../../phones';
-import { truncateText } from '../../text';
+
 import { readAmount, type DecimalStyle } from '../cells/amounts';
 import { readOptionalText, readReference } from '../cells/texts';
 import type { ImportSettings, ImportSource } from '../settings';
@@ -41,7 +41,7 @@ export function createBankRowReader(options: BankReaderOptions): RowReader<BankR
   );
 
   return (entry, date, amount) => {
-    const { row } = entry;
+    const { row, name } = entry;
     if (amount < 0) return 'debit';
     const debit = readAmount(entry.debit, style);
     if (typeof debit === 'number' && debit !== 0) return 'debit_and_credit';
@@ -50,7 +50,6 @@ export function createBankRowReader(options: BankReaderOptions): RowReader<BankR
     if (isIncomplete(getCell(row, columnMap.status))) return 'not_completed';
     if (amount > LIMITS.storedAmount) return 'amount_too_large';
 
-    const name = truncateText(entry.name, LIMITS.payerTextLength);
     const { bankCode, bankName } = readBank(getCell(row, columnMap.bank));
     const reference = readReference(getCell(row, columnMap.reference));
     return {

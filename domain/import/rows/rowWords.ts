@@ -4,14 +4,14 @@ import { isMonthWord } from '../cells/dates';
 
 const SUMMARY_WORDS = new Set(
   listPhrases(
-    'المجموع|المجاميع|الإجمالي|الإجماليات|الرصيد|total|totals|subtotal|balance|bal|sum|יתרה|יתרת|סה|סהכ',
+    'المجموع|المجاميع|الإجمالي|الإجماليات|الرصيد|ملخص|summary|turnover|total|totals|subtotal|balance|bal|sum|יתרה|יתרת|סה|סהכ',
   ),
 );
 /** Words that can accompany a summary word. Any other word, such as a name, makes the row a transaction. */
 const SUMMARY_QUALIFIERS = new Set(
   listPhrases(
     'الافتتاحي|الإفتتاحى|الختامي|السابق|الحالي|النهائي|الابتدائي|المدور|منقول|مرحل|المتاح|المتوفر|الفعلي|' +
-      'الدفتري|الكلي|العام|الفرعي|الجزئي|الصافي|أول|آخر|بداية|نهاية|المدة|الفترة|الشهر|الشهري|اليوم|اليومي|' +
+      'الدفتري|الكلي|العام|الفرعي|الجزئي|الصافي|أول|آخر|بداية|نهاية|الحركة|الشيكات|الجاري|النقدي|movements|المدة|الفترة|الشهر|الشهري|اليوم|اليومي|' +
       'الأسبوع|السنة|الصفحة|الحركات|العمليات|المعاملات|الحوالات|المبالغ|المبلغ|المبيعات|الفواتير|الطلبات|' +
       'الإيداعات|السحوبات|الدائن|الدائنة|المدين|المدينة|المستلمة|المدفوعة|الواردة|الصادرة|الحساب|الكشف|' +
       'الإغلاق|الافتتاح|عدد|في|كما|حتى|ما|قبل|قبله|بعد|بعده|من|إلى|بتاريخ|لغاية|تاريخ|شيكل|بالشيكل|' +
@@ -22,26 +22,28 @@ const SUMMARY_QUALIFIERS = new Set(
   ),
 );
 /** A quick test on normalized text that most transactions fail. */
-const SUMMARY_HINT = /مجموع|مجاميع|جمالي|رصيد|total|bal|sum|forward|יתר|סה/;
-const CARRIED_FORWARD = /^(brought|carried) forward/;
+const SUMMARY_HINT = /مجموع|ملخص|صافي|turnover|مجاميع|جمالي|رصيد|total|bal|sum|forward|יתר|סה/;
+/** These start only a summary, whatever follows them. */
+const SUMMARY_START =
+  /^((brought|carried) forward|(opening|closing) balance|صافي (حركات|حركه|مبيعات)|رصيد (افتتاحي|ختامي|مدور|منقول|مرحل))( |$)/;
+/** «و», «لل» and «بال» are written as part of the next word. */
+const ATTACHED_PARTICLE = /^(?:وال|لل|بال|و)/;
 const FOOTER_TEXT =
   /^(صفحه|page|نهايه كشف|end of|انتهي|هذا كشف|this (is|statement)|تاريخ طباعه|printed|يتبع|continued|شكرا|thank you)( |$)/;
+
+function isSummaryPart(word: string): boolean {
+  const isKnown = [word, word.replace(ATTACHED_PARTICLE, '')].some(
+    (form) => SUMMARY_WORDS.has(form) || SUMMARY_QUALIFIERS.has(form),
+  );
+  return isKnown || /^(\d+|.)$/.test(word) || isMonthWord(word);
+}
 
 /** True for «الرصيد الافتتاحي» and "Total credits", but not for «تحويل رصيد من أحمد». */
 export function isSummaryText(normalizedText: string): boolean {
   if (!SUMMARY_HINT.test(normalizedText)) return false;
   const words = splitWords(normalizedText);
-  const isSummary = words.some((word) => SUMMARY_WORDS.has(word)) || CARRIED_FORWARD.test(words.join(' '));
-  return (
-    isSummary &&
-    words.every(
-      (word) =>
-        SUMMARY_WORDS.has(word) ||
-        SUMMARY_QUALIFIERS.has(word) ||
-        /^(\d+|.)$/.test(word) ||
-        isMonthWord(word),
-    )
-  );
+  if (SUMMARY_START.test(words.join(' '))) return true;
+  return words.some((word) => SUMMARY_WORDS.has(word)) && words.every(isSummaryPart);
 }
 
 /** True for rules, page numbers and closing remarks, which do not continue the description above them. */
