@@ -56,6 +56,11 @@ export function isEmptyChangeSet(changes: ChangeSet): boolean {
   return TABLE_NAMES.every((tableName) => !changes[tableName]?.length);
 }
 
+/** A suggestion is derived even when an edit writes it, so it must not outrank another phone's decision. */
+function isSuggestion(record: StoredRecord): boolean {
+  return 'state' in record && record.state === 'Suggested';
+}
+
 /** Makes each record Pending and ranks it above the version that it replaces. */
 export function stampChanges(
   ledger: Ledger,
@@ -70,7 +75,7 @@ export function stampChanges(
       return {
         ...record,
         updatedAt: previous ? Math.max(now, previous.updatedAt + 1) : now,
-        edited: origin === 'edit' || previous?.edited === true,
+        edited: (origin === 'edit' && !isSuggestion(record)) || previous?.edited === true,
         syncState: 'Pending',
       };
     });

@@ -6,7 +6,7 @@ import { hasApiErrorCode } from '@/services/api/apiError';
 import type { LedgerStore } from '@/services/storage/ledgerStore';
 import type { SyncMetadata } from '@/services/storage/storageIndex';
 import { RetryScheduler } from '@/services/sync/retryScheduler';
-import { purgeDeletedRecords } from '@/services/sync/rewriteRecords';
+import { lowerDeletionRanks, purgeDeletedRecords } from '@/services/sync/rewriteRecords';
 import { SyncEngine } from '@/services/sync/syncEngine';
 
 import { hasRecords } from './accountMode';
@@ -125,6 +125,7 @@ export class AccountService {
   async completeSignIn(session: Session, localDataAction: LocalDataAction): Promise<void> {
     const { merchantId, identity, token, serverTime } = session;
     if (localDataAction === 'replace' || localDataAction === 'discard') await this.signOut();
+    if (localDataAction === 'merge' && !this.account) await lowerDeletionRanks(this.store);
     await this.credentials.write('session', { merchantId, token });
     await this.updateMetadata({
       account: { merchantId, identity },

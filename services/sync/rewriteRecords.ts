@@ -34,6 +34,19 @@ export function markAllPending(store: LedgerStore): Promise<void> {
   );
 }
 
+/**
+ * Ranks undone rows and released matches below every other version. Their ids derive from their
+ * content, so those of a ledger that has never synced would otherwise delete the account's copies.
+ */
+export function lowerDeletionRanks(store: LedgerStore): Promise<void> {
+  const { matches } = store.ledger;
+  return rewriteRecords(
+    store,
+    (record) => record.deleted && (record.importUndone === true || matches.getStored(record.id) === record),
+    (record) => ({ ...record, edited: false, updatedAt: 0 }),
+  );
+}
+
 /** Removes the content of records that were deleted 30 days ago or more. */
 export function purgeDeletedRecords(store: LedgerStore): Promise<void> {
   const { now } = store.createContext();
