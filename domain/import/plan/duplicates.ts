@@ -9,6 +9,7 @@ import type { Table } from '../../ledger/table';
 import { normalizeReference } from '../cells/texts';
 import type { BankRow, ParsedRow, SaleRow } from '../rows/parsedRows';
 import { visitInSlices, type Yielder } from '../slices';
+import { getAmountKey, listReplacedRecords, type ImportedRecord } from './repeatedBatches';
 
 export type DuplicateStatus = 'new' | 'duplicate' | 'probable_duplicate' | 'deleted_earlier';
 
@@ -30,6 +31,8 @@ interface DuplicateCheck<Row, Stored extends RecordMetadata> {
   table: Pick<Table<Stored, 'month'>, 'getStored' | 'listBy'>;
   /** The closest kind of similarity first. */
   rules: SimilarityRule<Row, Stored>[];
+  /** Looser rules, for the records of an import that the file is another version of. */
+  replacementRules: SimilarityRule<Row, Stored>[];
 }
 
 type Referenced = Pick<Sale, 'reference'>;
@@ -50,18 +53,46 @@ function allowAbsentReference<Row extends Referenced, Stored extends Referenced>
   ];
 }
 
+function getReferenceKey(
+  { date, reference }: Pick<Sale, 'date' | 'reference'>,
+  detail: string | number,
+): string | null {
+  return reference === null ? null : `${date}|${normalizeReference(reference)}|${detail}`;
+}
+
+function lacksReference(row: Referenced, stored: Referenced): boolean {
+  return row.reference === null || stored.reference === null;
+}
+
+/** A row whose name or description has changed since its import. */
+const SAME_REFERENCE_RULE: SimilarityRule<ParsedRow, Sale | BankLine> = {
+  getRowKey: (row) => getReferenceKey(row, row.amount),
+  getStoredKey: (stored) => getReferenceKey(stored, stored.amount),
+};
+
+/** The same, where there is no reference to tell. */
+const SAME_AMOUNT_RULE: SimilarityRule<ParsedRow, Sale | BankLine> = {
+  getRowKey: getAmountKey,
+  getStoredKey: getAmountKey,
+  isCompatible: lacksReference,
+};
+
+/** An unknown bank may be any bank. */
+function isSameBank(row: BankRow, line: BankLine): boolean {
+  return [line.bankCode, OTHER_BANK_CODE].includes(row.bankCode) || line.bankCode === OTHER_BANK_CODE;
+}
+
 export function createBankLineCheck(ledger: Ledger): DuplicateCheck<BankRow, BankLine> {
   const rules = allowAbsentReference<BankRow, BankLine>({
     getRowKey: (row) => `${row.date}|${row.amount}|${row.normalizedName}`,
     getStoredKey: (line) => `${line.date}|${line.amount}|${line.normalizedPayer}`,
-    isCompatible: (row, line) =>
-      [line.bankCode, OTHER_BANK_CODE].includes(row.bankCode) || line.bankCode === OTHER_BANK_CODE,
+    isCompatible: isSameBank,
   });
-  return { table: ledger.bankLines, rules };
-}
-
-function getReferenceKey({ date, reference }: SaleRow | Sale, detail: string | number): string | null {
-  return reference === null ? null : `${date}|${normalizeReference(reference)}|${detail}`;
+  return {
+    table: ledger.bankLines,
+    rules: [...rules, { ...SAME_REFERENCE_RULE, isCompatible: isSameBank }],
+    replacementRules: [SAME_REFERENCE_RULE, SAME_AMOUNT_RULE],
+  };
 }
 
 export function createSaleCheck(
@@ -79,19 +110,21 @@ export function createSaleCheck(
       getRowKey: (row) => `${row.date}|${row.amount}|${row.normalizedName}`,
       getStoredKey: ({ source, date, amount, customerId }) =>
         source === 'Manual' ? `${date}|${amount}|${ledger.customers.get(customerId)?.normalizedName}` : null,
-      isCompatible: (row, sale) => row.reference === null || sale.reference === null,
+      isCompatible: lacksReference,
     },
-    // A row whose name, or whose amount, was corrected in the sheet after its import.
-    {
-      getRowKey: (row) => getReferenceKey(row, row.amount),
-      getStoredKey: (sale) => getReferenceKey(sale, sale.amount),
-    },
+    SAME_REFERENCE_RULE,
+    // A row whose amount was corrected in the sheet after its import.
     {
       getRowKey: (row) => getReferenceKey(row, getCustomerId(row)),
       getStoredKey: (sale) => getReferenceKey(sale, getSaleCustomerId(sale)),
     },
   ];
-  return { table: ledger.sales, rules };
+  const sameCustomerRule: SimilarityRule<SaleRow, Sale> = {
+    getRowKey: (row) => `${row.date}|${getCustomerId(row)}`,
+    getStoredKey: (sale) => `${sale.date}|${getSaleCustomerId(sale)}`,
+    isCompatible: lacksReference,
+  };
+  return { table: ledger.sales, rules, replacementRules: [sameCustomerRule, SAME_AMOUNT_RULE] };
 }
 
 function getExactStatus(stored: RecordMetadata | undefined): DuplicateStatus {
@@ -124,10 +157,10 @@ async function markProbableDuplicates<Row extends ParsedRow, Stored>(
 }
 
 /** Compares rows with the ledger. Each stored record accounts for at most one row of the file. */
-export async function checkDuplicates<Row extends ParsedRow, Stored extends RecordMetadata>(
+export async function checkDuplicates<Row extends ParsedRow, Stored extends RecordMetadata & ImportedRecord>(
   { rows, period }: { rows: readonly Row[]; period: Period | null },
   rowHashes: readonly string[],
-  { table, rules }: DuplicateCheck<Row, Stored>,
+  { table, rules, replacementRules }: DuplicateCheck<Row, Stored>,
   yielder: Yielder,
 ): Promise<CheckedRow<Row>[]> {
   const candidates = new Set<Stored>();
@@ -135,13 +168,25 @@ export async function checkDuplicates<Row extends ParsedRow, Stored extends Reco
     await visitInSlices(table.listBy('month', month), yielder, (stored) => candidates.add(stored));
   }
   const checkedRows: CheckedRow<Row>[] = [];
+  const duplicateCounts = new Map<string | null, number>();
   await visitInSlices(rows, yielder, (row, index) => {
     const rowHash = rowHashes[index] ?? '';
     const id = deriveIdFromHash(rowHash);
     const stored = table.getStored(id);
-    if (stored) candidates.delete(stored as Stored);
+    if (stored?.deleted === false) {
+      candidates.delete(stored);
+      duplicateCounts.set(stored.importBatchId, (duplicateCounts.get(stored.importBatchId) ?? 0) + 1);
+    }
     checkedRows.push({ row, rowHash, id, status: getExactStatus(stored) });
   });
   for (const rule of rules) await markProbableDuplicates(checkedRows, candidates, rule, yielder);
+  if (!period || candidates.size === 0) return checkedRows;
+
+  const newRows = checkedRows.filter(({ status }) => status === 'new').map(({ row }) => row);
+  const replacedRecords = new Set(
+    await listReplacedRecords({ period, newRows, absentRecords: candidates, duplicateCounts }, yielder),
+  );
+  for (const rule of replacementRules)
+    await markProbableDuplicates(checkedRows, replacedRecords, rule, yielder);
   return checkedRows;
 }

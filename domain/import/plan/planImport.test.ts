@@ -69,6 +69,11 @@ describe('bank lines', () => {
     ]);
   });
 
+  test('a row with another description is a probable duplicate by its reference', async () => {
+    await importStatement(BANK_HEADER, `${TRANSFER},FT1`);
+    expect(await importStatement(BANK_HEADER, '13/04/2026,MONA ODEH,50,FT1')).toEqual(['probable_duplicate']);
+  });
+
   test('a probable duplicate is imported on request', async () => {
     await importStatement(BANK_HEADER, TRANSFER);
     await importBytes(store, buildTextFile(BANK_HEADER, `${TRANSFER},A1`), 'Bank', { forcedRowNumbers: [2] });
@@ -172,6 +177,15 @@ describe('customers', () => {
     }));
     await importSales(SALE);
     expect(store.ledger.sales.list()[0].customerId).toBe(survivor.id);
+  });
+
+  test('a typed customer who was renamed is found by the rows imported earlier', async () => {
+    const customer = buildCustomer('منى عودة');
+    await store.commit(() => ({ customers: [customer] }));
+    await importSales(SALE);
+    await store.commit(() => ({ customers: [buildCustomer('منى خالد عودة', { id: customer.id })] }));
+    await importSales(SALE, 'منى عودة,40,09/03/2026');
+    expect(store.ledger.sales.list().map(({ customerId }) => customerId)).toEqual([customer.id, customer.id]);
   });
 
   test('a customer who was renamed is still found by the name in the sheet', async () => {

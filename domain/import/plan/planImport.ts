@@ -36,7 +36,7 @@ export async function planImport(
     const checkedRows = await checkDuplicates(table, rowHashes, createBankLineCheck(ledger), context);
     return { ...base, kind: 'Bank', checkedRows };
   }
-  const customers = await resolveCustomers(ledger, table.rows, context);
+  const customers = await resolveCustomers(ledger, table.rows, rowHashes, context);
   const check = createSaleCheck(ledger, customers.getCustomerId);
   return {
     ...base,

@@ -14,6 +14,8 @@ interface Person {
   nationalNumber: string;
   /** The id that this person gets as a new customer, on any phone. */
   derivedId: string;
+  /** The id of the sale that `row` is stored as, if it was imported earlier. */
+  saleId: string;
 }
 
 export interface CustomerResolution {
@@ -30,17 +32,22 @@ function getPersonKey(row: SaleRow): string {
   return `customer|${row.normalizedName}|${getNumber(row.phone)}`;
 }
 
-async function listPeople(rows: readonly SaleRow[], context: ActionContext): Promise<Person[]> {
-  const firstRows = new Map<string, SaleRow>();
-  await visitInSlices(rows, context, (row) => {
+async function listPeople(
+  rows: readonly SaleRow[],
+  rowHashes: readonly string[],
+  context: ActionContext,
+): Promise<Person[]> {
+  const firstRows = new Map<string, Pick<Person, 'row' | 'saleId'>>();
+  await visitInSlices(rows, context, (row, index) => {
     const key = getPersonKey(row);
-    if (!firstRows.has(key)) firstRows.set(key, row);
+    if (!firstRows.has(key)) firstRows.set(key, { row, saleId: deriveIdFromHash(rowHashes[index] ?? '') });
   });
   const hashes = await hashInSlices([...firstRows.keys()], context);
   const people: Person[] = [];
-  await visitInSlices([...firstRows.values()], context, (row, index) => {
+  await visitInSlices([...firstRows.values()], context, ({ row, saleId }, index) => {
     people.push({
       row,
+      saleId,
       nationalNumber: getNumber(row.phone),
       derivedId: deriveIdFromHash(hashes[index] ?? ''),
     });
@@ -60,6 +67,12 @@ function createCustomer({ row, derivedId }: Person, context: ActionContext): Cus
   };
 }
 
+/** The customer whom an earlier import gave the person's row. An edited sale may have another's id. */
+function findEarlierCustomer(ledger: Ledger, { saleId }: Person): Customer | undefined {
+  const sale = ledger.sales.get(saleId);
+  return sale && !sale.edited ? getCustomer(ledger, sale.customerId) : undefined;
+}
+
 /** The customer of each of the people who share one name. It never chooses between two namesakes. */
 function resolveNamesakes(ledger: Ledger, people: Person[], context: ActionContext): Map<Person, Customer> {
   const records = ledger.customers.listBy('normalizedName', people[0]?.row.normalizedName ?? '');
@@ -73,7 +86,9 @@ function resolveNamesakes(ledger: Ledger, people: Person[], context: ActionConte
   }
   // The derived id finds a customer whom the merchant has renamed, or given another number, since.
   const findKnown = (person: Person): Customer | undefined =>
-    customerByNumber.get(person.nationalNumber) ?? getCustomer(ledger, person.derivedId);
+    customerByNumber.get(person.nationalNumber) ??
+    getCustomer(ledger, person.derivedId) ??
+    (records.length === 0 ? findEarlierCustomer(ledger, person) : undefined);
 
   const withPhone = people.filter(({ nationalNumber }) => nationalNumber !== '');
   const withoutPhone = people.find(({ nationalNumber }) => nationalNumber === '');
@@ -100,10 +115,11 @@ function resolveNamesakes(ledger: Ledger, people: Person[], context: ActionConte
 export async function resolveCustomers(
   ledger: Ledger,
   rows: readonly SaleRow[],
+  rowHashes: readonly string[],
   context: ActionContext,
 ): Promise<CustomerResolution> {
   const peopleByName = new Map<string, Person[]>();
-  await visitInSlices(await listPeople(rows, context), context, (person) =>
+  await visitInSlices(await listPeople(rows, rowHashes, context), context, (person) =>
     appendToGroup(peopleByName, person.row.normalizedName, person),
   );
   const customerIdByKey = new Map<string, string>();
