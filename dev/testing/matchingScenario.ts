@@ -28,7 +28,7 @@ export async function listMatchesAfterRun(...changeSets: ChangeSet[]): Promise<M
 }
 
 /** Percentages. A match is correct if its sales belong to the customer who paid. */
-export interface Accuracy {
+interface Accuracy {
   /** Of the customers' payments. */
   confirmedCorrectly: number;
   confirmedOrSuggestedCorrectly: number;

@@ -9,7 +9,7 @@ import { getNationalNumber } from '../phones';
 import { forEachYielding } from './iteration';
 
 /** The customers' names and phone numbers. A merged customer's also identify the survivor. */
-export interface CustomerDirectory {
+interface CustomerDirectory {
   /** The revision of the customers table that it was built from. */
   revision: number;
   nameIndex: NameIndex;

@@ -2,7 +2,7 @@ import type { Ledger } from '../ledger/ledger';
 import type { BankLine, PayerAlias } from '../ledger/records';
 import { readPayer, type Payer } from './payer/payerReader';
 
-export interface LinePayer {
+interface LinePayer {
   /** The value to store in `PayerAlias.normalizedPayer`. Null if the description names no payer. */
   key: string | null;
   /** The payer in the statement's own spelling, or the whole description if it names none. */

@@ -26,11 +26,11 @@ interface PairRating {
   reasons: MatchReason[];
 }
 
-export interface RankedSale extends PairRating {
+interface RankedSale extends PairRating {
   sale: Sale;
 }
 
-export interface RankedLine extends PairRating {
+interface RankedLine extends PairRating {
   line: BankLine;
 }
 

@@ -26,7 +26,7 @@ const MINIMUM_IDENTIFIED_BITS = 2;
 /** Evidence is queued in quarter bits. */
 const PRIORITIES_PER_BIT = 4;
 
-export interface SuggesterInput {
+interface SuggesterInput {
   debts: CustomerDebts;
   /** The ids of the customers to consider besides those whom the payer identifies. */
   findCustomerIds: (transfer: Transfer) => Iterable<string>;

@@ -7,7 +7,7 @@ import { buildSpellingPattern, removeDoubledLetters, simplifyLatin } from './sou
  * - `sound`: one name in the other script, or in another Latin spelling.
  * - `near`: one letter apart. That may be a typo or a different name.
  */
-export type WordAgreement = 'same' | 'sound' | 'near' | 'none';
+type WordAgreement = 'same' | 'sound' | 'near' | 'none';
 
 /** Longer words are no names. The limit also bounds the backtracking of spelling patterns. */
 const MAXIMUM_WORD_LENGTH = 20;

@@ -21,7 +21,7 @@ export interface PayerName {
   keys: string[];
 }
 
-export interface ExtractionModel {
+interface ExtractionModel {
   wording: Wording;
   nameIndex: NameIndex;
   businessName: CustomerName;

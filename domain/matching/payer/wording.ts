@@ -26,7 +26,7 @@ interface WordingLayer {
 /** Each layer applies to what the previous ones leave. */
 export type Wording = readonly WordingLayer[];
 
-export interface SampleDescription {
+interface SampleDescription {
   phrases: Phrase[];
   phoneNumbers: string[];
 }
