@@ -4,12 +4,27 @@ import { MemoryStorage } from '@/dev/standIns/memoryStorage';
 import { buildCustomer, buildSale } from '@/dev/testing/builders';
 import { renderApp } from '@/dev/testing/renderApp';
 import { INDEX_KEY } from '@/services/storage/storageIndex';
+import { writeThemePreference } from '@/services/storage/themePreference';
 
 test('the app opens with its three tabs', async () => {
   await renderApp();
   for (const name of ['الرئيسية', 'المبيعات', 'الزبائن']) {
     expect(screen.getAllByLabelText(name)).not.toHaveLength(0);
   }
+});
+
+test('the splash screen hides once the app can draw', async () => {
+  const { adapters } = await renderApp();
+  expect(adapters.systemUi.hideSplashScreen).toHaveBeenCalled();
+});
+
+test('the chosen theme reaches the phone’s own controls', async () => {
+  const storage = new MemoryStorage();
+  await writeThemePreference(storage, 'dark');
+  const { adapters } = await renderApp({ adapters: { storage } });
+  expect(adapters.systemUi.applyTheme).toHaveBeenLastCalledWith(
+    expect.objectContaining({ colorScheme: 'dark', isSystemScheme: false }),
+  );
 });
 
 test('unreadable storage shows an error screen, not an empty ledger', async () => {

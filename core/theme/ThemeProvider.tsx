@@ -21,7 +21,7 @@ const [ThemeContext, useTheme] = createRequiredContext<ThemeContextValue>('Theme
 export { useTheme };
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
-  const { storage } = useAdapters();
+  const { storage, systemUi } = useAdapters();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [preference, setPreference] = useState<ThemePreference | null>(null);
 
@@ -42,6 +42,15 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
       },
     [preference, storage, systemScheme],
   );
+
+  useEffect(() => {
+    if (!value) return;
+    systemUi.applyTheme({
+      colorScheme: value.colorScheme,
+      isSystemScheme: value.preference === 'system',
+      backgroundColor: value.colors.background,
+    });
+  }, [systemUi, value]);
 
   return value && <ThemeContext value={value}>{children}</ThemeContext>;
 }

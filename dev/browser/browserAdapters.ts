@@ -66,6 +66,7 @@ export function createBrowserAdapters(config: AppConfig): Adapters {
     cryptography: deviceCryptography,
     clock: { getTime: () => Date.now() + controls.clockOffset },
     haptics: { signalSuccess() {} },
+    systemUi: { hideSplashScreen() {}, applyTheme() {} },
     fetch: (request) => fetch(request),
     pushNotifier: createScriptedPushNotifier(),
   };

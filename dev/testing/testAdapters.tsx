@@ -41,6 +41,7 @@ export function createTestAdapters(overrides: Partial<Adapters> = {}): Adapters 
     cryptography: testCryptography,
     clock: createTestClock(),
     haptics: { signalSuccess: jest.fn() },
+    systemUi: { hideSplashScreen: jest.fn(), applyTheme: jest.fn() },
     fetch: () => Promise.reject(new TypeError('Network request failed')),
     pushNotifier: createScriptedPushNotifier(),
     ...overrides,

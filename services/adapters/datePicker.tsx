@@ -1,24 +1,55 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { toCalendarDate, toLocalDate } from '@/domain/dates';
 
 import type { DatePicker, DatePickerProps } from './types';
 
-function DeviceDatePicker(props: DatePickerProps): ReactNode {
+interface PickerOptions {
+  mode: 'date';
+  value: Date;
+  minimumDate: Date;
+  maximumDate: Date;
+  onValueChange: (event: unknown, date: Date) => void;
+}
+
+function toPickerOptions({ value, minimumDate, maximumDate, onSelect }: DatePickerProps): PickerOptions {
+  return {
+    mode: 'date',
+    value: toLocalDate(value),
+    minimumDate: toLocalDate(minimumDate),
+    maximumDate: toLocalDate(maximumDate),
+    onValueChange: (_event, date) => onSelect(toCalendarDate(date.getTime())),
+  };
+}
+
+/** The library's own component opens again whenever a callback changes, which resets the tapped day. */
+function AndroidDatePicker(props: DatePickerProps): null {
+  const onSelect = useEffectEvent(props.onSelect);
+  const onDismiss = useEffectEvent(props.onDismiss);
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...toPickerOptions({ ...props, onSelect: (date) => onSelect(date) }),
+      onDismiss: () => onDismiss(),
+      onError: () => onDismiss(),
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+  return null;
+}
+
+function IosDatePicker(props: DatePickerProps): ReactNode {
   return (
     <DateTimePicker
-      mode="date"
-      display={Platform.OS === 'ios' ? 'inline' : 'default'}
+      {...toPickerOptions(props)}
+      display="inline"
       locale="ar-PS@numbers=latn"
       themeVariant={props.colorScheme}
       accentColor={props.accentColor}
-      value={toLocalDate(props.value)}
-      minimumDate={toLocalDate(props.minimumDate)}
-      maximumDate={toLocalDate(props.maximumDate)}
-      onValueChange={(_event, date) => props.onSelect(toCalendarDate(date.getTime()))}
-      onDismiss={props.onDismiss}
       style={styles.picker}
     />
   );
@@ -26,7 +57,8 @@ function DeviceDatePicker(props: DatePickerProps): ReactNode {
 
 const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });
 
-export const deviceDatePicker: DatePicker = {
-  presentation: Platform.OS === 'ios' ? 'inline' : 'dialog',
-  Component: DeviceDatePicker,
-};
+export function createDeviceDatePicker(): DatePicker {
+  return Platform.OS === 'android'
+    ? { presentation: 'dialog', Component: AndroidDatePicker }
+    : { presentation: 'inline', Component: IosDatePicker };
+}

@@ -1,11 +1,14 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { addEventListener, configure } from '@react-native-community/netinfo';
 import { render } from '@testing-library/react-native';
 import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { NavigationBar } from 'expo-navigation-bar';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { Appearance, Platform } from 'react-native';
 
 import { createDeviceAdapters } from './deviceAdapters';
 
@@ -13,7 +16,14 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/netinfo', () => ({ addEventListener: jest.fn(), configure: jest.fn() }));
-jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: { setStyle: jest.fn() } }));
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));
 jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn() } }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
@@ -32,6 +42,8 @@ jest.mock('expo-secure-store', () => {
 });
 
 const adapters = createDeviceAdapters({});
+
+afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
 
 function createCacheFile(name, content) {
   const file = new File(Paths.cache, name);
@@ -65,6 +77,19 @@ describe('the file picker', () => {
     expect(copy.exists).toBe(false);
   });
 
+  test('asks Android for no copy', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    await pickFile();
+    expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(false);
+  });
+
+  test('leaves the merchant’s own document in place on Android', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const { copy: document, picked } = await pickFile();
+    picked.release();
+    expect(document.exists).toBe(true);
+  });
+
   test('resolves to null on cancel', async () => {
     getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
     expect(await adapters.filePicker.pickSpreadsheet()).toBeNull();
@@ -72,9 +97,24 @@ describe('the file picker', () => {
 });
 
 describe('the file sharer', () => {
-  test('shares the printed PDF under its name', async () => {
-    printToFileAsync.mockResolvedValue({ uri: createCacheFile('printed.pdf', '%PDF').uri });
+  async function sharePdf(printedUri) {
+    printToFileAsync.mockResolvedValue({ uri: printedUri, base64: btoa('%PDF') });
     await adapters.fileSharer.sharePdf({ fileName: 'statement.pdf', html: '' });
+  }
+
+  test('shares the PDF’s content even if the printed file is unreadable', async () => {
+    await sharePdf('file:///other/printed.pdf');
+    expect(await new File(shareAsync.mock.lastCall[0]).text()).toBe('%PDF');
+  });
+
+  test('removes the printed file', async () => {
+    const printedFile = createCacheFile('printed.pdf', '%PDF');
+    await sharePdf(printedFile.uri);
+    expect(printedFile.exists).toBe(false);
+  });
+
+  test('shares the printed PDF under its name', async () => {
+    await sharePdf(createCacheFile('printed.pdf', '%PDF').uri);
     expect(shareAsync).toHaveBeenLastCalledWith(
       expect.stringMatching(/shared\/statement\.pdf$/),
       expect.objectContaining({ mimeType: 'application/pdf' }),
@@ -125,16 +165,54 @@ test.each([
   expect(listener).toHaveBeenCalledWith(isOnline);
 });
 
-test('the date picker returns the local calendar date', () => {
-  const onSelect = jest.fn();
-  render(
-    <adapters.datePicker.Component
-      value="2026-03-03"
-      minimumDate="2000-01-01"
-      maximumDate="2099-12-31"
-      onSelect={onSelect}
-    />,
-  );
-  DateTimePicker.mock.lastCall[0].onValueChange({}, new Date(2026, 2, 4, 0, 30));
-  expect(onSelect).toHaveBeenCalledWith('2026-03-04');
+describe('the date picker', () => {
+  const dates = { value: '2026-03-03', minimumDate: '2000-01-01', maximumDate: '2099-12-31' };
+
+  function renderOnAndroidTwice(onSelect) {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    DateTimePickerAndroid.open.mockClear();
+    const { Component } = createDeviceAdapters({}).datePicker;
+    const { rerender } = render(<Component {...dates} onSelect={() => {}} onDismiss={() => {}} />);
+    rerender(<Component {...dates} onSelect={onSelect} onDismiss={() => {}} />);
+  }
+
+  test('returns the local calendar date', () => {
+    const onSelect = jest.fn();
+    render(<adapters.datePicker.Component {...dates} onSelect={onSelect} />);
+    DateTimePicker.mock.lastCall[0].onValueChange({}, new Date(2026, 2, 4, 0, 30));
+    expect(onSelect).toHaveBeenCalledWith('2026-03-04');
+  });
+
+  test('opens Android’s dialog once, however often it renders', () => {
+    renderOnAndroidTwice(() => {});
+    expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
+  });
+
+  test('passes Android’s date to the latest handler', () => {
+    const onSelect = jest.fn();
+    renderOnAndroidTwice(onSelect);
+    DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, new Date(2026, 2, 4));
+    expect(onSelect).toHaveBeenCalledWith('2026-03-04');
+  });
+});
+
+describe('the system UI', () => {
+  test('holds the splash screen from the start', () => {
+    expect(preventAutoHideAsync).toHaveBeenCalled();
+  });
+
+  test.each([
+    [false, 'dark'],
+    [true, 'unspecified'],
+  ])('with isSystemScheme %s sets the native scheme to %s', (isSystemScheme, expected) => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+    adapters.systemUi.applyTheme({ colorScheme: 'dark', isSystemScheme });
+    expect(setColorScheme).toHaveBeenLastCalledWith(expected);
+  });
+
+  test('gives Android’s navigation bar light buttons in the dark theme', () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    adapters.systemUi.applyTheme({ colorScheme: 'dark' });
+    expect(NavigationBar.setStyle).toHaveBeenLastCalledWith('light');
+  });
 });

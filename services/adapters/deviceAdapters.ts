@@ -7,10 +7,11 @@ import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 
 import { createDeviceConnectivity } from './connectivity';
 import { deviceCryptography } from './cryptography';
-import { deviceDatePicker } from './datePicker';
+import { createDeviceDatePicker } from './datePicker';
 import { deviceFilePicker } from './filePicker';
 import { deviceFileSharer } from './fileSharer';
 import { deviceFontReader } from './fontReader';
+import { createDeviceSystemUi } from './systemUi';
 import type { Adapters, AppConfig } from './types';
 
 /** The values that `app.config.ts` took from the build's environment. */
@@ -43,12 +44,13 @@ export function createDeviceAdapters(config: AppConfig): Adapters {
         await setStringAsync(text);
       },
     },
-    datePicker: deviceDatePicker,
+    datePicker: createDeviceDatePicker(),
     connectivity: createDeviceConnectivity(),
     cryptography: deviceCryptography,
     clock: { getTime: () => Date.now() },
     // A phone without a vibration motor rejects, which changes nothing for the merchant.
     haptics: { signalSuccess: () => void impactAsync(ImpactFeedbackStyle.Light).catch(() => {}) },
+    systemUi: createDeviceSystemUi(),
     fetch: (request) => fetch(request),
     // The app has no push vendor, so registration reports push as unavailable.
     pushNotifier: { register: async () => null, onMessage: () => () => {} },

@@ -34,19 +34,24 @@ function createSharedFile(fileName: string): File {
   const directory = getShareDirectory();
   directory.create();
   const safeName = fileName.replace(/[^0-9A-Za-z\u0621-\u064a.-]+/g, '_').slice(-MAXIMUM_FILE_NAME_LENGTH);
-  return new File(directory, safeName);
+  const file = new File(directory, safeName);
+  file.create();
+  return file;
 }
 
 export const deviceFileSharer: FileSharer = {
   async sharePdf({ fileName, html }) {
-    const printedFile = new File((await printToFileAsync({ html, ...A4_PAGE, textZoom: TEXT_ZOOM })).uri);
+    // The content comes back as base64, because Expo Go on Android may not read the printed file.
+    const { uri, base64 } = await printToFileAsync({ html, ...A4_PAGE, textZoom: TEXT_ZOOM, base64: true });
+    if (!base64) throw new Error(`printToFileAsync returned no base64 for ${uri}`);
+    const printedFile = new File(uri);
+    if (printedFile.exists) printedFile.delete();
     const file = createSharedFile(fileName);
-    await printedFile.move(file);
+    file.write(base64, { encoding: 'base64' });
     await shareAsync(file.uri, PDF_TYPE);
   },
   async shareWorkbook({ fileName, bytes }) {
     const file = createSharedFile(fileName);
-    file.create();
     file.write(bytes);
     await shareAsync(file.uri, WORKBOOK_TYPE);
   },

@@ -17,10 +17,10 @@ export interface TokenStore {
 
 export interface PickedFile {
   name: string;
-  /** In bytes. Known before the content is read. */
+  /** In bytes, known before the content is read. 0 if an Android file provider reports none. */
   size: number;
   readBytes(): Promise<Uint8Array>;
-  /** Removes the picker's temporary copy. */
+  /** Removes the picker's temporary copy, if it made one. */
   release(): void;
 }
 
@@ -69,6 +69,19 @@ export interface Haptics {
   signalSuccess(): void;
 }
 
+export interface SystemTheme {
+  colorScheme: 'light' | 'dark';
+  /** True if `colorScheme` follows the phone's setting. */
+  isSystemScheme: boolean;
+  backgroundColor: string;
+}
+
+/** What the phone draws around the app. */
+export interface SystemUi {
+  hideSplashScreen(): void;
+  applyTheme(theme: SystemTheme): void;
+}
+
 export interface PushMessage {
   title: string;
   body: string;
@@ -92,7 +105,10 @@ export interface DatePickerProps {
 }
 
 export interface DatePicker {
-  /** A `dialog` picker opens its own window when mounted. An `inline` one needs a sheet around it. */
+  /**
+   * A `dialog` picker opens its own window when mounted, and calls `onSelect` once. An `inline` one
+   * needs a sheet around it, and calls `onSelect` on each change, a change of month or year included.
+   */
   presentation: 'dialog' | 'inline';
   Component: React.ComponentType<DatePickerProps>;
 }
@@ -119,6 +135,7 @@ export interface Adapters {
   cryptography: Cryptography;
   clock: Clock;
   haptics: Haptics;
+  systemUi: SystemUi;
   fetch: (request: Request) => Promise<Response>;
   pushNotifier: PushNotifier;
 }
