@@ -16,7 +16,7 @@ import { useAccountIdentity, useAccountMode, useAccountService } from '@/core/au
 import { t } from '@/core/i18n/translate';
 import { SPACING } from '@/core/theme/tokens';
 import type { SentCode } from '@/hooks/account/useCodeRequest';
-import { useIsKeyboardOpen } from '@/hooks/account/useIsKeyboardOpen';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 function Brand(): ReactNode {
   return (
@@ -48,7 +48,7 @@ export function SignInScreen(): ReactNode {
   const mode = useAccountMode();
   const [identity, setIdentity] = useState(useAccountIdentity() ?? '');
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
-  const isKeyboardOpen = useIsKeyboardOpen();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
   const isFirstScreen = mode === 'signedOut';
 
   function showCodeForm(nextSentCode: SentCode): void {

@@ -22,6 +22,8 @@ import type { SaleForm } from '@/hooks/sales/useSaleForm';
 import { useLedgerSelector } from '@/hooks/useLedgerSelector';
 
 const SUGGESTION_COUNT = 4;
+/** About three suggestions. */
+const SUGGESTION_SPACE = 200;
 
 const ERROR_KEYS: Record<NonNullable<SaleFormErrors['name' | 'phone']>, TranslationKey> = {
   empty: 'customers.name.errors.empty',
@@ -118,6 +120,7 @@ export function CustomerPicker({ form, nameRef }: { form: SaleForm; nameRef: Ref
         label={t('sales.customer.label')}
         placeholder={t('sales.customer.placeholder')}
         icon="person-outline"
+        spaceBelow={SUGGESTION_SPACE}
         autoFocus={isChanging}
         autoCorrect={false}
         autoCapitalize="words"

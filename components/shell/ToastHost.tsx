@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useCurrentToast, useShowToast } from '@/core/feedback/ToastProvider';
 import { createStyles } from '@/core/theme/createStyles';
 import { MOTION_MILLISECONDS, RADII, SPACING, THEMES, TOUCH_TARGET } from '@/core/theme/tokens';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 const SHORT_DURATION_MILLISECONDS = 3000;
 const LONG_DURATION_MILLISECONDS = 7000;
@@ -18,6 +19,7 @@ const BOTTOM_OFFSET = 84;
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const toast = useCurrentToast();
   const showToast = useShowToast();
 
@@ -35,7 +37,7 @@ export function ToastHost(): ReactNode {
   return (
     <Animated.View
       entering={FadeInDown.duration(MOTION_MILLISECONDS)}
-      style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.position, { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET }]}
     >
       <View role="status" style={styles.toast} onTouchEnd={action ? undefined : () => showToast(null)}>
         <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color="onPrimary" />

@@ -26,7 +26,7 @@ export function AmountInput({ label, hint, error, onBlur, ...inputProps }: Amoun
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field hint={hint} error={error}>
+    <Field hint={hint} error={error} isFocused={isFocused}>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -45,6 +45,7 @@ export function AmountInput({ label, hint, error, onBlur, ...inputProps }: Amoun
             <AppTextInput
               ref={inputRef}
               aria-label={label}
+              isLeftToRight
               inputMode="decimal"
               placeholder={PLACEHOLDER}
               maxLength={MAXIMUM_LENGTH}
@@ -87,6 +88,5 @@ const useStyles = createStyles(({ colors }) => ({
     fontFamily: TYPOGRAPHY.hero.fontFamily,
     fontSize: TYPOGRAPHY.hero.fontSize,
     textAlign: 'center',
-    writingDirection: 'ltr',
   },
 }));

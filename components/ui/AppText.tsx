@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useTheme } from '@/core/theme/ThemeProvider';
 import {
@@ -10,6 +10,9 @@ import {
   type ForegroundColor,
   type TextVariant,
 } from '@/core/theme/tokens';
+
+/** Android ignores `writingDirection` and takes the direction from the first letter outside an isolate. */
+const RIGHT_TO_LEFT_MARK = '\u200f';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -25,6 +28,7 @@ export function AppText({
   weight,
   isCentered,
   style,
+  children,
   ...props
 }: AppTextProps): ReactNode {
   const theme = useTheme();
@@ -39,8 +43,18 @@ export function AppText({
         weight && { fontFamily: FONT_FAMILIES[weight] },
         isCentered && styles.centered,
         style,
+        props.adjustsFontSizeToFit && Platform.OS === 'ios' && styles.shrinkable,
       ]}
-    />
+    >
+      {Platform.OS === 'android' ? (
+        <>
+          {RIGHT_TO_LEFT_MARK}
+          {children}
+        </>
+      ) : (
+        children
+      )}
+    </Text>
   );
 }
 
@@ -48,5 +62,7 @@ const variantStyles = StyleSheet.create({ ...TYPOGRAPHY });
 
 const styles = StyleSheet.create({
   text: { writingDirection: 'rtl' },
+  // iOS shrinks the font but not a fixed line, so a frame rounded under `lineHeight` yields 4-point text.
+  shrinkable: { lineHeight: undefined },
   centered: { textAlign: 'center' },
 });

@@ -1,5 +1,5 @@
-import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { useLayoutEffect, useState, type ReactNode, type Ref } from 'react';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { createStyles } from '@/core/theme/createStyles';
 import { useTheme } from '@/core/theme/ThemeProvider';
@@ -12,9 +12,23 @@ export interface AppTextInputProps extends TextInputProps {
 }
 
 /** A bare input in the app's font and colours. Its container draws the border and the focus. */
-export function AppTextInput({ isLeftToRight, style, ...props }: AppTextInputProps): ReactNode {
+export function AppTextInput({
+  isLeftToRight,
+  style,
+  value,
+  onChangeText,
+  ...props
+}: AppTextInputProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const styles = useStyles();
+  // In a sheet, `value` arrives one commit after the keystroke. With the old value, TextInput would
+  // write the old text back to the native view, which moves the caret and breaks the word being composed.
+  const [typedText, setTypedText] = useState<string | null>(null);
+  useLayoutEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- It must join the sheet's own second commit.
+    if (typedText !== null) setTypedText(null);
+  }, [typedText]);
+
   return (
     <TextInput
       placeholderTextColor={colors.muted}
@@ -22,7 +36,12 @@ export function AppTextInput({ isLeftToRight, style, ...props }: AppTextInputPro
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
       {...props}
-      style={[styles.input, isLeftToRight && Boolean(props.value) && styles.leftToRight, style]}
+      value={typedText ?? value}
+      onChangeText={(text) => {
+        setTypedText(text);
+        onChangeText?.(text);
+      }}
+      style={[styles.input, isLeftToRight && Boolean(value) && styles.leftToRight, style]}
     />
   );
 }
@@ -34,11 +53,14 @@ const useStyles = createStyles(({ colors }) => ({
     color: colors.text,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: 15,
+    // Android's padding makes this font's line 1.73 em tall, more than the amount field's frame.
+    includeFontPadding: false,
     // Unlike Text, TextInput does not mirror `textAlign` in a right-to-left layout.
     textAlign: 'right',
     writingDirection: 'rtl',
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  leftToRight: { writingDirection: 'ltr' },
+  // Android ignores `writingDirection`: text without a letter, such as `150.`, takes the view's direction.
+  leftToRight: Platform.OS === 'android' ? { direction: 'ltr' } : { writingDirection: 'ltr' },
 }));

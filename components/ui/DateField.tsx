@@ -3,11 +3,13 @@ import { Keyboard } from 'react-native';
 
 import { useAdapters } from '@/core/adapters/AdaptersProvider';
 import { formatRelativeDate } from '@/core/i18n/format';
+import { t } from '@/core/i18n/translate';
 import { useTheme } from '@/core/theme/ThemeProvider';
 import { LIMITS } from '@/domain/ledger/limits';
 import type { CalendarDate } from '@/domain/ledger/records';
 import { useToday } from '@/hooks/useToday';
 
+import { Button } from './Button';
 import { SelectField } from './SelectField';
 import { Sheet } from './Sheet';
 
@@ -30,25 +32,33 @@ export function DateField({
   const { datePicker } = useAdapters();
   const { colorScheme, colors } = useTheme();
   const today = useToday();
-  const [isOpen, setIsOpen] = useState(false);
+  /** The date that the open picker shows, or null while it is closed. */
+  const [draftDate, setDraftDate] = useState<CalendarDate | null>(null);
+  const isInline = datePicker.presentation === 'inline';
 
   function openPicker(): void {
     Keyboard.dismiss();
-    setIsOpen(true);
+    setDraftDate(value);
   }
 
-  const picker = (
+  function closePicker(): void {
+    setDraftDate(null);
+  }
+
+  function confirmDate(date: CalendarDate): void {
+    closePicker();
+    onChange(date);
+  }
+
+  const picker = draftDate && (
     <datePicker.Component
-      value={value}
+      value={draftDate}
       minimumDate={minimumDate}
       maximumDate={maximumDate}
       colorScheme={colorScheme}
       accentColor={colors.primary}
-      onSelect={(date) => {
-        setIsOpen(false);
-        onChange(date);
-      }}
-      onDismiss={() => setIsOpen(false)}
+      onSelect={isInline ? setDraftDate : confirmDate}
+      onDismiss={closePicker}
     />
   );
 
@@ -60,9 +70,13 @@ export function DateField({
         icon="calendar-outline"
         onPress={openPicker}
       />
-      {isOpen && datePicker.presentation === 'dialog' && picker}
-      {isOpen && datePicker.presentation === 'inline' && (
-        <Sheet title={label} onClose={() => setIsOpen(false)}>
+      {!isInline && picker}
+      {isInline && draftDate && (
+        <Sheet
+          title={label}
+          onClose={closePicker}
+          footer={<Button label={t('common.done')} onPress={() => confirmDate(draftDate)} />}
+        >
           {picker}
         </Sheet>
       )}

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { createStyles } from '@/core/theme/createStyles';
 import { CONTROL_HEIGHT, RADII, SPACING } from '@/core/theme/tokens';
 
 import { AppText } from './AppText';
-import { Column } from './Stack';
+import { useVisibleWhileFocused } from './FormScrollView';
 
 export interface FieldProps {
   label?: string;
@@ -13,10 +14,25 @@ export interface FieldProps {
   error?: string | null;
 }
 
+interface FieldFrameProps extends FieldProps {
+  isFocused?: boolean;
+  /** In points: what must also stay above the keyboard while the field has the focus. */
+  spaceBelow?: number;
+  children: ReactNode;
+}
+
 /** A control with its label above it and its error or hint below it. */
-export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactNode {
+export function Field({
+  label,
+  hint,
+  error,
+  isFocused = false,
+  spaceBelow = 0,
+  children,
+}: FieldFrameProps): ReactNode {
+  const viewRef = useVisibleWhileFocused(isFocused, spaceBelow);
   return (
-    <Column gap="xs">
+    <View ref={viewRef} style={styles.field}>
       {label ? <AppText variant="label">{label}</AppText> : null}
       {children}
       {error || hint ? (
@@ -24,9 +40,11 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
           {error || hint}
         </AppText>
       ) : null}
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: SPACING.xs } });
 
 /** The bordered box around a field's value. */
 export const useFieldBoxStyles = createStyles(({ colors, tones }) => ({

@@ -1,12 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/core/theme/createStyles';
 import { SPACING } from '@/core/theme/tokens';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
+import { FormScrollView } from './FormScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
@@ -31,33 +33,28 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const isTab = use(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = isTab ? 0 : insets.bottom;
+  const keyboardHeight = useKeyboardHeight();
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const isTab = tabBarHeight !== undefined;
+  // Android draws edge to edge and does not resize the window, so both platforms pad for the keyboard.
+  const bottomInset = isTab
+    ? Math.max(0, keyboardHeight - tabBarHeight)
+    : Math.max(insets.bottom, keyboardHeight);
   const goBack = !isTab && navigation.canGoBack() ? () => navigation.goBack() : undefined;
 
   return (
-    // Android draws edge to edge and no longer resizes the window, so both platforms need the padding.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={[styles.screen, { paddingTop: insets.top }]}
-    >
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
       {title !== undefined && <ScreenHeader title={title} onBack={goBack} {...headerProps} />}
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       {hasList ? (
         <View style={styles.fill}>{children}</View>
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[listStyles.content, styles.spaced]}
-        >
-          {children}
-        </ScrollView>
+        <FormScrollView contentStyle={[listStyles.content, styles.spaced]}>{children}</FormScrollView>
       )}
       <View style={[Boolean(footer) && styles.footerSurface, { paddingBottom: bottomInset }]}>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

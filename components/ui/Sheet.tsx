@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,8 +7,10 @@ import { t } from '@/core/i18n/translate';
 import { createStyles } from '@/core/theme/createStyles';
 import { MOTION_MILLISECONDS, RADII, SPACING } from '@/core/theme/tokens';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Column, Row } from './Stack';
@@ -29,6 +31,7 @@ interface SheetProps {
 function SheetPanel({ title, subtitle, onClose, footer, hasList, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomInset = Math.max(insets.bottom, useKeyboardHeight());
   const progress = useSharedValue(0);
   useAndroidBack(onClose);
 
@@ -42,10 +45,7 @@ function SheetPanel({ title, subtitle, onClose, footer, hasList, children }: She
   }));
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
-    >
+    <View style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimMotion]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />
       </Animated.View>
@@ -53,7 +53,7 @@ function SheetPanel({ title, subtitle, onClose, footer, hasList, children }: She
         role="dialog"
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={[styles.panel, hasList && styles.fill, { paddingBottom: insets.bottom }, panelMotion]}
+        style={[styles.panel, hasList && styles.fill, { paddingBottom: bottomInset }, panelMotion]}
       >
         <Row style={styles.header}>
           <Column isFlexible>
@@ -71,13 +71,11 @@ function SheetPanel({ title, subtitle, onClose, footer, hasList, children }: She
         {hasList ? (
           <View style={[styles.fill, styles.content]}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentStyle={styles.content}>{children}</FormScrollView>
         )}
         {footer ? <View style={styles.content}>{footer}</View> : null}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -10,6 +10,8 @@ import { Icon, type IconName } from './Icon';
 export interface TextFieldProps extends AppTextInputProps, FieldProps {
   icon?: IconName;
   trailing?: ReactNode;
+  /** In points: room for suggestions between the field and the keyboard. */
+  spaceBelow?: number;
 }
 
 export function TextField({
@@ -18,6 +20,7 @@ export function TextField({
   error,
   icon,
   trailing,
+  spaceBelow,
   onFocus,
   onBlur,
   style,
@@ -26,7 +29,7 @@ export function TextField({
   const boxStyles = useFieldBoxStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} error={error} isFocused={isFocused} spaceBelow={spaceBelow}>
       <View style={[boxStyles.box, isFocused && boxStyles.focused, Boolean(error) && boxStyles.invalid]}>
         {icon && <Icon name={icon} />}
         <AppTextInput
