@@ -37,7 +37,7 @@ test('retry opens the app once storage is readable again', async () => {
   await renderApp({ adapters: { storage } });
   storage.values.delete(INDEX_KEY);
   fireEvent.press(screen.getByRole('button', { name: 'حاول مرة أخرى' }));
-  expect(await screen.findByRole('button', { name: 'استخدم التطبيق بدون حساب' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'استخدم التطبيق دون حساب' })).toBeOnTheScreen();
 });
 
 describe('when a screen fails to render', () => {

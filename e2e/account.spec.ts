@@ -64,7 +64,7 @@ test('acceptance 12: deleting my data empties the lists and the database, and re
   await expect(phone.getText(/^حُذفت بياناتك$/)).toBeVisible();
   // The deleted account's random id remains, so that its other phones learn of the deletion.
   expect(await listMerchantTables()).toEqual(['deleted_accounts']);
-  await phone.tap(/بدون حساب/);
+  await phone.tap(/دون حساب/);
   for (const tab of ['المبيعات', 'الزبائن'] as const) {
     await phone.openTab(tab);
     await expect(phone.page.getByRole('heading', { name: tab })).toBeVisible();
@@ -104,7 +104,7 @@ test('a second, empty phone restores the same ledger', async ({ phone, secondPho
 
 test('signing in later backs up what was recorded without an account', async ({ phone, server }) => {
   await openFirstLaunch(phone, server);
-  await phone.tap(/بدون حساب/);
+  await phone.tap(/دون حساب/);
   await saveSale(phone, '75', 'رامي صالح');
   await phone.openTab('الرئيسية');
   await phone.tap('الإعدادات');

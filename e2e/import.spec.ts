@@ -68,7 +68,7 @@ test('a Windows-1256 file is read after one tap', async ({ phone }) => {
     'Bank',
     Buffer.from('Date,Details,Credit\n04/03/2026,\xe3\xe4\xec,200', 'latin1'),
   );
-  await phone.tap('اقرأه بترميز ويندوز العربي');
+  await phone.tap('اقرأه كملف ويندوز عربي');
   await expect(phone.getText('منى')).toBeVisible();
 });
 

@@ -8,7 +8,7 @@ const records = { customers: [customer], sales: [buildSale(customer)] };
 
 test('acceptance 1: a manual sale is Open in Sales and outstanding on Home', async ({ phone }) => {
   await phone.open({ isFirstLaunch: true });
-  await phone.tap(/بدون حساب/);
+  await phone.tap(/دون حساب/);
   await saveSale(phone, '150', 'محمد');
 
   await expect(phone.getButton(/^محمد بنك.*₪\s150\.00.*غير مدفوعة$/)).toBeVisible();

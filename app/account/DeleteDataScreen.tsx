@@ -50,7 +50,7 @@ export function DeleteDataScreen(): ReactNode {
         message={t(hasAccount ? 'account.deletion.accountWarning' : 'account.deletion.localWarning')}
       />
       <TextField
-        label={t('account.deletion.nameField')}
+        label={t('settings.businessName.title')}
         hint={t('account.deletion.nameHint', { name: isolateUserText(businessName) })}
         value={typedName}
         onChangeText={setTypedName}

@@ -25,7 +25,7 @@ beforeEach(async () => {
 
 test('"use without account" opens Home', async () => {
   await renderFirstLaunch();
-  await pressButton('استخدم التطبيق بدون حساب');
+  await pressButton('استخدم التطبيق دون حساب');
   expect(await screen.findByLabelText('النسخ الاحتياطي: على الجوال فقط')).toBeOnTheScreen();
 });
 

@@ -36,7 +36,7 @@ export function CustomersScreen(): ReactNode {
       actions={
         isOwed && (
           <Button
-            label={t('customers.remind')}
+            label={t('common.actions.remind')}
             icon="logo-whatsapp"
             variant="tinted"
             tone="success"

@@ -25,7 +25,7 @@ test("shows the month's totals", async () => {
   expect(getButton(/^المبيعات:/)).toHaveTextContent(/100\.00/);
   expect(getButton(/^المحصَّل:/)).toHaveTextContent(/30\.00/);
   expect(getButton(/^المتبقي:/)).toHaveTextContent(/70\.00/);
-  expect(getButton('حوالات بلا مطابقة: 1')).toBeOnTheScreen();
+  expect(getButton('حوالات معلّقة: 1')).toBeOnTheScreen();
 });
 
 test('shows the totals of a chosen month', async () => {

@@ -26,7 +26,7 @@ export function HomeScreen(): ReactNode {
           <SyncBadge />
           <IconButton
             icon="settings-outline"
-            label={t('home.settings')}
+            label={t('settings.title')}
             onPress={() => navigation.navigate('Settings')}
           />
         </Row>

@@ -43,7 +43,7 @@ export function ReconcileScreen({
       label={
         waitingMonth
           ? t('review.reconcile.runMonth', { month: formatMonth(waitingMonth) })
-          : t('review.reconcile.run')
+          : t('common.actions.reconcile')
       }
       icon="git-compare-outline"
       onPress={() => startRun(waitingMonth ? getMonthPeriod(waitingMonth) : period)}

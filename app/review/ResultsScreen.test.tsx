@@ -115,7 +115,7 @@ describe('matches', () => {
     pressButton('راجعها (1)');
     expect(await screen.findByText(/لم يُحتسب لهذه الفاتورة .*100\.00/)).toBeOnTheScreen();
     pressButton('فهمت');
-    await screen.findByText('تم اعتماد التصحيح');
+    await screen.findByText('تمت المراجعة');
     expect(screen.queryByText('مبالغ سُجّلت مرتين')).toBeNull();
   });
 });

@@ -97,7 +97,7 @@ export function ResultsScreen({
       footer={
         renderBulkButton(state, actions) ??
         (isRunDue && (
-          <Button label={t('review.reconcile.run')} icon="git-compare-outline" onPress={openReconcile} />
+          <Button label={t('common.actions.reconcile')} icon="git-compare-outline" onPress={openReconcile} />
         ))
       }
     >

@@ -193,7 +193,7 @@ describe('a stored sale', () => {
 
   test('can be restored when it is cancelled', async () => {
     const { readStoredLedger } = await renderForm(params, { sales: [{ ...sale, cancelled: true }] });
-    await pressButton('استرجاع الفاتورة');
+    await pressButton('استرجع الفاتورة');
     await screen.findByText('تم استرجاع الفاتورة');
     expect((await readStoredLedger()).sales.get(sale.id).cancelled).toBe(false);
   });

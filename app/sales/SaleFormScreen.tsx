@@ -45,7 +45,7 @@ export function SaleFormScreen({
 
   return (
     <Screen
-      title={t(sale ? 'sales.form.editTitle' : 'sales.newSale')}
+      title={t(sale ? 'sales.form.editTitle' : 'common.actions.newSale')}
       actions={
         sale && (
           <IconButton

@@ -57,7 +57,7 @@ test('filters by status', async () => {
 
 test('filters by method', async () => {
   await renderSales();
-  pressButton('كل الطرق');
+  pressButton('كل طرق الدفع');
   pressButton('بنك');
   expect(listNames()).toEqual(['أحمد خليل']);
 });
@@ -87,7 +87,7 @@ test('claims no pending sync without an account', async () => {
 
 test('offers a new sale and an import in an empty month', async () => {
   await renderSales({});
-  expect(screen.getAllByRole('button', { name: /بيع جديد|استيراد ملف المبيعات/ })).toHaveLength(2);
+  expect(screen.getAllByRole('button', { name: /بيع جديد|استورد ملف المبيعات/ })).toHaveLength(2);
 });
 
 test('mounts only the first rows of a long month', async () => {

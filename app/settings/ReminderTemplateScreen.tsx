@@ -14,7 +14,7 @@ export function ReminderTemplateScreen(): ReactNode {
   const editor = useTemplateEditor();
   return (
     <Screen
-      title={t('settings.template.title')}
+      title={t('reminders.message')}
       footer={
         <Button label={t('common.save')} isDisabled={editor.error !== null} onPress={editor.saveTemplate} />
       }

@@ -74,7 +74,7 @@ export function CustomerActions({
           onPress={() => statement && shareStatement(customer, statement)}
         />
         <ActionTile
-          label={t('customers.newSale')}
+          label={t('common.actions.newSale')}
           icon="add-circle-outline"
           onPress={() => navigation.navigate('SaleForm', { customerId: customer.id })}
         />

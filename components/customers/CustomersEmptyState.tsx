@@ -14,9 +14,13 @@ export function NoCustomers(): ReactNode {
       title={t('customers.empty.title')}
       message={t('customers.empty.message')}
     >
-      <Button label={t('customers.newSale')} icon="add" onPress={() => navigation.navigate('SaleForm')} />
       <Button
-        label={t('customers.empty.importSales')}
+        label={t('common.actions.newSale')}
+        icon="add"
+        onPress={() => navigation.navigate('SaleForm')}
+      />
+      <Button
+        label={t('common.actions.importSales')}
         icon="document-attach-outline"
         variant="outlined"
         onPress={() => navigation.navigate('Import', { kind: 'Sales' })}

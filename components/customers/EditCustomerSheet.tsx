@@ -60,7 +60,7 @@ export function EditCustomerSheet({ customer, focusesPhone, onClose }: EditCusto
       footer={<Button label={t('common.save')} isDisabled={!details} onPress={saveCustomer} />}
     >
       <TextField
-        label={t('customers.name.label')}
+        label={t('common.fields.customerName')}
         icon="person-outline"
         value={values.name}
         onChangeText={(name) => setValues({ ...values, name })}

@@ -86,11 +86,11 @@ export function PaymentSheet({ customerId, sale, balance, onClose }: PaymentShee
         error={amount.ok ? null : describeError(scope, amount.error)}
       />
       <Field
-        label={t('customers.payment.method')}
+        label={t('common.fields.method')}
         hint={method === 'Bank' ? t('customers.payment.bankHint') : undefined}
       >
         <SegmentedControl
-          label={t('customers.payment.method')}
+          label={t('common.fields.method')}
           options={METHOD_OPTIONS}
           value={method}
           onChange={setMethod}

@@ -86,7 +86,7 @@ export function CollectionCard(): ReactNode {
           <AmountText amount={ageing.outstandingAmount} variant="title" />
         </Touchable>
         <Button
-          label={t('home.collection.remind')}
+          label={t('common.actions.remind')}
           icon="logo-whatsapp"
           variant="tinted"
           tone="success"

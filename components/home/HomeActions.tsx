@@ -14,17 +14,17 @@ export function useHomeActions(period?: Period): Record<HomeAction, ButtonProps>
   const navigation = useNavigation();
   return {
     newSale: {
-      label: t('sales.newSale'),
+      label: t('common.actions.newSale'),
       icon: 'add-circle-outline',
       onPress: () => navigation.navigate('SaleForm'),
     },
     import: {
-      label: t('home.import'),
+      label: t('common.actions.import'),
       icon: 'document-attach-outline',
       onPress: () => navigation.navigate('Import'),
     },
     reconcile: {
-      label: t('home.reconcile'),
+      label: t('common.actions.reconcile'),
       icon: 'git-compare-outline',
       onPress: () => navigation.navigate('Reconcile', { period }),
     },

@@ -81,7 +81,7 @@ export function MonthTiles({ month, totals }: { month: CalendarMonth; totals: Mo
         <Tile
           icon="receipt-outline"
           tone="info"
-          label={t('home.totals.sales')}
+          label={t('common.tabs.sales')}
           figure={formatInlineAmount(salesAmount)}
           fontSize={fontSize}
           caption={t('common.counts.sales', { count: totals.saleCount })}
@@ -101,7 +101,7 @@ export function MonthTiles({ month, totals }: { month: CalendarMonth; totals: Mo
         <Tile
           icon="time-outline"
           tone="warning"
-          label={t('home.totals.outstanding')}
+          label={t('common.fields.outstanding')}
           figure={formatInlineAmount(outstandingAmount)}
           fontSize={fontSize}
           caption={t('common.counts.sales', { count: totals.openSaleCount })}
@@ -110,7 +110,7 @@ export function MonthTiles({ month, totals }: { month: CalendarMonth; totals: Mo
         <Tile
           icon="help-circle-outline"
           tone={unmatchedLineCount > 0 ? 'danger' : 'neutral'}
-          label={t('home.totals.unmatchedLines')}
+          label={t('common.unmatchedLines')}
           figure={formatCount(unmatchedLineCount)}
           fontSize={fontSize}
           caption={formatInlineAmount(totals.unmatchedLineAmount)}

@@ -52,7 +52,7 @@ export function StatementRow({ latestStatement }: PendingWork): ReactNode {
             latestStatement.endDate < today && t('home.statement.subtitle'),
           ) || undefined,
       }
-    : { title: t('home.statement.noneTitle'), subtitle: t('home.statement.noneSubtitle') };
+    : { title: t('common.actions.importStatement'), subtitle: t('home.statement.noneSubtitle') };
   return (
     <RowGroup>
       <ListRow

@@ -52,7 +52,7 @@ export function PickStep({ flow, refused }: PickStepProps): ReactNode {
   const { kind, isBusy } = flow;
   return (
     <Screen
-      title={t('imports.title')}
+      title={t('common.actions.import')}
       toolbar={<StepIndicator stepName="pick" />}
       actions={
         <IconButton

@@ -45,7 +45,7 @@ export function ProbableDuplicatesSheet({
           <Button label={t('common.done')} onPress={onClose} style={styles.button} />
           <Button
             variant="outlined"
-            label={t(isAllForced ? 'imports.probable.clearAll' : 'imports.probable.selectAll')}
+            label={t(isAllForced ? 'common.actions.selectNone' : 'common.actions.selectAll')}
             onPress={() => onChange(new Set(isAllForced ? [] : rows.map(({ rowNumber }) => rowNumber)))}
             style={styles.button}
           />

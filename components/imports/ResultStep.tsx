@@ -85,7 +85,7 @@ export function ResultStep({
     <Button
       variant={canReconcile ? 'filled' : 'outlined'}
       icon="git-compare-outline"
-      label={t('imports.result.reconcile')}
+      label={t('common.actions.reconcile')}
       onPress={() => navigation.dispatch(StackActions.replace('Reconcile', { period }))}
       style={styles.button}
     />

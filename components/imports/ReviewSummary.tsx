@@ -54,7 +54,7 @@ export function AccountStrip({
             <Button
               isCompact
               variant="text"
-              label={t(bankName ? 'imports.bank.change' : 'imports.bank.choose')}
+              label={t(bankName ? 'common.actions.change' : 'imports.bank.choose')}
               accessibilityLabel={t('imports.bank.changeLabel')}
               onPress={onChangeBank}
             />

@@ -54,7 +54,7 @@ export function ReminderSelection({
           message={t('reminders.selection.empty')}
         >
           <Button
-            label={t('customers.newSale')}
+            label={t('common.actions.newSale')}
             icon="add"
             variant="outlined"
             onPress={() => navigation.navigate('SaleForm')}
@@ -116,7 +116,7 @@ export function ReminderSelection({
               </AppText>
               {(hasSelection || candidates.some(({ caution }) => !caution)) && (
                 <Button
-                  label={t(hasSelection ? 'reminders.selection.selectNone' : 'reminders.selection.selectAll')}
+                  label={t(hasSelection ? 'common.actions.selectNone' : 'common.actions.selectAll')}
                   variant="text"
                   isCompact
                   onPress={() => setAreAllSelected(!hasSelection)}

@@ -25,9 +25,9 @@ export function LinkEmptyState({ sourceKind, isSearching, onClearSearch }: LinkE
   }
   return sourceKind === 'line' ? (
     <EmptyState icon="receipt-outline" title={t('review.link.noSales')}>
-      <Button label={t('review.newSale')} onPress={() => navigation.navigate('SaleForm')} />
+      <Button label={t('common.actions.newSale')} onPress={() => navigation.navigate('SaleForm')} />
       <Button
-        label={t('review.importSales')}
+        label={t('common.actions.importSales')}
         variant="outlined"
         onPress={() => navigation.navigate('Import', { kind: 'Sales' })}
       />
@@ -35,7 +35,7 @@ export function LinkEmptyState({ sourceKind, isSearching, onClearSearch }: LinkE
   ) : (
     <EmptyState icon={METHOD_ICONS.Bank} title={t('review.link.noLines')}>
       <Button
-        label={t('review.importStatement')}
+        label={t('common.actions.importStatement')}
         onPress={() => navigation.navigate('Import', { kind: 'Bank' })}
       />
     </EmptyState>

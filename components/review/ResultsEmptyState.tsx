@@ -25,7 +25,7 @@ function NextStepButton({ state, onSelectTab }: ResultsEmptyStateProps): ReactNo
   if ([matched, suggested, unmatchedLines, ignoredLines].every((rows) => rows.length === 0)) {
     return (
       <Button
-        label={t('review.importStatement')}
+        label={t('common.actions.importStatement')}
         icon="document-attach-outline"
         onPress={() => navigation.navigate('Import', { kind: 'Bank' })}
       />

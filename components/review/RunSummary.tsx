@@ -59,7 +59,7 @@ function MissingLinesNotice({ lineCount, otherMonths: [otherMonth] }: RunPreview
       }
     >
       <Button
-        label={t('review.importStatement')}
+        label={t('common.actions.importStatement')}
         variant="outlined"
         isCompact
         onPress={() => navigation.navigate('Import', { kind: 'Bank' })}
@@ -73,7 +73,7 @@ function MissingSalesNotice(): ReactNode {
   return (
     <Notice tone="warning" title={t('review.reconcile.noSales')} message={t('review.reconcile.noSalesHint')}>
       <Button
-        label={t('review.importSales')}
+        label={t('common.actions.importSales')}
         variant="outlined"
         isCompact
         onPress={() => navigation.navigate('Import', { kind: 'Sales' })}
@@ -92,7 +92,7 @@ export function RunSummary({ preview }: { preview: RunPreview }): ReactNode {
         <SideTile
           icon={METHOD_ICONS.Bank}
           tone="success"
-          label={t('review.reconcile.waitingLines')}
+          label={t('common.unmatchedLines')}
           count={unmatchedLineCount}
           amount={unmatchedAmount}
         />

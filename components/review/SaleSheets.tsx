@@ -39,7 +39,7 @@ const OPEN_SALE_OPTIONS: SheetOption<SaleAction>[] = [
 
 const SALE_OPTIONS: SheetOption<SaleAction>[] = [
   { value: 'openCustomer', label: t('review.actions.openCustomer'), icon: 'person-outline' },
-  { value: 'editSale', label: t('review.actions.editSale'), icon: 'create-outline' },
+  { value: 'editSale', label: t('sales.form.editTitle'), icon: 'create-outline' },
 ];
 
 /** What can be done with a sale from any tab. */

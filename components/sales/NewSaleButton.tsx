@@ -18,7 +18,7 @@ export function NewSaleButton(): ReactNode {
   const toast = useCurrentToast();
   return (
     <Button
-      label={t('sales.newSale')}
+      label={t('common.actions.newSale')}
       icon="add"
       onPress={() => navigation.navigate('SaleForm')}
       style={[styles.button, toast && styles.aboveToast]}

@@ -36,7 +36,7 @@ export function SaleMainFields({ form, isNew }: SaleFieldsProps): ReactNode {
   return (
     <>
       <AmountInput
-        label={t('sales.form.amount')}
+        label={t('common.fields.amount')}
         autoFocus={isNew}
         returnKeyType={values.customerId === null ? 'next' : 'done'}
         // iOS labels the button above a number pad in English unless it is given a label.
@@ -60,9 +60,9 @@ export function SaleDetailFields({
   const today = useToday();
   return (
     <>
-      <Field label={t('sales.form.method')}>
+      <Field label={t('common.fields.method')}>
         <SegmentedControl
-          label={t('sales.form.method')}
+          label={t('common.fields.method')}
           options={METHOD_OPTIONS}
           value={values.method}
           onChange={(method) => updateValues({ method })}
@@ -79,7 +79,7 @@ export function SaleDetailFields({
       <Row style={styles.pair}>
         <Column isFlexible>
           <DateField
-            label={t('sales.form.date')}
+            label={t('common.fields.date')}
             value={values.date}
             // An imported sale can be dated after today.
             maximumDate={values.date > today ? values.date : today}
@@ -88,7 +88,7 @@ export function SaleDetailFields({
         </Column>
         <Column isFlexible>
           <TextField
-            label={t('sales.form.reference')}
+            label={t('common.fields.reference')}
             placeholder={t('common.optional')}
             autoCorrect={false}
             autoCapitalize="none"
@@ -103,7 +103,7 @@ export function SaleDetailFields({
       </Row>
       <TextField
         ref={noteRef}
-        label={t('sales.form.note')}
+        label={t('common.fields.note')}
         placeholder={t('common.optional')}
         multiline
         value={values.note}

@@ -55,7 +55,7 @@ export function MethodFilter({ value, onChange }: FilterProps<PaymentMethod>): R
       />
       {isOpen && (
         <OptionSheet
-          title={t('sales.form.method')}
+          title={t('common.fields.method')}
           options={[{ value: null, label: allMethodsLabel, icon: 'apps-outline' }, ...METHOD_OPTIONS]}
           selectedValue={value}
           onSelect={onChange}

@@ -18,9 +18,13 @@ export function NoSales(): ReactNode {
       title={t('sales.list.emptyTitle')}
       message={t('sales.list.emptyMessage')}
     >
-      <Button label={t('sales.newSale')} icon="add" onPress={() => navigation.navigate('SaleForm')} />
       <Button
-        label={t('sales.list.importSales')}
+        label={t('common.actions.newSale')}
+        icon="add"
+        onPress={() => navigation.navigate('SaleForm')}
+      />
+      <Button
+        label={t('common.actions.importSales')}
         icon="document-attach-outline"
         variant="outlined"
         onPress={() => navigation.navigate('Import', { kind: 'Sales' })}

@@ -27,7 +27,7 @@ export function DataSection(): ReactNode {
         />
         <SettingRow
           icon="time-outline"
-          title={t('settings.importHistory.title')}
+          title={t('imports.history.title')}
           subtitle={t('settings.importHistory.description')}
           onPress={() => navigation.navigate('ImportHistory')}
         />
@@ -43,7 +43,7 @@ export function DataSection(): ReactNode {
         <SettingRow
           icon="trash-outline"
           tone="danger"
-          title={t('settings.deleteData')}
+          title={t('account.deletion.title')}
           onPress={() => navigation.navigate('DeleteData')}
         />
       </RowGroup>

@@ -22,7 +22,7 @@ export function MatchingSection(): ReactNode {
 
   return (
     <>
-      <SectionTitle title={t('settings.sections.matching')} />
+      <SectionTitle title={t('review.reconcile.title')} />
       <RowGroup>
         <EditableSettingRow
           icon="calculator-outline"

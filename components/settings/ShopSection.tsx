@@ -35,7 +35,7 @@ export function ShopSection(): ReactNode {
         />
         <SettingRow
           icon="chatbubble-ellipses-outline"
-          title={t('settings.template.title')}
+          title={t('reminders.message')}
           subtitle={t(reminderTemplate === null ? 'settings.template.default' : 'settings.template.custom')}
           onPress={() => navigation.navigate('ReminderTemplate')}
         />

@@ -106,7 +106,7 @@ export function StatementFooter({ statement }: { statement: Statement }): ReactN
       <RowGroupItem isFirst={false} isLast>
         <Row style={styles.bar}>
           <AppText variant="rowTitle" style={styles.flexible}>
-            {t('statement.balance')}
+            {t('common.fields.outstanding')}
           </AppText>
           <AmountText amount={statement.closingBalance} />
         </Row>

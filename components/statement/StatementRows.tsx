@@ -72,14 +72,14 @@ export function StatementColumnLabels({ layout }: { layout: StatementLayout }): 
       description={
         layout.columnWidth !== null && (
           <AppText variant="caption" color="muted">
-            {t('statement.columns.description')}
+            {t('common.fields.description')}
           </AppText>
         )
       }
       cells={[
         { color: 'muted', children: t('statement.columns.debit') },
         { color: 'muted', children: t('statement.columns.credit') },
-        { color: 'muted', children: t('statement.columns.balance') },
+        { color: 'muted', children: t('common.fields.balance') },
       ]}
     />
   );

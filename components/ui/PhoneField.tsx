@@ -31,7 +31,7 @@ export function PhoneField(props: PhoneFieldProps): ReactNode {
   return (
     <Column gap="sm">
       <TextField
-        label={t('customers.phone.label')}
+        label={t('common.fields.phone')}
         placeholder={isolateLeftToRight(t('customers.phone.placeholder'))}
         icon="call-outline"
         keyboardType="phone-pad"

@@ -33,7 +33,7 @@ test('a busy month', async ({ phone }) => {
   await captureScreen(phone, 'home-month');
   await phone.openTab('المبيعات');
   await captureScreen(phone, 'sales-month');
-  await phone.tap('كل الطرق');
+  await phone.tap('كل طرق الدفع');
   await captureScreen(phone, 'sales-method-sheet');
   await phone.tap('إغلاق');
   await phone.getField(/ابحث/).fill('غير موجود');

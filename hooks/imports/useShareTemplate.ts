@@ -11,7 +11,7 @@ export function useShareTemplate(): () => Promise<void> {
   return async () => {
     const header = TEMPLATE_FIELDS.map((field) => t(`imports.fields.${field}`));
     const bytes = writeWorkbook([
-      { name: t('imports.template.sheetName'), rows: [header], columnWidths: COLUMN_WIDTHS },
+      { name: t('common.tabs.sales'), rows: [header], columnWidths: COLUMN_WIDTHS },
     ]);
     await fileSharer.shareWorkbook({ fileName: t('imports.template.fileName'), bytes });
   };

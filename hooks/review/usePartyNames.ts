@@ -11,7 +11,7 @@ import { useLedgerSelector } from '../useLedgerSelector';
 /** The name of a sale's customer or of a bank line's payer. */
 export function getPartyName(ledger: Ledger, record: Sale | BankLine): string {
   return 'customerId' in record
-    ? (getCustomer(ledger, record.customerId)?.name ?? t('review.unknownCustomer'))
+    ? (getCustomer(ledger, record.customerId)?.name ?? t('common.unknownCustomer'))
     : getLinePayer(ledger, record).displayText || t('review.line.noDescription');
 }
 
@@ -26,7 +26,7 @@ export function useCustomersLabel(sales: readonly Sale[]): string {
       (ledger: Ledger) => {
         const customers = [...new Set(sales.map((sale) => getCustomer(ledger, sale.customerId)))];
         if (customers.length > 1) return t('common.counts.customers', { count: customers.length });
-        return customers[0]?.name ?? t('review.unknownCustomer');
+        return customers[0]?.name ?? t('common.unknownCustomer');
       },
       [sales],
     ),

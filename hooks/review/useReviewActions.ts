@@ -54,8 +54,8 @@ export function useReviewActions(): ReviewActions {
       requestConfirmation({
         title: t('review.classify.cancelTitle'),
         message: t('review.classify.cancelMessage'),
-        confirmLabel: t('review.classify.cancelConfirm'),
-        cancelLabel: t('review.classify.cancelKeep'),
+        confirmLabel: t('sales.cancel.confirm'),
+        cancelLabel: t('sales.keep'),
         isDestructive: true,
       });
 
@@ -93,7 +93,7 @@ export function useReviewActions(): ReviewActions {
         ),
       async cancelSale(sale) {
         if (listSettlements(store.ledger, sale).length > 0 && !(await confirmCancellation())) return null;
-        return commitWithUndo(t('review.done.cancelled'), (ledger) => cancelSale(ledger, sale.id));
+        return commitWithUndo(t('sales.cancel.done'), (ledger) => cancelSale(ledger, sale.id));
       },
       acknowledgeConflicts: (matchIds) =>
         commitWithUndo(t('review.done.acknowledged'), (ledger) => acknowledgeConflicts(ledger, matchIds)),

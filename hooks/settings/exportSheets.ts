@@ -57,7 +57,7 @@ function buildSalesSheet(ledger: Ledger): OutputSheet {
         sale.note,
       ];
     });
-  return createSheet(t('settings.export.salesSheet'), SALE_COLUMNS, rows);
+  return createSheet(t('common.tabs.sales'), SALE_COLUMNS, rows);
 }
 
 function buildBalancesSheet(ledger: Ledger): OutputSheet {

@@ -99,11 +99,11 @@ export async function buildStatementDocument({
     balance: formatAmount(statement.closingBalance),
     isSettled,
     headerRow: {
-      date: t('statement.columns.date'),
-      description: t('statement.columns.description'),
+      date: t('common.fields.date'),
+      description: t('common.fields.description'),
       debit: t('statement.columns.debit'),
       credit: t('statement.columns.credit'),
-      balance: t('statement.columns.balance'),
+      balance: t('common.fields.balance'),
     },
     rows: await buildRows(statement),
     totalRow: {

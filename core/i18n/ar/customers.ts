@@ -1,14 +1,13 @@
+import { common } from './common';
+
 export const customers = {
   search: 'ابحث بالاسم أو الرقم',
-  filters: { unpaid: 'لم يدفعوا', paid: 'دفعوا', all: 'الكل' },
+  filters: { unpaid: 'لم يدفعوا', paid: 'دفعوا', all: common.all },
   outstanding: 'المتبقي عليهم %{amount}',
-  remind: 'تذكير',
-  newSale: 'بيع جديد',
   settled: 'مسدَّد',
   empty: {
     title: 'لا زبائن بعد',
     message: 'يظهر الزبون هنا مع أول فاتورة له.',
-    importSales: 'استيراد ملف المبيعات',
     unpaid: 'الكل دفع، لا متبقي على أحد',
     paid: 'لم يسدّد أحد كامل حسابه بعد',
     noMatch: 'لا يوجد زبون بهذا الاسم أو الرقم',
@@ -18,11 +17,9 @@ export const customers = {
     showAllMatches: 'اعرض كل النتائج (%{count})',
   },
   name: {
-    label: 'اسم الزبون',
-    errors: { empty: 'اكتب اسم الزبون', too_long: 'الاسم أطول من 80 حرفًا' },
+    errors: { empty: 'اكتب اسم الزبون', too_long: common.nameTooLong },
   },
   phone: {
-    label: 'رقم الجوال',
     placeholder: '059 000 0000',
     invalid: 'اكتب رقمًا صحيحًا، مثل 0599123456',
     missing: 'بلا رقم جوال',
@@ -39,7 +36,7 @@ export const customers = {
     options: 'خيارات الزبون',
     pendingSuggestion: 'وصلت حوالة قد تكون منه، وهي بانتظار تأكيدك.',
     reviewSuggestion: 'راجع الاقتراح',
-    tabs: { statement: 'كشف الحساب', Open: 'غير مدفوعة', Paid: 'مدفوعة' },
+    tabs: { statement: 'كشف الحساب', Open: common.saleStatuses.Open, Paid: common.saleStatuses.Paid },
     empty: {
       statement: 'لا فواتير على حسابه بعد',
       Open: 'كل فواتيره مدفوعة',
@@ -66,7 +63,7 @@ export const customers = {
   payers: {
     title: 'الدافعون المعروفون',
     description: 'أسماء تصل بها حوالات هذا الزبون',
-    subtitle: 'تتعرّف المطابقة على حوالاتهم وتنسبها إلى هذا الزبون.',
+    subtitle: 'نعرف حوالاتهم عند المطابقة وننسبها إلى هذا الزبون.',
     emptyTitle: 'لا دافعين معروفين بعد',
     empty: 'حين تؤكد حوالة لهذا الزبون أو تربطها يدويًا، يُحفظ اسم الدافع هنا.',
     remove: 'حذف الدافع %{name}',
@@ -76,7 +73,6 @@ export const customers = {
     record: 'سجّل دفعة',
     subtitle: 'المتبقي عليه %{amount}',
     amount: 'مبلغ الدفعة',
-    method: 'طريقة الدفع',
     date: 'تاريخ الدفعة',
     exceedsBalance: 'الدفعة أكبر من المتبقي عليه',
     settlesBalance: 'تسدّد الحساب كاملًا.',

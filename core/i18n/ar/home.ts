@@ -1,14 +1,8 @@
 export const home = {
-  settings: 'الإعدادات',
-  reconcile: 'طابِق',
-  import: 'استيراد',
-  earlierMonth: 'لا حركة بعد في %{month}، فهذا آخر شهر فيه حركة.',
+  earlierMonth: 'لا حركة بعد في %{month}. نعرض آخر شهر فيه حركة.',
   totals: {
-    sales: 'المبيعات',
     collected: 'المحصَّل',
     collectedShare: '%{percent} من المبيعات',
-    outstanding: 'المتبقي',
-    unmatchedLines: 'حوالات بلا مطابقة',
   },
   collection: {
     title: 'التحصيل من كل الأشهر',
@@ -20,7 +14,6 @@ export const home = {
       many: 'لك عند %{count} زبونًا',
       other: 'لك عند %{count} زبون',
     },
-    remind: 'تذكير',
   },
   suggestions: {
     title: {
@@ -36,7 +29,6 @@ export const home = {
   statement: {
     title: 'كشف البنك يصل حتى %{date}',
     subtitle: 'استورد كشفًا أحدث',
-    noneTitle: 'استورد كشف البنك',
     noneSubtitle: 'لتعرف من حوّل ومن لم يحوّل',
   },
   firstSteps: {

@@ -1,9 +1,7 @@
+import { common } from './common';
+
 export const review = {
-  importStatement: 'استورد كشف البنك',
-  importSales: 'استورد ملف المبيعات',
-  newSale: 'بيع جديد',
-  showAll: 'عرض الكل',
-  unknownCustomer: 'زبون بانتظار المزامنة',
+  showAll: 'اعرض الكل',
   searchPlaceholder: 'ابحث بالاسم أو المبلغ',
   reference: 'المرجع %{reference}',
   reconcile: {
@@ -14,19 +12,17 @@ export const review = {
     range: 'فترة محددة',
     startDate: 'من',
     endDate: 'إلى',
-    waitingLines: 'حوالات بلا مطابقة',
     openSales: 'فواتير غير مدفوعة',
     explanation: 'نؤكد الحوالة تلقائيًا حين نتيقن من دافعها ومبلغها، ونعرض عليك الباقي لتراجعه.',
     noStatement: 'لا توجد حوالات في هذه الفترة',
     noStatementHint: 'نزّل كشف البنك بصيغة إكسل من تطبيق البنك أو موقعه، ثم استورده هنا.',
     linesElsewhere: 'الحوالات التي تنتظر المطابقة في %{month}.',
-    allMatched: 'لم تبقَ حوالة بلا مطابقة في هذه الفترة',
+    allMatched: 'لم تبقَ حوالة معلّقة في هذه الفترة',
     allMatchedHint: 'استورد كشفًا أحدث لتطابق الحوالات الجديدة.',
     noSales: 'لا توجد فواتير نطابقها',
     noSalesHint: 'نطابق الحوالات مع فواتير البنك والمحفظة غير المدفوعة. استورد مبيعاتك أو سجّلها.',
-    otherMonths: 'حوالات بلا مطابقة في أشهر أخرى',
+    otherMonths: 'حوالات معلّقة في أشهر أخرى',
     allMonths: 'كل الأشهر معًا',
-    run: 'طابِق',
     runMonth: 'طابِق %{month}',
     showResults: 'عرض نتائج %{period}',
     running: 'جارٍ مطابقة الحوالات',
@@ -42,9 +38,9 @@ export const review = {
       matched: 'مطابَقة',
       suggested: 'مقترحة',
       unmatchedSales: 'فواتير معلّقة',
-      unmatchedLines: 'حوالات معلّقة',
+      unmatchedLines: common.unmatchedLines,
     },
-    lineFilters: { unmatchedLines: 'بلا مطابقة', leftoverLines: 'فيها فائض', ignoredLines: 'متجاهلة' },
+    lineFilters: { unmatchedLines: 'معلّقة', leftoverLines: 'فيها فائض', ignoredLines: 'متجاهلة' },
     empty: {
       matched: 'لا توجد حوالات مطابَقة في هذه الفترة',
       suggested: 'لا اقتراحات بانتظارك',
@@ -96,7 +92,6 @@ export const review = {
     classifyHint: 'نقدي أو محفظة أو ملغاة',
     linkSaleHint: 'اختر الحوالة التي دفعت هذه الفاتورة',
     openCustomer: 'كشف حساب الزبون',
-    editSale: 'تعديل الفاتورة',
   },
   done: {
     confirmed: {
@@ -120,8 +115,7 @@ export const review = {
     unlinked: 'تم فك الربط',
     restored: 'تم استرجاع الحوالة',
     classified: 'تم تصنيف الفاتورة: %{method}',
-    cancelled: 'تم إلغاء الفاتورة',
-    acknowledged: 'تم اعتماد التصحيح',
+    acknowledged: 'تمت المراجعة',
   },
   /** One entry for each `MatchReason`. */
   reasons: {
@@ -172,9 +166,7 @@ export const review = {
     notReceivedHint: 'تبقى على حساب الزبون',
     cancelledHint: 'تخرج من حساب الزبون',
     cancelTitle: 'إلغاء فاتورة دُفع جزء منها؟',
-    cancelMessage: 'ستُحذف دفعاتها المسجّلة، وتعود حوالاتها بلا مطابقة.',
-    cancelConfirm: 'ألغِ الفاتورة',
-    cancelKeep: 'أبقِها',
+    cancelMessage: 'ستُحذف دفعاتها المسجّلة، وتعود حوالاتها معلّقة.',
   },
   link: {
     title: 'ربط يدوي',

@@ -1,29 +1,24 @@
+import { common } from './common';
+
 export const sales = {
-  newSale: 'بيع جديد',
-  unknownCustomer: 'زبون بانتظار المزامنة',
+  unknownCustomer: common.unknownCustomer,
   remaining: 'بقي %{amount}',
   ageBands: { withinWeek: 'حتى أسبوع', withinMonth: 'حتى شهر', older: 'أكثر من شهر' },
   list: {
     search: 'ابحث باسم الزبون أو المرجع',
-    allMethods: 'كل الطرق',
+    allMethods: 'كل طرق الدفع',
     emptyTitle: 'لا مبيعات في هذا الشهر',
     emptyMessage: 'سجّل بيعًا جديدًا أو استورد ملف المبيعات.',
-    importSales: 'استيراد ملف المبيعات',
-    noResults: 'لا فواتير كهذه في هذا الشهر',
+    noResults: 'لا نتائج في هذا الشهر',
     showMonth: 'اعرض نتائج %{month}',
     clearFilter: 'اعرض كل الفواتير',
   },
   form: {
     editTitle: 'تعديل الفاتورة',
-    amount: 'المبلغ',
     next: 'التالي',
-    method: 'طريقة الدفع',
     paidNow: 'دفع الآن',
     paidNowOn: 'تُحفظ الفاتورة مدفوعة.',
     paidNowOff: 'يبقى المبلغ على الزبون حتى تسجّل دفعته.',
-    date: 'التاريخ',
-    reference: 'المرجع',
-    note: 'ملاحظة',
     belowPayments: 'المبلغ أقل من الدفعات المسجّلة على الفاتورة. احذف دفعة أولًا.',
     textTooLong: 'النص أطول من المسموح',
     saved: 'تم حفظ الفاتورة',
@@ -34,7 +29,7 @@ export const sales = {
     label: 'الزبون',
     placeholder: 'اكتب اسمه أو ابحث عنه',
     owes: 'عليه %{amount}',
-    change: 'تغيير',
+    change: common.actions.change,
     create: 'زبون جديد باسم «%{name}»',
     isNew: 'زبون جديد',
     isExisting: 'زبون موجود، وتُضاف الفاتورة إلى حسابه.',
@@ -62,7 +57,7 @@ export const sales = {
     confirm: 'احفظ التعديل',
   },
   consequences: {
-    transfersReleased: 'يُفك ربط الحوالات بها (%{amount}) وتعود بلا مطابقة.',
+    transfersReleased: 'يُفك ربط الحوالات بها (%{amount}) وتعود معلّقة.',
     paymentsRemoved: 'تُحذف الدفعات المسجّلة عليها (%{amount}).',
   },
   cancel: {
@@ -83,7 +78,7 @@ export const sales = {
   restore: {
     title: 'هذه الفاتورة ملغاة',
     message: 'لا تُحسب على الزبون ولا تدخل في المطابقة.',
-    action: 'استرجاع الفاتورة',
+    action: 'استرجع الفاتورة',
     done: 'تم استرجاع الفاتورة',
   },
 };

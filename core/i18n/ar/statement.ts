@@ -12,7 +12,7 @@ export const statement = {
     thisMonth: 'هذا الشهر',
   },
   since: 'من %{date}',
-  columns: { date: 'التاريخ', description: 'البيان', debit: 'عليه', credit: 'له', balance: 'الرصيد' },
+  columns: { debit: 'عليه', credit: 'له' },
   entries: {
     opening: 'رصيد سابق',
     sale: 'فاتورة',
@@ -21,9 +21,8 @@ export const statement = {
     payments: { Cash: 'دفعة نقدية', Bank: 'دفعة عبر البنك', Wallet: 'دفعة عبر المحفظة' },
   },
   entryLabel: '%{description}، %{date}، %{side} %{amount}، الرصيد %{balance}',
-  hint: 'اضغط على فاتورة لتعديلها، أو على دفعة لحذفها.',
+  hint: 'اضغط على فاتورة أو حوالة أو دفعة لتصحيحها.',
   total: 'المجموع',
-  balance: 'المتبقي',
   document: {
     customer: 'الزبون',
     period: 'الفترة من %{startDate} إلى %{endDate}',
