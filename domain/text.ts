@@ -1,6 +1,8 @@
 const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const THOUSANDS_POSITIONS = /\B(?=(\d{3})+$)/g;
 const INVISIBLE_MARKS = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+const SUSPECT_CHARACTER = /[\u0000\ud800-\udfff]/;
+const UNSTORABLE_CHARACTERS = /([\ud800-\udbff][\udc00-\udfff])|[\u0000\ud800-\udfff]/g;
 
 /** Converts Arabic-Indic and Persian digits to ASCII. Both ranges start at a multiple of 16. */
 export function normalizeDigits(text: string): string {
@@ -10,6 +12,11 @@ export function normalizeDigits(text: string): string {
 /** Removes bidirectional and zero-width marks, which pasted and exported text often carries. */
 export function removeInvisibleMarks(text: string): string {
   return text.replace(INVISIBLE_MARKS, '');
+}
+
+/** The server refuses a record that holds a NUL or half of a surrogate pair. */
+export function removeUnstorableCharacters(text: string): string {
+  return SUSPECT_CHARACTER.test(text) ? text.replace(UNSTORABLE_CHARACTERS, '$1') : text;
 }
 
 /** Keeps an amount or a phone number in left-to-right order inside Arabic text. Display only. */

@@ -1,12 +1,12 @@
 import { LIMITS } from '../ledger/limits';
 import type { Result } from '../result';
-import { removeInvisibleMarks } from '../text';
+import { removeInvisibleMarks, removeUnstorableCharacters } from '../text';
 
 export type NameError = 'empty' | 'too_long';
 
 /** Validates a typed name. Invisible marks are removed and white space is collapsed. */
 export function parseName(text: string): Result<string, NameError> {
-  const name = removeInvisibleMarks(text).replace(/\s+/g, ' ').trim();
+  const name = removeInvisibleMarks(removeUnstorableCharacters(text)).replace(/\s+/g, ' ').trim();
   if (name === '') return { ok: false, error: 'empty' };
   if (name.length > LIMITS.nameLength) return { ok: false, error: 'too_long' };
   return { ok: true, value: name };

@@ -1,3 +1,5 @@
+import { removeUnstorableCharacters } from '../text';
+
 /** Text exactly as the file has it, a number (dates included), or nothing. */
 export type Cell = string | number | undefined;
 
@@ -38,14 +40,10 @@ export function isBlankRow(row: Row): boolean {
   return row.every(isBlankCell);
 }
 
-/** The server refuses a record that holds a NUL or half of a surrogate pair. */
-const SUSPECT_CHARACTER = /[\u0000\ud800-\udfff]/;
-const UNSTORABLE_CHARACTERS = /([\ud800-\udbff][\udc00-\udfff])|[\u0000\ud800-\udfff]/g;
-
 export function getCellText(cell: Cell): string {
   if (typeof cell !== 'string') return cell === undefined ? '' : String(cell);
   if (BLANK_TEXT.test(cell)) return '';
-  return (SUSPECT_CHARACTER.test(cell) ? cell.replace(UNSTORABLE_CHARACTERS, '$1') : cell).trim();
+  return removeUnstorableCharacters(cell).trim();
 }
 
 /** The cell of an optional column. */

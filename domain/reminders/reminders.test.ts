@@ -77,6 +77,15 @@ describe('getReminderCaution', () => {
   });
 
   test.each([
+    [25_000, 'leftover_transfer'],
+    [10_000, null],
+  ])('a transfer of %i agorot that paid an earlier ₪100 sale gives %s', (amount, expected) => {
+    const [sale, line] = [buildSale(ahmad), buildBankLine(ahmad.name, { amount })];
+    const ledger = buildDebts({ sales: [sale], bankLines: [line], matches: [buildMatch(sale, line)] });
+    expect(getCaution(ledger)).toBe(expected);
+  });
+
+  test.each([
     [MILLISECONDS_PER_DAY - 1, 'recently_reminded'],
     [MILLISECONDS_PER_DAY, null],
   ])('%i ms after a reminder gives %s', (now, expected) => {

@@ -7,6 +7,7 @@ import type { ChangeSet, Ledger } from '../ledger/ledger';
 import { LIMITS } from '../ledger/limits';
 import type { CalendarDate, Timestamp } from '../ledger/records';
 import type { Result } from '../result';
+import { getCustomerIdsWithLeftovers } from '../review/results';
 import { getCustomerIdsWithSuggestions } from '../review/suggestions';
 import { getAgeInDays } from '../sales/ageBands';
 import type { ReminderValues } from './reminderTemplate';
@@ -20,7 +21,7 @@ export interface ReminderDraft extends ReminderValues {
 }
 
 /** Why a customer who owes money is not selected for a batch by default. */
-export type ReminderCaution = 'no_phone' | 'pending_suggestion' | 'recently_reminded';
+export type ReminderCaution = 'no_phone' | 'pending_suggestion' | 'leftover_transfer' | 'recently_reminded';
 
 export function getReminderValues(
   { customer, balance, oldestOpenDate }: CustomerSummary,
@@ -79,5 +80,6 @@ export function getReminderCaution(
 ): ReminderCaution | null {
   if (!customer.phone) return 'no_phone';
   if (getCustomerIdsWithSuggestions(ledger).has(customer.id)) return 'pending_suggestion';
+  if (getCustomerIdsWithLeftovers(ledger).has(customer.id)) return 'leftover_transfer';
   return isRecentlyReminded(ledger, customer.id, now) ? 'recently_reminded' : null;
 }

@@ -7,8 +7,10 @@ import {
   getRemainingAmount,
   getUnallocatedAmount,
   isEffectiveMatch,
+  listUnallocatedLines,
 } from '../ledger/balances';
-import type { Ledger } from '../ledger/ledger';
+import { resolveCustomerId } from '../ledger/customerIdentity';
+import { memoizeByRevision, type Ledger } from '../ledger/ledger';
 import { getSettings } from '../ledger/merchant';
 import type { Agorot, BankLine, CalendarMonth, Match, Sale } from '../ledger/records';
 import type { SaleAllocation } from '../matching/allocation';
@@ -66,6 +68,17 @@ export function listLinkedSales(ledger: Ledger, bankLineId: string): LinkedSale[
     })
     .sort((first, second) => compareSalesByAge(first.sale, second.sale));
 }
+
+/** The ids, after merges, of the customers who have sent more than is linked to their sales. */
+export const getCustomerIdsWithLeftovers = memoizeByRevision(
+  (ledger): ReadonlySet<string> =>
+    new Set(
+      listUnallocatedLines(ledger)
+        .filter((line) => getLeftoverAmount(ledger, line) > 0)
+        .flatMap((line) => listLinkedSales(ledger, line.id))
+        .map(({ sale }) => resolveCustomerId(ledger, sale.customerId)),
+    ),
+);
 
 function listUnmatchedSales(ledger: Ledger, period: Period): Sale[] {
   const suggestedSales = new Set<Sale>();

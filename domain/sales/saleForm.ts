@@ -8,6 +8,7 @@ import type { Agorot, CalendarDate, Customer, PaymentMethod, Sale } from '../led
 import { formatAmountInput, parseAmountInput, type AmountError } from '../money';
 import { parsePhone } from '../phones';
 import type { Result } from '../result';
+import { removeUnstorableCharacters } from '../text';
 
 export interface SaleFormValues {
   amount: string;
@@ -86,7 +87,7 @@ function parseSaleAmount(text: string, minimum: Agorot): Result<Agorot, AmountEr
 }
 
 function parseOptionalText(text: string, maximumLength: number): Result<string | null, 'too_long'> {
-  const value = text.trim();
+  const value = removeUnstorableCharacters(text).trim();
   return value.length > maximumLength ? { ok: false, error: 'too_long' } : { ok: true, value: value || null };
 }
 

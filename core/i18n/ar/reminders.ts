@@ -23,6 +23,7 @@ export const reminders = {
   cautions: {
     no_phone: 'أضف رقم الجوال',
     pending_suggestion: 'حوالة بانتظار تأكيدك',
+    leftover_transfer: 'له فائض حوالة لم يُربط',
     recently_reminded: 'ذُكِّر خلال 24 ساعة',
   },
   selection: {
