@@ -23,8 +23,10 @@ export type RootStackParamList = {
   Import: { kind?: ImportKind } | undefined;
   ImportHistory: undefined;
 
-  Reconcile: { period?: Period } | undefined;
-  Results: { period: Period; tab?: ResultsTab; isAfterRun?: boolean };
+  /** `startsRun` is for a button that already read «طابِق» and named the period. */
+  Reconcile: { period?: Period; startsRun?: boolean } | undefined;
+  /** `bankLineId` opens that line's sheet. */
+  Results: { period: Period; tab?: ResultsTab; isAfterRun?: boolean; bankLineId?: string };
   Link: LinkSource;
 
   Customer: { customerId: string };

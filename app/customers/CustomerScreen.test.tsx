@@ -34,6 +34,27 @@ function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
+describe('a transfer', () => {
+  const line = buildBankLine();
+
+  test('can be unlinked from its row of the statement', async () => {
+    const { readStoredLedger } = await openAhmad({ bankLines: [line], matches: [buildMatch(sale, line)] });
+    await pressButton(/^حوالة/);
+    await pressButton('فك الربط');
+    await screen.findByText('تم فك الربط');
+    expect(getCustomerBalance(await readStoredLedger(), ahmad.id)).toBe(sale.amount);
+  });
+
+  test('that is suggested can be confirmed from the notice', async () => {
+    const matches = [buildMatch(sale, line, { state: 'Suggested' })];
+    const { readStoredLedger } = await openAhmad({ bankLines: [line], matches });
+    await pressButton('راجع الاقتراح');
+    await pressButton('تأكيد');
+    await screen.findByText('تم تأكيد الاقتراح');
+    expect(getCustomerBalance(await readStoredLedger(), ahmad.id)).toBe(0);
+  });
+});
+
 describe('reminder', () => {
   const createMissingWhatsApp = () => ({ linkOpener: { canOpenUrl: async () => false, openUrl: jest.fn() } });
 

@@ -3,6 +3,8 @@ import { useCallback, useState, type ReactNode } from 'react';
 
 import { OtherMonths } from '@/components/review/OtherMonths';
 import { PeriodPicker } from '@/components/review/PeriodPicker';
+import { ResultsLink } from '@/components/review/ResultsLink';
+import { RunGuide } from '@/components/review/RunGuide';
 import { RunProgress } from '@/components/review/RunProgress';
 import { RunSummary } from '@/components/review/RunSummary';
 import { Button } from '@/components/ui/Button';
@@ -25,7 +27,7 @@ export function ReconcileScreen({
   const [currentMonthPeriod] = useState(() => getMonthPeriod(getMonth(today)));
   const period = route.params?.period ?? currentMonthPeriod;
   const preview = useLedgerSelector(useCallback((ledger: Ledger) => getRunPreview(ledger, period), [period]));
-  const { runProgress, startRun } = useMatchingRun();
+  const { runProgress, startRun } = useMatchingRun(route.params?.startsRun ? period : null);
   const selectPeriod = (newPeriod: Period): void => navigation.setParams({ period: newPeriod });
 
   if (runProgress) {
@@ -38,6 +40,8 @@ export function ReconcileScreen({
 
   // A statement usually arrives after its month has ended, so the button follows the waiting lines.
   const waitingMonth = preview.unmatchedLineCount === 0 ? preview.otherMonths[0]?.month : undefined;
+  // While the button runs another month, only this row leads to the period's unmatched sales.
+  const hasResults = preview.lineCount > preview.unmatchedLineCount || waitingMonth !== undefined;
   const footer = (
     <Button
       label={
@@ -53,15 +57,11 @@ export function ReconcileScreen({
     <Screen title={t('review.reconcile.title')} subtitle={t('review.reconcile.subtitle')} footer={footer}>
       <PeriodPicker period={period} onChange={selectPeriod} />
       <RunSummary preview={preview} />
-      <OtherMonths period={period} preview={preview} onSelect={selectPeriod} />
-      {(preview.lineCount > 0 || waitingMonth !== undefined) && (
-        <Button
-          label={t('review.reconcile.showResults', { period: formatPeriod(period, today) })}
-          variant="text"
-          isCompact
-          onPress={() => navigation.replace('Results', { period })}
-        />
+      {hasResults && (
+        <ResultsLink preview={preview} onPress={() => navigation.replace('Results', { period })} />
       )}
+      <OtherMonths period={period} preview={preview} onSelect={selectPeriod} />
+      {preview.unmatchedLineCount > 0 && preview.openSaleCount > 0 && <RunGuide />}
     </Screen>
   );
 }

@@ -53,10 +53,10 @@ export function ResultsScreen({
   const { period, isAfterRun } = route.params;
   const state = useResults(period, route.params.tab);
   const actions = useReviewActions();
-  const [sheet, showSheet] = useReviewSheet();
+  const [sheet, showSheet] = useReviewSheet(route.params.bankLineId);
   const { results, tab, listName, query, setQuery } = state;
   const selectTab = (newTab: ResultsTab): void => navigation.setParams({ tab: newTab });
-  const openReconcile = (): void => navigation.replace('Reconcile', { period });
+  const openReconcile = (startsRun: boolean): void => navigation.replace('Reconcile', { period, startsRun });
   // Home opens Results for a statement that was never matched, too.
   const isRunDue = !isAfterRun && state.hasOnlyUnmatchedLines;
 
@@ -77,7 +77,7 @@ export function ResultsScreen({
             icon="git-compare-outline"
             size={22}
             label={t('review.results.runAgain')}
-            onPress={openReconcile}
+            onPress={() => openReconcile(false)}
           />
         </>
       }
@@ -97,7 +97,11 @@ export function ResultsScreen({
       footer={
         renderBulkButton(state, actions) ??
         (isRunDue && (
-          <Button label={t('common.actions.reconcile')} icon="git-compare-outline" onPress={openReconcile} />
+          <Button
+            label={t('common.actions.reconcile')}
+            icon="git-compare-outline"
+            onPress={() => openReconcile(true)}
+          />
         ))
       }
     >

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { MessagePreview } from '@/components/settings/MessagePreview';
+import { MessagePreview } from '@/components/reminders/MessagePreview';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';

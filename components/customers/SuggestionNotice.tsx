@@ -7,24 +7,24 @@ import { t } from '@/core/i18n/translate';
 import { getMonth, getMonthPeriod } from '@/domain/dates';
 import { resolveCustomerId } from '@/domain/ledger/customerIdentity';
 import type { Ledger } from '@/domain/ledger/ledger';
-import type { CalendarDate } from '@/domain/ledger/records';
+import type { BankLine } from '@/domain/ledger/records';
 import { getCustomerIdsWithSuggestions, getPendingSuggestions } from '@/domain/review/suggestions';
 import { useLedgerSelector } from '@/hooks/useLedgerSelector';
 
-function findSuggestionDate(ledger: Ledger, customerId: string): CalendarDate | undefined {
+function findSuggestedLine(ledger: Ledger, customerId: string): BankLine | undefined {
   if (!getCustomerIdsWithSuggestions(ledger).has(customerId)) return undefined;
   return [...getPendingSuggestions(ledger).values()].find(({ sales }) =>
     sales.some((sale) => resolveCustomerId(ledger, sale.customerId) === customerId),
-  )?.line.date;
+  )?.line;
 }
 
 /** Says that the customer may already have paid. Renders nothing unless a suggestion names them. */
 export function SuggestionNotice({ customerId }: { customerId: string }): ReactNode {
   const navigation = useNavigation();
-  const date = useLedgerSelector(
-    useCallback((ledger: Ledger) => findSuggestionDate(ledger, customerId), [customerId]),
+  const line = useLedgerSelector(
+    useCallback((ledger: Ledger) => findSuggestedLine(ledger, customerId), [customerId]),
   );
-  if (!date) return null;
+  if (!line) return null;
 
   return (
     <Notice tone="warning" icon="sparkles-outline" message={t('customers.detail.pendingSuggestion')}>
@@ -33,7 +33,11 @@ export function SuggestionNotice({ customerId }: { customerId: string }): ReactN
         variant="outlined"
         isCompact
         onPress={() =>
-          navigation.navigate('Results', { period: getMonthPeriod(getMonth(date)), tab: 'suggested' })
+          navigation.navigate('Results', {
+            period: getMonthPeriod(getMonth(line.date)),
+            tab: 'suggested',
+            bankLineId: line.id,
+          })
         }
       />
     </Notice>

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
+import { StepNumber } from '@/components/ui/StepNumber';
 import { t } from '@/core/i18n/translate';
 import { createStyles } from '@/core/theme/createStyles';
 import { SPACING } from '@/core/theme/tokens';
@@ -13,7 +14,6 @@ import { SPACING } from '@/core/theme/tokens';
 import { useHomeActions } from './HomeActions';
 
 const STEPS = ['newSale', 'import', 'reconcile'] as const;
-const MARKER_SIZE = 28;
 
 /** Home before the first record: the three actions, in the order of the job. */
 export function FirstSteps(): ReactNode {
@@ -36,11 +36,7 @@ export function FirstSteps(): ReactNode {
           return (
             <Row key={step} gap="md" style={styles.step}>
               <Column style={styles.rail}>
-                <View style={[styles.marker, index === 0 && styles.currentMarker]}>
-                  <AppText weight="bold" color={index === 0 ? 'onPrimary' : 'info'} allowFontScaling={false}>
-                    {index + 1}
-                  </AppText>
-                </View>
+                <StepNumber number={index + 1} state={index === 0 ? 'current' : 'tinted'} />
                 {!isLast && <View style={styles.connector} />}
               </Column>
               <Column gap="sm" isFlexible style={!isLast && styles.spacedStep}>
@@ -58,20 +54,11 @@ export function FirstSteps(): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors, tones }) => ({
+const useStyles = createStyles(({ colors }) => ({
   introduction: { paddingVertical: SPACING.sm },
   card: { padding: SPACING.lg },
   step: { alignItems: 'stretch' },
   spacedStep: { paddingBottom: SPACING.xl },
   rail: { alignItems: 'center' },
-  marker: {
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    borderRadius: MARKER_SIZE / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: tones.info.fill,
-  },
-  currentMarker: { backgroundColor: colors.primary },
   connector: { flex: 1, width: 2, marginVertical: SPACING.xs, backgroundColor: colors.border },
 }));

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BusinessNameRow } from '@/components/settings/BusinessNameRow';
+import { RowGroup } from '@/components/ui/Card';
 import { MonthSwitcher } from '@/components/ui/MonthSwitcher';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -9,6 +11,7 @@ import { formatMonth } from '@/core/i18n/format';
 import { t } from '@/core/i18n/translate';
 import { SPACING } from '@/core/theme/tokens';
 import { getMonthPeriod } from '@/domain/dates';
+import { getSettings } from '@/domain/ledger/merchant';
 import { getPendingWork } from '@/domain/sales/pendingWork';
 import { useHomeMonth } from '@/hooks/home/useHomeMonth';
 import { useLedgerSelector } from '@/hooks/useLedgerSelector';
@@ -21,6 +24,7 @@ import { ReviewRows, StatementRow } from './PendingWorkRows';
 export function HomeOverview(): ReactNode {
   const { month, setMonth, totals, skippedMonth } = useHomeMonth();
   const pendingWork = useLedgerSelector(getPendingWork);
+  const { businessName } = useLedgerSelector(getSettings);
   return (
     <>
       <Column gap="xs" style={styles.month}>
@@ -33,6 +37,11 @@ export function HomeOverview(): ReactNode {
       <SectionTitle title={t('home.collection.title')} />
       <CollectionCard />
       <StatementRow {...pendingWork} />
+      {businessName === null && (
+        <RowGroup>
+          <BusinessNameRow />
+        </RowGroup>
+      )}
     </>
   );
 }

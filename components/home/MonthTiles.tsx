@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import type { IconName } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Stack';
+import { StatTile } from '@/components/ui/StatTile';
 import { formatInlineAmount } from '@/core/i18n/format';
 import { t } from '@/core/i18n/translate';
-import { MAXIMUM_FONT_SCALE, SPACING, TYPOGRAPHY, type Tone } from '@/core/theme/tokens';
+import { MAXIMUM_FONT_SCALE, SPACING, TYPOGRAPHY } from '@/core/theme/tokens';
 import { getMonthPeriod } from '@/domain/dates';
 import type { Agorot, CalendarMonth, SaleStatus } from '@/domain/ledger/records';
 import { formatAmount } from '@/domain/money';
@@ -29,40 +26,6 @@ function useFigureSize(largestAmount: Agorot): number {
   return Math.min(TYPOGRAPHY.figure.fontSize, Math.floor((width - HORIZONTAL_SPACE) / 2 / textWidth));
 }
 
-interface TileProps {
-  icon: IconName;
-  tone: Tone;
-  label: string;
-  figure: string;
-  fontSize: number;
-  caption: string;
-  onPress: () => void;
-}
-
-function Tile({ icon, tone, label, figure, fontSize, caption, onPress }: TileProps): ReactNode {
-  return (
-    <Card
-      aria-label={`${label}: ${figure}`}
-      accessibilityHint={caption}
-      onPress={onPress}
-      style={styles.tile}
-    >
-      <Row style={styles.heading}>
-        <IconTile icon={icon} tone={tone} size={30} />
-        <AppText variant="label" color="muted" style={styles.label}>
-          {label}
-        </AppText>
-      </Row>
-      <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit style={{ fontSize }}>
-        {figure}
-      </AppText>
-      <AppText variant="caption" color="muted">
-        {caption}
-      </AppText>
-    </Card>
-  );
-}
-
 /** The month's totals. Each opens its list. */
 export function MonthTiles({ month, totals }: { month: CalendarMonth; totals: MonthTotals }): ReactNode {
   const navigation = useNavigation();
@@ -78,7 +41,7 @@ export function MonthTiles({ month, totals }: { month: CalendarMonth; totals: Mo
   return (
     <Column gap="sm">
       <Row>
-        <Tile
+        <StatTile
           icon="receipt-outline"
           tone="info"
           label={t('common.tabs.sales')}
@@ -87,7 +50,7 @@ export function MonthTiles({ month, totals }: { month: CalendarMonth; totals: Mo
           caption={t('common.counts.sales', { count: totals.saleCount })}
           onPress={() => openSales()}
         />
-        <Tile
+        <StatTile
           icon="checkmark-done-outline"
           tone="success"
           label={t('home.totals.collected')}
@@ -98,7 +61,7 @@ export function MonthTiles({ month, totals }: { month: CalendarMonth; totals: Mo
         />
       </Row>
       <Row>
-        <Tile
+        <StatTile
           icon="time-outline"
           tone="warning"
           label={t('common.fields.outstanding')}
@@ -107,7 +70,7 @@ export function MonthTiles({ month, totals }: { month: CalendarMonth; totals: Mo
           caption={t('common.counts.sales', { count: totals.openSaleCount })}
           onPress={() => openSales('Open')}
         />
-        <Tile
+        <StatTile
           icon="help-circle-outline"
           tone={unmatchedLineCount > 0 ? 'danger' : 'neutral'}
           label={t('common.unmatchedLines')}
@@ -122,9 +85,3 @@ export function MonthTiles({ month, totals }: { month: CalendarMonth; totals: Mo
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { flex: 1, alignSelf: 'stretch' },
-  heading: { flexGrow: 1, marginBottom: SPACING.xs },
-  label: { flexShrink: 1 },
-});

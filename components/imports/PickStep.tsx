@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column, Row } from '@/components/ui/Stack';
+import { StepNumber } from '@/components/ui/StepNumber';
 import { t } from '@/core/i18n/translate';
 import type { ImportKind } from '@/domain/ledger/records';
 import type { ImportFlow, ImportStep } from '@/hooks/imports/useImportFlow';
@@ -18,7 +19,7 @@ import { useShareTemplate } from '@/hooks/imports/useShareTemplate';
 import { FileCard } from './FileCard';
 import { KIND_ICONS } from './kindIcons';
 import { RefusalNotice } from './RefusalNotice';
-import { StepIndicator, StepNumber } from './StepIndicator';
+import { StepIndicator } from './StepIndicator';
 
 const KINDS: readonly ImportKind[] = ['Sales', 'Bank'];
 const GUIDE_STEPS = ['first', 'second', 'third'] as const;

@@ -22,8 +22,8 @@ import { getSheetName } from '@/hooks/imports/importReview';
 import type { ImportFlow, ImportStep } from '@/hooks/imports/useImportFlow';
 import { useLedgerSelector } from '@/hooks/useLedgerSelector';
 
+import { describeSkippedRows } from './describeSkippedRows';
 import { KIND_ICONS } from './kindIcons';
-import { SkipBreakdown } from './SkipBreakdown';
 import { SkippedRowList } from './SkippedRowList';
 import { StepIndicator } from './StepIndicator';
 
@@ -47,7 +47,11 @@ function ResultCard({ summary, caption }: { summary: ImportSummary; caption: str
             skipped: formatCount(skippedRows.length),
           })}
         </AppText>
-        {skippedRows.length > 0 && <SkipBreakdown skippedRows={skippedRows} isCentered />}
+        {skippedRows.length > 0 && (
+          <AppText variant="caption" color="muted" isCentered>
+            {describeSkippedRows(skippedRows)}
+          </AppText>
+        )}
       </Column>
       {hasImported && (
         <Column style={styles.total}>
@@ -86,7 +90,7 @@ export function ResultStep({
       variant={canReconcile ? 'filled' : 'outlined'}
       icon="git-compare-outline"
       label={t('common.actions.reconcile')}
-      onPress={() => navigation.dispatch(StackActions.replace('Reconcile', { period }))}
+      onPress={() => navigation.dispatch(StackActions.replace('Reconcile', { period, startsRun: true }))}
       style={styles.button}
     />
   );

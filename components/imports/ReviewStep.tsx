@@ -17,7 +17,7 @@ import { MappingCard } from './MappingCard';
 import { ProbableDuplicatesSheet } from './ProbableDuplicatesSheet';
 import { RefusalNotice } from './RefusalNotice';
 import { ReviewNotices, type ReviewSheetName } from './ReviewNotices';
-import { AccountStrip, CountTiles } from './ReviewSummary';
+import { AccountStrip, ImportTiles } from './ReviewSummary';
 import { RowPreview } from './RowPreview';
 import { SettingSheet } from './SettingSheet';
 import { SkippedRowList } from './SkippedRowList';
@@ -84,6 +84,7 @@ export function ReviewStep({ flow, review }: { flow: ImportFlow; review: ImportR
               ? t(`imports.review.confirm${source.kind}`, { count: summary.importedRows.length })
               : t('imports.review.confirmBlocked')
           }
+          variant={isOtherKind ? 'outlined' : 'filled'}
           isDisabled={!summary}
           isLoading={flow.isBusy}
           onPress={() => flow.confirmImport(review, forcedRowNumbers)}
@@ -106,7 +107,7 @@ export function ReviewStep({ flow, review }: { flow: ImportFlow; review: ImportR
         !isOtherKind && <RefusalNotice refusal={plan.error} />
       )}
       {summary && (
-        <CountTiles kind={source.kind} summary={summary} onShowSkipped={() => openSheet('skippedRows')} />
+        <ImportTiles kind={source.kind} summary={summary} onShowSkipped={() => openSheet('skippedRows')} />
       )}
       <ReviewNotices
         review={review}

@@ -1,26 +1,22 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
-import { AmountText } from '@/components/ui/AmountText';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Card, RowGroup } from '@/components/ui/Card';
-import { DIRECTIONAL_ICONS, Icon } from '@/components/ui/Icon';
+import { RowGroup } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Stack';
-import { formatPeriod, joinCaption } from '@/core/i18n/format';
+import { StatTile } from '@/components/ui/StatTile';
+import { formatInlineAmount, formatPeriod, joinCaption } from '@/core/i18n/format';
 import { t } from '@/core/i18n/translate';
-import { createStyles } from '@/core/theme/createStyles';
 import { getBank, type BankIdentity } from '@/domain/banks/banks';
 import { getTableBank } from '@/domain/import/plan/importChanges';
 import type { ImportSummary } from '@/domain/import/plan/planImport';
-
 import type { ImportKind } from '@/domain/ledger/records';
 import { formatCount, isolateUserText } from '@/domain/text';
 import type { ImportReview } from '@/hooks/imports/importReview';
 
+import { describeSkippedRows } from './describeSkippedRows';
 import { KIND_ICONS } from './kindIcons';
-import { SkipBreakdown } from './SkipBreakdown';
 
 function formatBank({ bankCode, bankName }: BankIdentity): string | undefined {
   return (
@@ -65,50 +61,32 @@ export function AccountStrip({
   );
 }
 
-interface CountTilesProps {
+interface ImportTilesProps {
   kind: ImportKind;
   summary: ImportSummary;
   onShowSkipped: () => void;
 }
 
-export function CountTiles({ kind, summary, onShowSkipped }: CountTilesProps): ReactNode {
-  const styles = useStyles();
+export function ImportTiles({ kind, summary, onShowSkipped }: ImportTilesProps): ReactNode {
   const { importedRows, importedTotal, skippedRows } = summary;
-
-  const hasSkipped = skippedRows.length > 0;
-  const color = importedRows.length > 0 ? 'success' : 'muted';
+  const skipCaption = useMemo(() => describeSkippedRows(skippedRows), [skippedRows]);
   return (
-    <Row style={styles.row}>
-      <Card style={[styles.tile, importedRows.length > 0 && styles.importedTile]}>
-        <AppText variant="label" color={color}>
-          {t(`imports.review.newRows.${kind}`)}
-        </AppText>
-        <AppText variant="title" color={color}>
-          {formatCount(importedRows.length)}
-        </AppText>
-        <AmountText amount={importedTotal} variant="body" color={color} />
-      </Card>
-      <Card
-        style={styles.tile}
-        aria-label={`${t('imports.review.skipped')}: ${formatCount(skippedRows.length)}`}
-        onPress={hasSkipped ? onShowSkipped : undefined}
-      >
-        <Row style={styles.tileHeading}>
-          <AppText variant="label" color="muted">
-            {t('imports.review.skipped')}
-          </AppText>
-          {hasSkipped && <Icon name={DIRECTIONAL_ICONS.next} size={16} />}
-        </Row>
-        <AppText variant="title">{formatCount(skippedRows.length)}</AppText>
-        <SkipBreakdown skippedRows={skippedRows} />
-      </Card>
+    <Row>
+      <StatTile
+        icon="checkmark-outline"
+        tone={importedRows.length > 0 ? 'success' : 'neutral'}
+        label={t(`imports.review.newRows.${kind}`)}
+        figure={formatCount(importedRows.length)}
+        caption={formatInlineAmount(importedTotal)}
+      />
+      <StatTile
+        icon="remove-circle-outline"
+        tone="neutral"
+        label={t('imports.review.skipped')}
+        figure={formatCount(skippedRows.length)}
+        caption={skipCaption || t('imports.review.nothingSkipped')}
+        onPress={skippedRows.length > 0 ? onShowSkipped : undefined}
+      />
     </Row>
   );
 }
-
-const useStyles = createStyles(({ tones }) => ({
-  row: { alignItems: 'stretch' },
-  tile: { flex: 1 },
-  importedTile: { backgroundColor: tones.success.fill, borderColor: tones.success.fill },
-  tileHeading: { justifyContent: 'space-between' },
-}));

@@ -2,37 +2,13 @@ import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
+import { StepNumber } from '@/components/ui/StepNumber';
 import { t } from '@/core/i18n/translate';
 import { createStyles } from '@/core/theme/createStyles';
 import { SPACING } from '@/core/theme/tokens';
 
 const STEP_NAMES = ['pick', 'review', 'result'] as const;
-const CIRCLE_SIZE = 24;
-
-interface StepNumberProps {
-  number: number;
-  state: 'done' | 'current' | 'upcoming' | 'tinted';
-}
-
-export function StepNumber({ number, state }: StepNumberProps): ReactNode {
-  const styles = useStyles();
-  const color = ({ done: 'success', current: 'onPrimary', upcoming: 'neutral', tinted: 'info' } as const)[
-    state
-  ];
-  return (
-    <View style={[styles.circle, styles[state]]}>
-      {state === 'done' ? (
-        <Icon name="checkmark" size={15} color={color} />
-      ) : (
-        <AppText variant="badge" color={color} maxFontSizeMultiplier={1}>
-          {number}
-        </AppText>
-      )}
-    </View>
-  );
-}
 
 export function StepIndicator({ stepName }: { stepName: (typeof STEP_NAMES)[number] }): ReactNode {
   const styles = useStyles();
@@ -62,17 +38,6 @@ export function StepIndicator({ stepName }: { stepName: (typeof STEP_NAMES)[numb
 
 const useStyles = createStyles(({ colors, tones }) => ({
   row: { paddingBottom: SPACING.xs },
-  circle: {
-    width: CIRCLE_SIZE,
-    height: CIRCLE_SIZE,
-    borderRadius: CIRCLE_SIZE / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  done: { backgroundColor: tones.success.fill },
-  current: { backgroundColor: colors.primary },
-  upcoming: { backgroundColor: tones.neutral.fill },
-  tinted: { backgroundColor: tones.info.fill },
   line: { flex: 1, height: 2, borderRadius: 1, backgroundColor: colors.border },
   passedLine: { backgroundColor: tones.success.accent },
 }));

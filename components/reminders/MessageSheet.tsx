@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { MessagePreview } from '@/components/settings/MessagePreview';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { t } from '@/core/i18n/translate';
 import type { CustomerSummary } from '@/domain/customers/customerSummaries';
 import { useReminderMessage } from '@/hooks/reminders/reminderMessage';
 import { useCopyMessage } from '@/hooks/reminders/useCopyMessage';
+
+import { MessagePreview } from './MessagePreview';
 
 export function MessageSheet({
   summary,

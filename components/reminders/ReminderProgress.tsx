@@ -4,7 +4,6 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { BalanceCard } from '@/components/customers/BalanceCard';
 import { SuggestionNotice } from '@/components/customers/SuggestionNotice';
-import { MessagePreview } from '@/components/settings/MessagePreview';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -21,6 +20,7 @@ import { formatCount } from '@/domain/text';
 import { useReminderMessage } from '@/hooks/reminders/reminderMessage';
 import { useSendReminder } from '@/hooks/reminders/useSendReminder';
 
+import { MessagePreview } from './MessagePreview';
 import { QueueRow } from './QueueRow';
 
 interface ReminderProgressProps {

@@ -12,14 +12,15 @@ import { useToday } from '@/hooks/useToday';
 
 import { AmountText } from '../ui/AmountText';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { Card, RowGroup } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Sheet } from '../ui/Sheet';
 import { Column, Row } from '../ui/Stack';
+import { listMatchedLineActions, listSuggestionActions, listUnmatchedLineActions } from './lineActions';
 import { formatRecordCaption } from './PartyRows';
+import { ActionRow, type CardAction } from './ReviewCard';
 import type { ReviewHandlers } from './reviewHandlers';
 
 interface SaleItemProps {
@@ -57,26 +58,34 @@ function SaleItem({ sale, amount, onUnlink }: SaleItemProps): ReactNode {
 export function LineSheet({ line, actions, showSheet }: ReviewHandlers & { line: BankLine }): ReactNode {
   const today = useToday();
   const payerName = usePartyName(line);
-  const { status, leftoverAmount, linkedSales, suggestedSales } = useLedgerSelector(
+  const { status, leftoverAmount, linkedSales, suggestion, suggestedSales } = useLedgerSelector(
     useCallback(
-      (ledger: Ledger) => ({
-        status: getBankLineStatus(ledger, line),
-        leftoverAmount: getLeftoverAmount(ledger, line),
-        linkedSales: listLinkedSales(ledger, line.id),
-        suggestedSales: (getPendingSuggestion(ledger, line.id)?.sales ?? []).map((sale) => ({
-          sale,
-          amount: getRemainingAmount(ledger, sale.id),
-        })),
-      }),
+      (ledger: Ledger) => {
+        const pendingSuggestion = getPendingSuggestion(ledger, line.id);
+        return {
+          status: getBankLineStatus(ledger, line),
+          leftoverAmount: getLeftoverAmount(ledger, line),
+          linkedSales: listLinkedSales(ledger, line.id),
+          suggestion: pendingSuggestion,
+          suggestedSales: (pendingSuggestion?.sales ?? []).map((sale) => ({
+            sale,
+            amount: getRemainingAmount(ledger, sale.id),
+          })),
+        };
+      },
       [line],
     ),
   );
 
-  function closeAndRun(action: () => unknown): () => unknown {
-    return () => {
-      showSheet(null);
-      return action();
-    };
+  function closeAndRun(action: () => unknown): unknown {
+    showSheet(null);
+    return action();
+  }
+
+  function listActions(): CardAction[] {
+    if (suggestion) return listSuggestionActions(suggestion, actions);
+    if (status === 'Matched') return listMatchedLineActions(line, leftoverAmount > 0, actions);
+    return listUnmatchedLineActions(line, actions);
   }
 
   return (
@@ -84,6 +93,7 @@ export function LineSheet({ line, actions, showSheet }: ReviewHandlers & { line:
       title={t('review.line.title')}
       subtitle={formatRecordCaption(line, today)}
       onClose={() => showSheet(null)}
+      footer={<ActionRow actions={listActions()} onSelect={({ onPress }) => closeAndRun(onPress)} />}
     >
       <Card>
         <Column gap="xs">
@@ -111,7 +121,9 @@ export function LineSheet({ line, actions, showSheet }: ReviewHandlers & { line:
                 key={sale.id}
                 sale={sale}
                 amount={allocatedAmount}
-                onUnlink={closeAndRun(() => actions.unlinkMatch(match.id))}
+                onUnlink={
+                  linkedSales.length > 1 ? () => closeAndRun(() => actions.unlinkMatch(match.id)) : undefined
+                }
               />
             ))}
           </RowGroup>
@@ -126,21 +138,6 @@ export function LineSheet({ line, actions, showSheet }: ReviewHandlers & { line:
             ))}
           </RowGroup>
         </>
-      )}
-
-      {(status !== 'Matched' || leftoverAmount > 0) && (
-        <Button
-          label={t(status === 'Matched' ? 'review.actions.linkLeftover' : 'review.actions.link')}
-          icon="link-outline"
-          onPress={closeAndRun(() => actions.openLink({ kind: 'line', id: line.id }))}
-        />
-      )}
-      {status === 'Unmatched' && (
-        <Button
-          label={t('review.actions.ignore')}
-          variant="outlined"
-          onPress={closeAndRun(() => actions.ignoreLines([line]))}
-        />
       )}
     </Sheet>
   );

@@ -10,9 +10,10 @@ import { getLeftoverAmount, listLinkedSales } from '@/domain/review/results';
 import { useLedgerSelector } from '@/hooks/useLedgerSelector';
 
 import { Badge } from '../ui/Badge';
+import { listMatchedLineActions } from './lineActions';
 import { LineRow, SalesRow } from './PartyRows';
 import { ReasonTags, TagRow } from './ReasonTags';
-import { ReviewCard, type CardAction } from './ReviewCard';
+import { ReviewCard } from './ReviewCard';
 import { getSalesSheet, type ReviewHandlers } from './reviewHandlers';
 
 export const MatchedCard = memo(function MatchedCard({
@@ -36,24 +37,9 @@ export const MatchedCard = memo(function MatchedCard({
       [line],
     ),
   );
-  const linkAction: CardAction =
-    leftoverAmount > 0
-      ? {
-          label: t('review.actions.linkLeftover'),
-          icon: 'link-outline',
-          variant: 'tinted',
-          onPress: () => actions.openLink({ kind: 'line', id: line.id }),
-        }
-      : { label: t('review.actions.relink'), onPress: () => actions.relinkLine(line) };
 
   return (
-    <ReviewCard
-      tone="success"
-      actions={[
-        linkAction,
-        { label: t('review.actions.unlink'), removesCard: true, onPress: () => actions.unlinkLine(line) },
-      ]}
-    >
+    <ReviewCard tone="success" actions={listMatchedLineActions(line, leftoverAmount > 0, actions)}>
       <SalesRow
         sales={sales}
         amount={sumBy(sales, (sale) => sale.amount)}

@@ -18,9 +18,6 @@ import { DIRECTIONAL_ICONS, Icon, METHOD_ICONS } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 
-const EN_SPACE = '\u2002';
-const NO_BREAK_SPACE = '\u00a0';
-
 /** What a screen reader says for a sale or a bank line. */
 export function formatRecordLabel(
   kind: 'sale' | 'line',
@@ -36,7 +33,7 @@ interface PartyRowProps {
   name: string;
   caption: string;
   amount: Agorot;
-  /** A second line of text, for a record that has its card to itself. */
+  /** Follows the caption, for a record that has its card to itself. */
   note?: string;
   isShaded?: boolean;
   /** Opens the record's details. */
@@ -53,16 +50,11 @@ function PartyRow({ kind, name, caption, amount, note, isShaded, onPress }: Part
       <Icon name={kind === 'sale' ? 'receipt-outline' : METHOD_ICONS.Bank} size={18} />
       <Column isFlexible>
         <AppText variant="rowTitle" numberOfLines={4}>
-          {isolateUserText(name) + EN_SPACE}
-          <AppText variant="caption" color="muted">
-            {caption.replaceAll(' ', NO_BREAK_SPACE)}
-          </AppText>
+          {isolateUserText(name)}
         </AppText>
-        {note ? (
-          <AppText variant="caption" color="muted" numberOfLines={2}>
-            {note}
-          </AppText>
-        ) : null}
+        <AppText variant="caption" color="muted" numberOfLines={3}>
+          {joinCaption(caption, note)}
+        </AppText>
       </Column>
       <Row gap="xs" style={onPress && styles.withChevron}>
         <AmountText amount={amount} color={kind === 'line' ? 'success' : 'text'} />

@@ -1,5 +1,5 @@
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import type { Results } from '@/domain/review/results';
 
@@ -51,6 +51,7 @@ export function ResultsList({
     <FlatList<ResultsRow>
       {...LIST_PROPS}
       key={listName}
+      contentContainerStyle={[LIST_PROPS.contentContainerStyle, styles.content]}
       initialNumToRender={CARD_BATCH_SIZE}
       maxToRenderPerBatch={CARD_BATCH_SIZE}
       data={results[listName]}
@@ -61,3 +62,6 @@ export function ResultsList({
     />
   );
 }
+
+// Lets the last card's buttons scroll clear of the undo toast.
+const styles = StyleSheet.create({ content: { paddingBottom: 136 } });

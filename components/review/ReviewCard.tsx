@@ -18,6 +18,29 @@ export interface CardAction extends Pick<ButtonProps, 'label' | 'icon' | 'varian
   removesCard?: boolean;
 }
 
+interface ActionRowProps {
+  actions: CardAction[];
+  onSelect: (action: CardAction) => ReturnType<CardAction['onPress']>;
+}
+
+export function ActionRow({ actions, onSelect }: ActionRowProps): ReactNode {
+  return (
+    <Row style={styles.actions}>
+      {actions.map((action) => (
+        <Button
+          key={action.label}
+          label={action.label}
+          icon={action.icon}
+          variant={action.variant ?? 'outlined'}
+          isCompact
+          onPress={() => onSelect(action)}
+          style={styles.button}
+        />
+      ))}
+    </Row>
+  );
+}
+
 interface ReviewCardProps {
   tone: Tone;
   actions?: CardAction[];
@@ -50,18 +73,10 @@ export function ReviewCard({ tone, actions = [], children }: ReviewCardProps): R
         <View style={[styles.statusEdge, { backgroundColor: tones[tone].accent }]} />
         {children}
         {actions.length > 0 && (
-          <Row style={styles.actions}>
-            {actions.map(({ removesCard, onPress, variant = 'outlined', ...buttonProps }) => (
-              <Button
-                key={buttonProps.label}
-                {...buttonProps}
-                variant={variant}
-                isCompact
-                onPress={removesCard ? () => runAfterExit(onPress) : onPress}
-                style={styles.button}
-              />
-            ))}
-          </Row>
+          <ActionRow
+            actions={actions}
+            onSelect={({ removesCard, onPress }) => (removesCard ? runAfterExit(onPress) : onPress())}
+          />
         )}
       </Card>
     </Animated.View>

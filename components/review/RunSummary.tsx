@@ -1,49 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { formatMonth } from '@/core/i18n/format';
+import { formatInlineAmount, formatMonth } from '@/core/i18n/format';
 import { t } from '@/core/i18n/translate';
-import { SPACING, type Tone } from '@/core/theme/tokens';
-import type { Agorot } from '@/domain/ledger/records';
 import type { RunPreview } from '@/domain/review/runPreview';
 import { formatCount } from '@/domain/text';
 
-import { AmountText } from '../ui/AmountText';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { METHOD_ICONS, type IconName } from '../ui/Icon';
-import { IconTile } from '../ui/IconTile';
+import { METHOD_ICONS } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
-import { Column, Row } from '../ui/Stack';
-
-interface SideTileProps {
-  icon: IconName;
-  tone: Tone;
-  label: string;
-  count: number;
-  amount: Agorot;
-}
-
-function SideTile({ icon, tone, label, count, amount }: SideTileProps): ReactNode {
-  return (
-    <Card accessible style={styles.tile}>
-      <Row>
-        <IconTile icon={icon} tone={tone} />
-        <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.count}>
-          {formatCount(count)}
-        </AppText>
-      </Row>
-      <Column>
-        <AppText variant="caption" color="muted">
-          {label}
-        </AppText>
-        <AmountText amount={amount} />
-      </Column>
-    </Card>
-  );
-}
+import { Row } from '../ui/Stack';
+import { StatTile } from '../ui/StatTile';
 
 function MissingLinesNotice({ lineCount, otherMonths: [otherMonth] }: RunPreview): ReactNode {
   const navigation = useNavigation();
@@ -88,33 +55,24 @@ export function RunSummary({ preview }: { preview: RunPreview }): ReactNode {
   const isFinished = lineCount > 0 && unmatchedLineCount === 0;
   return (
     <>
-      <Row style={styles.tiles}>
-        <SideTile
+      <Row>
+        <StatTile
           icon={METHOD_ICONS.Bank}
           tone="success"
           label={t('common.unmatchedLines')}
-          count={unmatchedLineCount}
-          amount={unmatchedAmount}
+          figure={formatCount(unmatchedLineCount)}
+          caption={formatInlineAmount(unmatchedAmount)}
         />
-        <SideTile
+        <StatTile
           icon="receipt-outline"
           tone="info"
           label={t('review.reconcile.openSales')}
-          count={openSaleCount}
-          amount={openAmount}
+          figure={formatCount(openSaleCount)}
+          caption={formatInlineAmount(openAmount)}
         />
       </Row>
       {unmatchedLineCount === 0 && <MissingLinesNotice {...preview} />}
       {openSaleCount === 0 && !isFinished && <MissingSalesNotice />}
-      {unmatchedLineCount > 0 && openSaleCount > 0 && (
-        <Notice icon="shield-checkmark-outline" message={t('review.reconcile.explanation')} />
-      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { alignItems: 'stretch' },
-  tile: { flex: 1, gap: SPACING.sm },
-  count: { flexShrink: 1 },
-});

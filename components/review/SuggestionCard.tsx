@@ -8,6 +8,7 @@ import type { Suggestion } from '@/domain/review/suggestions';
 import { useLedgerSelector } from '@/hooks/useLedgerSelector';
 
 import { Badge } from '../ui/Badge';
+import { listSuggestionActions } from './lineActions';
 import { LineRow, SalesRow } from './PartyRows';
 import { ReasonTags, TagRow } from './ReasonTags';
 import { ReviewCard } from './ReviewCard';
@@ -31,24 +32,7 @@ export const SuggestionCard = memo(function SuggestionCard({
   );
 
   return (
-    <ReviewCard
-      tone="warning"
-      actions={[
-        {
-          label: t('review.actions.confirm'),
-          icon: 'checkmark',
-          variant: 'filled',
-          removesCard: true,
-          onPress: () => actions.confirmSuggestions([suggestion]),
-        },
-        {
-          label: t('review.actions.reject'),
-          removesCard: true,
-          onPress: () => actions.rejectSuggestion(suggestion),
-        },
-        { label: t('review.actions.link'), onPress: () => actions.openLink({ kind: 'line', id: line.id }) },
-      ]}
-    >
+    <ReviewCard tone="warning" actions={listSuggestionActions(suggestion, actions)}>
       <SalesRow sales={sales} amount={debtAmount} onPress={() => showSheet(getSalesSheet(line, sales))} />
       <LineRow
         line={line}

@@ -9,13 +9,10 @@ import { isolateUserText } from '@/domain/text';
 import { usePartyName } from '@/hooks/review/usePartyNames';
 import { useLedgerSelector } from '@/hooks/useLedgerSelector';
 
+import { createLinkAction, listUnmatchedLineActions } from './lineActions';
 import { LineRow, SalesRow } from './PartyRows';
-import { ReviewCard, type CardAction } from './ReviewCard';
+import { ReviewCard } from './ReviewCard';
 import type { ReviewHandlers } from './reviewHandlers';
-
-function createLinkAction(onPress: () => void): CardAction {
-  return { label: t('review.actions.link'), icon: 'link-outline', variant: 'tinted', onPress };
-}
 
 export const UnmatchedSaleCard = memo(function UnmatchedSaleCard({
   sale,
@@ -56,26 +53,13 @@ export const UnmatchedLineCard = memo(function UnmatchedLineCard({
   showSheet,
 }: ReviewHandlers & { line: BankLine }): ReactNode {
   const payerName = usePartyName(line);
-  const cardActions: CardAction[] = line.ignored
-    ? [
-        {
-          label: t('review.actions.restore'),
-          icon: 'arrow-redo-outline',
-          removesCard: true,
-          onPress: () => actions.restoreLine(line),
-        },
-      ]
-    : [
-        createLinkAction(() => actions.openLink({ kind: 'line', id: line.id })),
-        { label: t('review.actions.ignore'), removesCard: true, onPress: () => actions.ignoreLines([line]) },
-      ];
   return (
-    <ReviewCard tone={line.ignored ? 'neutral' : 'danger'} actions={cardActions}>
+    <ReviewCard tone={line.ignored ? 'neutral' : 'danger'} actions={listUnmatchedLineActions(line, actions)}>
       <LineRow
         line={line}
         amount={line.amount}
         onPress={() => showSheet({ kind: 'line', line })}
-        note={payerName === line.payerText ? undefined : line.payerText}
+        note={payerName === line.payerText ? undefined : isolateUserText(line.payerText)}
       />
     </ReviewCard>
   );

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCurrentToast, useShowToast } from '@/core/feedback/ToastProvider';
 import { createStyles } from '@/core/theme/createStyles';
@@ -39,11 +40,13 @@ export function ToastHost(): ReactNode {
       entering={FadeInDown.duration(MOTION_MILLISECONDS)}
       style={[styles.position, { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET }]}
     >
-      <View role="status" style={styles.toast} onTouchEnd={action ? undefined : () => showToast(null)}>
-        <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color="onPrimary" />
-        <AppText color="onPrimary" style={styles.message}>
-          {message}
-        </AppText>
+      <View role="status" style={styles.toast}>
+        <Row isFlexible onTouchEnd={() => showToast(null)}>
+          <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color="onPrimary" />
+          <AppText color="onPrimary" style={styles.message}>
+            {message}
+          </AppText>
+        </Row>
         {action && (
           <Touchable
             aria-label={action.label}

@@ -3,6 +3,7 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useShowToast } from '@/core/feedback/ToastProvider';
 import { t } from '@/core/i18n/translate';
 import { createStyles } from '@/core/theme/createStyles';
 import { MOTION_MILLISECONDS, RADII, SPACING } from '@/core/theme/tokens';
@@ -83,6 +84,9 @@ function SheetPanel({ title, subtitle, onClose, footer, hasList, children }: She
 export function Sheet(props: SheetProps): ReactNode {
   // A keyboard that is already open would cover the sheet. This runs before the sheet's own fields mount.
   useLayoutEffect(() => Keyboard.dismiss(), []);
+  // An earlier toast would cover the sheet's buttons.
+  const showToast = useShowToast();
+  useEffect(() => showToast(null), [showToast]);
   return (
     <Overlay>
       <SheetPanel {...props} />

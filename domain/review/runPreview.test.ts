@@ -22,6 +22,15 @@ describe('getRunPreview', () => {
     });
   });
 
+  it('counts a suggested line apart from the unmatched ones', () => {
+    const [sale, line] = [buildSale(customer), buildBankLine()];
+    const matches = [buildMatch(sale, line, { state: 'Suggested' })];
+    expect(getRunPreview(buildLedger({ sales: [sale], bankLines: [line], matches }), MARCH)).toMatchObject({
+      suggestionCount: 1,
+      unmatchedLineCount: 0,
+    });
+  });
+
   it('counts earlier open sales, but no cash sale and none after the date window', () => {
     const sales = [{ date: '2026-01-15' }, { method: 'Cash' }, { date: '2026-04-08' }].map((fields) =>
       buildSale(customer, fields),

@@ -11,11 +11,15 @@ import { getSettings } from '../ledger/merchant';
 import { listInPeriod } from '../ledger/periods';
 import type { Agorot } from '../ledger/records';
 import { countLinesInOtherMonths, type MonthCount } from './results';
+import { getPendingSuggestions } from './suggestions';
 
 /** What a matching run of one period would work on. */
 export interface RunPreview {
   /** The period's lines in any status. */
   lineCount: number;
+  matchedLineCount: number;
+  suggestionCount: number;
+  /** As on Home and Results, without the lines that have a pending suggestion. */
   unmatchedLineCount: number;
   unmatchedAmount: Agorot;
   /** The Open Bank and Wallet sales, from any month, that a transfer of the period could pay. */
@@ -26,8 +30,10 @@ export interface RunPreview {
 }
 
 export function getRunPreview(ledger: Ledger, period: Period): RunPreview {
+  const suggestions = getPendingSuggestions(ledger);
+  const lines = listInPeriod(ledger.bankLines, period);
   const allUnmatchedLines = listUnallocatedLines(ledger).filter(
-    (line) => getBankLineStatus(ledger, line) === 'Unmatched',
+    (line) => getBankLineStatus(ledger, line) === 'Unmatched' && !suggestions.has(line.id),
   );
   const unmatchedLines = allUnmatchedLines.filter((line) => isInPeriod(line.date, period));
   const lastSaleDate = addDays(period.endDate, getSettings(ledger).dateWindowDays);
@@ -35,7 +41,9 @@ export function getRunPreview(ledger: Ledger, period: Period): RunPreview {
     (sale) => sale.method !== 'Cash' && sale.date <= lastSaleDate,
   );
   return {
-    lineCount: listInPeriod(ledger.bankLines, period).length,
+    lineCount: lines.length,
+    matchedLineCount: lines.filter((line) => getBankLineStatus(ledger, line) === 'Matched').length,
+    suggestionCount: lines.filter((line) => suggestions.has(line.id)).length,
     unmatchedLineCount: unmatchedLines.length,
     unmatchedAmount: sumBy(unmatchedLines, (line) => line.amount),
     openSaleCount: openSales.length,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAdapters } from '@/core/adapters/AdaptersProvider';
 import type { RootStackParamList } from '@/core/routes';
@@ -17,17 +17,15 @@ interface MatchingRun {
   startRun: (period: Period) => Promise<void>;
 }
 
-export function useMatchingRun(): MatchingRun {
+/** With `initialPeriod`, a run starts on mount. */
+export function useMatchingRun(initialPeriod: Period | null): MatchingRun {
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
   const { haptics } = useAdapters();
   const commit = useCommit();
-  const [runPeriod, setRunPeriod] = useState<Period | null>(null);
+  const [runPeriod, setRunPeriod] = useState(initialPeriod);
   const [percent, setPercent] = useState(0);
 
-  async function startRun(period: Period): Promise<void> {
-    setRunPeriod(period);
-    setPercent(0);
-    await waitForNextTask();
+  async function executeRun(period: Period): Promise<void> {
     const reportProgress = (fraction: number): void => setPercent(Math.floor(fraction * 100));
     const result = await commit((ledger, context) => runMatching(ledger, period, context, reportProgress), {
       origin: 'automatic',
@@ -39,6 +37,19 @@ export function useMatchingRun(): MatchingRun {
       navigation.replace('Results', { period, isAfterRun: true });
     }
   }
+
+  async function startRun(period: Period): Promise<void> {
+    setRunPeriod(period);
+    setPercent(0);
+    await waitForNextTask();
+    await executeRun(period);
+  }
+
+  const executeInitialRun = useEffectEvent(() => initialPeriod && executeRun(initialPeriod));
+  useEffect(() => {
+    const timer = setTimeout(() => void executeInitialRun());
+    return () => clearTimeout(timer);
+  }, []);
 
   return { runProgress: runPeriod && { period: runPeriod, percent }, startRun };
 }

@@ -1,6 +1,6 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
-import { useShowToast } from '@/core/feedback/ToastProvider';
+import { useLedgerStore } from '@/core/ledger/LedgerProvider';
 import type { BankLine, Sale } from '@/domain/ledger/records';
 
 /** The sheet that is open over Results. */
@@ -13,16 +13,11 @@ export type ReviewSheet =
 /** Null closes the open sheet. */
 export type ShowSheet = (sheet: ReviewSheet | null) => void;
 
-export function useReviewSheet(): [ReviewSheet | null, ShowSheet] {
-  const showToast = useShowToast();
-  const [sheet, setSheet] = useState<ReviewSheet | null>(null);
-  const showSheet = useCallback<ShowSheet>(
-    (newSheet) => {
-      // The previous action's undo button would cover the sheet's own buttons.
-      if (newSheet) showToast(null);
-      setSheet(newSheet);
-    },
-    [showToast],
-  );
-  return [sheet, showSheet];
+/** Starts with the sheet of `bankLineId` open, if that line exists. */
+export function useReviewSheet(bankLineId: string | undefined): [ReviewSheet | null, ShowSheet] {
+  const store = useLedgerStore();
+  return useState<ReviewSheet | null>(() => {
+    const line = bankLineId && store.ledger.bankLines.get(bankLineId);
+    return line ? { kind: 'line', line } : null;
+  });
 }

@@ -12,7 +12,7 @@ import { listPaymentGroup, removePayment } from '@/domain/sales/payments';
 import type { StatementEntry } from '@/domain/statement/statement';
 import { useCommit } from '@/hooks/useCommit';
 
-/** A sale opens its form, a transfer the matches of its month, and a payment offers its removal. */
+/** A sale opens its form, a transfer its sheet in Results, and a payment offers its removal. */
 export function useOpenEntry(): (entry: Pick<StatementEntry, 'source' | 'date'>) => void {
   const navigation = useNavigation();
   const store = useLedgerStore();
@@ -41,7 +41,14 @@ export function useOpenEntry(): (entry: Pick<StatementEntry, 'source' | 'date'>)
 
       if (source.kind === 'sale') navigation.navigate('SaleForm', { saleId: source.sale.id });
       else if (source.kind === 'payment') void confirmRemoval(source.payment);
-      else navigation.navigate('Results', { period: getMonthPeriod(getMonth(date)), tab: 'matched' });
+      else {
+        const bankLineId = source.kind === 'transfer' ? source.bankLine.id : undefined;
+        navigation.navigate('Results', {
+          period: getMonthPeriod(getMonth(date)),
+          tab: 'matched',
+          bankLineId,
+        });
+      }
     },
     [commit, navigation, requestConfirmation, store],
   );

@@ -94,6 +94,7 @@ export const imports = {
   review: {
     newRows: { Bank: 'حوالات جديدة', Sales: 'فواتير جديدة' },
     skipped: 'لن تُستورد',
+    nothingSkipped: 'كل الصفوف سليمة',
     showSkipped: 'اعرض الصفوف',
     columns: 'الأعمدة',
     moreColumns: 'أعمدة وخيارات أخرى',
@@ -206,6 +207,7 @@ export const imports = {
     point: 'نقطة',
     comma: 'فاصلة',
   },
+  reasonCount: '%{reason}\u00a0(%{count})',
   reasons: {
     debit: 'صادرة',
     summary_row: 'مجموع أو رصيد',

@@ -7,6 +7,7 @@ export const settings = {
   sections: { shop: 'المتجر', theme: 'المظهر', data: 'البيانات والدعم' },
   businessName: {
     title: 'اسم المتجر',
+    missing: 'اكتبه ليراه زبائنك في كشف الحساب',
     hint: 'يظهر في الرئيسية وفي كشف الحساب الذي تشاركه مع الزبائن.',
     errors: { empty: 'اكتب اسم المتجر', too_long: common.nameTooLong },
   },
