@@ -1,9 +1,10 @@
+import { buf as updateCrc32 } from 'crc-32';
 import { Inflate } from 'fflate';
 
 import { sumBy } from '@/domain/collections';
 import type { Yielder } from '@/domain/import/slices';
 
-import { computeCrc32 } from './crc32';
+// fflate inflates. Its own archive functions are not used, because they verify no checksum.
 
 export interface ZipEntry {
   /** As the archive has it, undecoded. */
@@ -78,17 +79,24 @@ export function listZipEntries(bytes: Uint8Array): ZipEntry[] {
 export async function extractEntry(entry: ZipEntry, content: Uint8Array, yielder: Yielder): Promise<void> {
   const { compressedData, isDeflated, checksum } = entry;
   let length = 0;
-  const inflater = new Inflate((chunk) => {
+  let crc = 0;
+  function appendChunk(chunk: Uint8Array): void {
     content.set(chunk, length);
     length += chunk.length;
-  });
-  if (!isDeflated) content.set(compressedData);
-  for (let start = 0; isDeflated && start < compressedData.length; start += COMPRESSED_SLICE_LENGTH) {
+    crc = updateCrc32(chunk, crc);
+  }
+
+  const inflater = new Inflate(appendChunk);
+  for (let start = 0; start < compressedData.length; start += COMPRESSED_SLICE_LENGTH) {
     await yielder.yieldThread();
     const end = start + COMPRESSED_SLICE_LENGTH;
-    inflater.push(compressedData.subarray(start, end), end >= compressedData.length);
+    const slice = compressedData.subarray(start, end);
+    if (isDeflated) inflater.push(slice, end >= compressedData.length);
+    else appendChunk(slice);
   }
-  if ((await computeCrc32(content, yielder)) !== checksum) throw new Error(`CRC-32 is not ${checksum}`);
+  if (length !== content.length || crc >>> 0 !== checksum) {
+    throw new Error(`The entry does not have ${content.length} bytes with the CRC-32 ${checksum}`);
+  }
 }
 
 /** An uncompressed archive of `entries`, and a view of each entry's content in it, still to be filled. */
