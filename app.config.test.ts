@@ -63,6 +63,22 @@ describe('the generated native config', () => {
     expect(permissions.sort()).toEqual(['android.permission.INTERNET', 'android.permission.VIBRATE']);
   });
 
+  test.each(['ACCESS_WIFI_STATE', 'USE_BIOMETRIC', 'USE_FINGERPRINT'])(
+    'removes %s, which a library declares',
+    (name) => {
+      expect(android.manifest.manifest['uses-permission']).toContainEqual({
+        $: { 'android:name': `android.permission.${name}`, 'tools:node': 'remove' },
+      });
+    },
+  );
+
+  test('gives Android’s dialogs the brand’s colour', () => {
+    const appTheme = android.styles.resources.style.find(({ $ }) => $.name === 'AppTheme');
+    const accentName = appTheme.item.find(({ $ }) => $.name === 'colorAccent')._;
+    const accent = android.colors.resources.color.find(({ $ }) => `@color/${$.name}` === accentName);
+    expect(accent._).toBe('#2563eb');
+  });
+
   test('asks iOS for no permission', () => {
     expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([]);
   });

@@ -30,6 +30,7 @@ export default function createConfig(): ExpoConfig {
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
     backgroundColor: COLORS.lightBackground,
+    primaryColor: COLORS.brand,
     ios: {
       bundleIdentifier: APP_ID,
       config: { usesNonExemptEncryption: false },
@@ -48,6 +49,10 @@ export default function createConfig(): ExpoConfig {
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        // Gradle merges these in from NetInfo and from the secure store's biometric library.
+        'android.permission.ACCESS_WIFI_STATE',
+        'android.permission.USE_BIOMETRIC',
+        'android.permission.USE_FINGERPRINT',
       ],
     },
     plugins: [
@@ -62,6 +67,7 @@ export default function createConfig(): ExpoConfig {
           dark: { image: './assets/mark.png', backgroundColor: COLORS.darkBackground },
         },
       ],
+      './plugins/withAccentColor',
       './plugins/withStorageLimit',
       './plugins/withWhatsAppQuery',
     ],
