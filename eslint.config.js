@@ -17,7 +17,6 @@ const MISSING_METHODS = [
   'isSubsetOf',
   'isSupersetOf',
   'isDisjointFrom',
-  'toArray',
   'toBase64',
   'toHex',
 ];
@@ -32,7 +31,7 @@ const MISSING_FUNCTIONS = [
 ];
 const MISSING_GLOBALS = ['Buffer', 'crypto', 'Iterator', 'FinalizationRegistry'];
 const ITERATOR_HELPER_CALL =
-  'MemberExpression[property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop)$/]' +
+  'MemberExpression[property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/]' +
   '[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"]';
 
 const layerZones = LAYERS.map((layer, index) => ({

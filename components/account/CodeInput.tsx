@@ -4,9 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { AppTextInput } from '@/components/ui/AppTextInput';
 import { useFieldBoxStyles } from '@/components/ui/Field';
+import { useVisibleWhileFocused } from '@/components/ui/FormScrollView';
 import { t } from '@/core/i18n/translate';
 import { SPACING } from '@/core/theme/tokens';
 import { CODE_LENGTH, extractCode } from '@/domain/sync/identity';
+
+/** Room for the notice that a wrong code shows below the digits. */
+const ERROR_SPACE = 72;
 
 interface CodeInputProps {
   code: string;
@@ -18,8 +22,9 @@ interface CodeInputProps {
 export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactNode {
   const boxStyles = useFieldBoxStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const viewRef = useVisibleWhileFocused(isFocused, ERROR_SPACE);
   return (
-    <View>
+    <View ref={viewRef}>
       <View aria-hidden style={styles.digits}>
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <View

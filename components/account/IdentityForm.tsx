@@ -7,6 +7,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column } from '@/components/ui/Stack';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { t } from '@/core/i18n/translate';
+import { CONTROL_HEIGHT, SPACING } from '@/core/theme/tokens';
 import { getIdentityKind, parseIdentity, type IdentityKind } from '@/domain/sync/identity';
 import { isolateLeftToRight } from '@/domain/text';
 import { describeSignInError } from '@/hooks/account/signInErrors';
@@ -90,6 +91,8 @@ export function IdentityForm({ initialIdentity, onCodeSent }: IdentityFormProps)
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
+        inputAccessoryViewButtonLabel={t('account.signIn.sendCode')}
+        spaceBelow={SPACING.lg + CONTROL_HEIGHT}
         isLeftToRight
       />
       {requestError !== null && <Notice tone="danger" message={describeSignInError(requestError)} />}

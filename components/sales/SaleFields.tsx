@@ -39,7 +39,6 @@ export function SaleMainFields({ form, isNew }: SaleFieldsProps): ReactNode {
         label={t('common.fields.amount')}
         autoFocus={isNew}
         returnKeyType={values.customerId === null ? 'next' : 'done'}
-        // iOS labels the button above a number pad in English unless it is given a label.
         inputAccessoryViewButtonLabel={t(values.customerId === null ? 'sales.form.next' : 'common.done')}
         value={values.amount}
         error={errors.amount && describeAmountError(errors.amount)}

@@ -1,6 +1,7 @@
 import { useLayoutEffect, useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 
+import { t } from '@/core/i18n/translate';
 import { createStyles } from '@/core/theme/createStyles';
 import { useTheme } from '@/core/theme/ThemeProvider';
 import { FONT_FAMILIES, MAXIMUM_FONT_SCALE } from '@/core/theme/tokens';
@@ -34,6 +35,8 @@ export function AppTextInput({
       placeholderTextColor={colors.muted}
       cursorColor={colors.primary}
       keyboardAppearance={colorScheme}
+      // An iOS number pad has no return key, and the button above it is in English unless it has a label.
+      inputAccessoryViewButtonLabel={t('common.done')}
       maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
       {...props}
       value={typedText ?? value}

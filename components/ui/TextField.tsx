@@ -10,7 +10,7 @@ import { Icon, type IconName } from './Icon';
 export interface TextFieldProps extends AppTextInputProps, FieldProps {
   icon?: IconName;
   trailing?: ReactNode;
-  /** In points: room for suggestions between the field and the keyboard. */
+  /** In points: room for suggestions or a button between the field and the keyboard. */
   spaceBelow?: number;
 }
 
