@@ -4,7 +4,7 @@ import type { BankLine, ImportBatch, Sale } from '../ledger/records';
 import { releaseBankLineMatches, releaseSaleMatches, removeSalePayments } from '../ledger/release';
 
 import { removeUnsupportedAliases } from '../review/payerAliases';
-import { visitInSlices, type Yielder } from './slices';
+import { forEachYielding, type Yielder } from '../iteration';
 
 /** What undoing a batch would remove. */
 export interface UndoImpact {
@@ -64,7 +64,7 @@ export async function undoImport(ledger: Ledger, batchId: string, yielder: Yield
   if (!batch) return {};
   const records = listBatchRecords(ledger, batch);
   const undoneRecords: (Sale | BankLine)[] = [];
-  await visitInSlices(records, yielder, (record) => {
+  await forEachYielding(records, yielder, (record) => {
     undoneRecords.push({ ...record, deleted: true, importUndone: true });
   });
   const release = releaseRecords(ledger, batch, records);

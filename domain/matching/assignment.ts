@@ -2,7 +2,7 @@ import { appendToGroup, sumBy } from '../collections';
 import type { Agorot } from '../ledger/records';
 import { allocateAmount, type SaleAllocation } from './allocation';
 import type { OpenDebt } from './debtIndex';
-import { forEachYielding, type Yielder } from './iteration';
+import { forEachYielding, type Yielder } from '../iteration';
 import type { MatchReason } from './reasons';
 import type { Transfer } from './transfers';
 

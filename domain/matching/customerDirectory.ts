@@ -6,7 +6,7 @@ import type { Customer } from '../ledger/records';
 import { parseCustomerName, type CustomerName } from '../names/compareNames';
 import { NameIndex } from '../names/nameIndex';
 import { getNationalNumber } from '../phones';
-import { forEachYielding } from './iteration';
+import { forEachYielding } from '../iteration';
 
 /** The customers' names and phone numbers. A merged customer's also identify the survivor. */
 interface CustomerDirectory {

@@ -6,7 +6,7 @@ import type { Agorot, Match, Timestamp } from '../ledger/records';
 import type { Debt } from './allocation';
 import type { Assigner, Assignment } from './assignment';
 import { CONFIRMATION_SCORE } from './formula';
-import { forEachYielding } from './iteration';
+import { forEachYielding } from '../iteration';
 import type { Transfer } from './transfers';
 
 export function listStoredSuggestions(ledger: Ledger, bankLineId: string): Match[] {

@@ -15,7 +15,7 @@ import { getCustomerName } from './customerDirectory';
 import { getDayNumber } from './debtIndex';
 import { computeScore } from './formula';
 import { identifyPayer, REASONS_BY_RELATION, type Identification } from './identifyPayer';
-import { forEachYielding, type Yielder } from './iteration';
+import { forEachYielding, type Yielder } from '../iteration';
 import { createPayerReader, preparePayerReaders, readPayer, type Payer } from './payer/payerReader';
 import type { MatchReason } from './reasons';
 

@@ -13,7 +13,7 @@ import { getCustomerDirectory, getCustomerName } from './customerDirectory';
 import { createOpenDebt, CustomerDebts, isPayableByTransfer } from './debtIndex';
 import { createPaymentRater } from './evidence';
 import { CONFIRMATION_SCORE, proposeByFormula, SUGGESTION_SCORE } from './formula';
-import { forEachYielding, sortYielding } from './iteration';
+import { forEachYielding, sortYielding } from '../iteration';
 import { listAssignedMatches, reserveSuggestion } from './matchChanges';
 import { preparePayerReaders } from './payer/payerReader';
 import { Progress } from './progress';

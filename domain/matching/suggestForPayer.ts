@@ -12,7 +12,7 @@ import { createOpenDebt, CustomerDebts, isPayableByTransfer } from './debtIndex'
 import { createPaymentRater } from './evidence';
 import { proposeByFormula, SUGGESTION_SCORE } from './formula';
 import { removeCertainty } from './identifyPayer';
-import { forEachYielding, sortYielding } from './iteration';
+import { forEachYielding, sortYielding } from '../iteration';
 import { listAssignedMatches, listStoredSuggestions } from './matchChanges';
 import { listPayerLines, readPayer } from './payer/payerReader';
 import { isStrongSuggestion } from './reasons';

@@ -7,7 +7,7 @@ import type { CustomerDebts } from './debtIndex';
 import { IDENTIFIED_PAYER_BITS, measureNameEvidence, type PaymentRater } from './evidence';
 import { CONFIRMATION_SCORE, SUGGESTION_SCORE } from './formula';
 import { comparePayerName, REASONS_BY_RELATION } from './identifyPayer';
-import { forEachYielding, type Yielder } from './iteration';
+import { forEachYielding, type Yielder } from '../iteration';
 import { PayerTransfers } from './payerTransfers';
 import { findPaymentOption, listPaymentReasons, type PaymentOption } from './paymentOptions';
 import { listReasons, type PayerReason } from './reasons';

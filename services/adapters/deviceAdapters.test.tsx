@@ -140,7 +140,7 @@ test('a font is read from its downloaded copy', async () => {
   expect(await adapters.fontReader.readFontBase64(1)).toBe('YWJj');
 });
 
-test('hashes keep their order across batches', async () => {
+test('hashes are in the order of their texts', async () => {
   const texts = Array.from({ length: 600 }, (_, index) => String(index));
   expect(await adapters.cryptography.hashTexts(texts)).toEqual(texts.map((text) => `SHA-256:${text}`));
 });

@@ -1,6 +1,6 @@
 import { sumBy } from '@/domain/collections';
 import { IMPORT_LIMITS, refuse, type ImportResult } from '@/domain/import/refusals';
-import type { Yielder } from '@/domain/import/slices';
+import type { Yielder } from '@/domain/iteration';
 
 import { allocateStoredZip, extractEntry, listZipEntries, type ZipEntry } from './zipArchive';
 

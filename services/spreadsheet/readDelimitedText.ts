@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { IMPORT_LIMITS, refuse, type ImportResult } from '@/domain/import/refusals';
-import type { Yielder } from '@/domain/import/slices';
+import type { Yielder } from '@/domain/iteration';
 import type { Row } from '@/domain/import/workbook';
 
 /** In order of preference. Commas come last because amounts and descriptions contain them. */

@@ -3,7 +3,7 @@ import type { CellObject, ParsingOptions, WorkBook, WorkSheet } from 'xlsx';
 import { memoize } from '@/domain/collections';
 import { findCurrency } from '@/domain/import/cells/currency';
 import { IMPORT_LIMITS, refuse, type ImportResult } from '@/domain/import/refusals';
-import { visitInSlices, type Yielder } from '@/domain/import/slices';
+import { forEachYielding, type Yielder } from '@/domain/iteration';
 import type { Cell, Row, Sheet, Workbook } from '@/domain/import/workbook';
 
 import { extractWorkbookStream } from './compoundFile';
@@ -55,7 +55,7 @@ async function convertRows(worksheet: WorkSheet, yielder: Yielder): Promise<Row[
     throw new RangeError(`Row ${sourceRows.length} cannot exist`);
   const convertCell = createCellConverter();
   const rows: Row[] = [];
-  await visitInSlices(sourceRows, yielder, (sourceRow, rowIndex) => {
+  await forEachYielding(sourceRows, yielder, (sourceRow, rowIndex) => {
     const row: Cell[] = [];
     const columnCount = Math.min(sourceRow?.length ?? 0, IMPORT_LIMITS.columnCount);
     for (let index = 0; index < columnCount; index++) row.push(convertCell(sourceRow?.[index]));

@@ -1,5 +1,5 @@
 import { IMPORT_LIMITS } from '@/domain/import/refusals';
-import { visitInSlices, type Yielder } from '@/domain/import/slices';
+import { forEachYielding, type Yielder } from '@/domain/iteration';
 import type { Cell, MergedRange, Sheet } from '@/domain/import/workbook';
 
 const TAG_NAME = /^\/?[a-z][\w:]*/i;
@@ -106,7 +106,7 @@ export async function readHtmlTables(
 ): Promise<Pick<Sheet, 'rows' | 'mergedRanges'>> {
   const grid = new GridBuilder();
   let hiddenUntil: string | null = null;
-  await visitInSlices(html.split('<'), yielder, (part, index) => {
+  await forEachYielding(html.split('<'), yielder, (part, index) => {
     const name = index === 0 ? undefined : TAG_NAME.exec(part)?.[0].toLowerCase();
     if (part.startsWith('!--') && !hiddenUntil) hiddenUntil = '-->';
     if (hiddenUntil === '-->') {

@@ -1,7 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
 import { IMPORT_LIMITS, refuse, type ImportResult } from '@/domain/import/refusals';
-import { visitInSlices, type Yielder } from '@/domain/import/slices';
+import { forEachYielding, type Yielder } from '@/domain/iteration';
 import { isBlankRow, type Sheet, type Workbook } from '@/domain/import/workbook';
 import type { PickedFile } from '@/services/adapters/types';
 
@@ -76,7 +76,7 @@ export async function readSpreadsheet(
   const sheets: Sheet[] = [];
   for (const sheet of result.value.sheets) {
     let rowCount = 0;
-    await visitInSlices(sheet.rows, yielder, (row) => {
+    await forEachYielding(sheet.rows, yielder, (row) => {
       if (!isBlankRow(row)) rowCount += 1;
     });
     if (rowCount > IMPORT_LIMITS.sheetRowCount) return refuse('too_many_rows');

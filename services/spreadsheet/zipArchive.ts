@@ -2,7 +2,7 @@ import { buf as updateCrc32 } from 'crc-32';
 import { Inflate } from 'fflate';
 
 import { sumBy } from '@/domain/collections';
-import type { Yielder } from '@/domain/import/slices';
+import type { Yielder } from '@/domain/iteration';
 
 // fflate inflates. Its own archive functions are not used, because they verify no checksum.
 

@@ -8,7 +8,7 @@ import type { BankLine, RecordMetadata, Sale } from '../../ledger/records';
 import type { Table } from '../../ledger/table';
 import { normalizeReference } from '../cells/texts';
 import type { BankRow, ParsedRow, SaleRow } from '../rows/parsedRows';
-import { visitInSlices, type Yielder } from '../slices';
+import { forEachYielding, type Yielder } from '../../iteration';
 import { getAmountKey, listReplacedRecords, type ImportedRecord } from './repeatedBatches';
 
 export type DuplicateStatus = 'new' | 'duplicate' | 'probable_duplicate' | 'deleted_earlier';
@@ -140,12 +140,12 @@ async function markProbableDuplicates<Row extends ParsedRow, Stored>(
   yielder: Yielder,
 ): Promise<void> {
   const candidatesByKey = new Map<string | null, Stored[]>();
-  await visitInSlices([...candidates], yielder, (stored) => {
+  await forEachYielding([...candidates], yielder, (stored) => {
     const key = getStoredKey(stored);
     if (key !== null) appendToGroup(candidatesByKey, key, stored);
   });
   if (candidatesByKey.size === 0) return;
-  await visitInSlices(checkedRows, yielder, (checkedRow) => {
+  await forEachYielding(checkedRows, yielder, (checkedRow) => {
     const group = checkedRow.status === 'new' ? candidatesByKey.get(getRowKey(checkedRow.row)) : undefined;
     const index = group?.findIndex((stored) => isCompatible?.(checkedRow.row, stored) ?? true) ?? -1;
     if (!group || index < 0) return;
@@ -165,11 +165,11 @@ export async function checkDuplicates<Row extends ParsedRow, Stored extends Reco
 ): Promise<CheckedRow<Row>[]> {
   const candidates = new Set<Stored>();
   for (const month of period ? listPeriodMonths(period) : []) {
-    await visitInSlices(table.listBy('month', month), yielder, (stored) => candidates.add(stored));
+    await forEachYielding(table.listBy('month', month), yielder, (stored) => candidates.add(stored));
   }
   const checkedRows: CheckedRow<Row>[] = [];
   const duplicateCounts = new Map<string | null, number>();
-  await visitInSlices(rows, yielder, (row, index) => {
+  await forEachYielding(rows, yielder, (row, index) => {
     const rowHash = rowHashes[index] ?? '';
     const id = deriveIdFromHash(rowHash);
     const stored = table.getStored(id);

@@ -6,7 +6,7 @@ import type { BankLine, Customer, ImportBatch, Sale } from '../../ledger/records
 import { truncateText } from '../../text';
 import type { ParsedTable } from '../parseTable';
 import type { BankRow, SaleRow } from '../rows/parsedRows';
-import { visitInSlices } from '../slices';
+import { forEachYielding } from '../../iteration';
 import type { CheckedRow } from './duplicates';
 import { isImported, listCustomersGainingPhone, planImport, type ImportPlan } from './planImport';
 
@@ -104,11 +104,11 @@ export async function buildImportChanges(
   );
 
   if (plan.kind === 'Bank') {
-    await visitInSlices(plan.checkedRows, context, (checkedRow) => {
+    await forEachYielding(plan.checkedRows, context, (checkedRow) => {
       if (isImported(checkedRow, forcedRowNumbers)) bankLines.push(buildBankLine(checkedRow, batchId));
     });
   } else {
-    await visitInSlices(plan.checkedRows, context, (checkedRow) => {
+    await forEachYielding(plan.checkedRows, context, (checkedRow) => {
       if (!isImported(checkedRow, forcedRowNumbers)) return;
       const customerId = plan.customers.getCustomerId(checkedRow.row);
       const customer = plan.customers.changedCustomers.get(customerId);

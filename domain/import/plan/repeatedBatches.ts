@@ -2,7 +2,7 @@ import { groupBy, sumBy } from '../../collections';
 import { isInPeriod, type Period } from '../../dates';
 import type { Sale } from '../../ledger/records';
 import type { ParsedRow } from '../rows/parsedRows';
-import { visitInSlices, type Yielder } from '../slices';
+import { forEachYielding, type Yielder } from '../../iteration';
 
 export type ImportedRecord = Pick<Sale, 'date' | 'amount' | 'importBatchId'>;
 
@@ -40,7 +40,7 @@ async function hasSameAmounts(
   const recordCounts = new Map<string, number>();
   const dates = new Set<string>();
   const pairedAmounts: number[] = [];
-  await visitInSlices(records, yielder, (record) => {
+  await forEachYielding(records, yielder, (record) => {
     const key = getAmountKey(record);
     dates.add(record.date);
     if (incrementCount(recordCounts, key) <= (rowCounts.get(key) ?? 0)) pairedAmounts.push(record.amount);
@@ -65,7 +65,7 @@ export async function listReplacedRecords<Stored extends ImportedRecord>(
   if (recordsByBatchId.size === 0 || newRows.length === 0) return [];
 
   const rowCounts = new Map<string, number>();
-  await visitInSlices(newRows, yielder, (row) => {
+  await forEachYielding(newRows, yielder, (row) => {
     incrementCount(rowCounts, row.date);
     incrementCount(rowCounts, getAmountKey(row));
   });

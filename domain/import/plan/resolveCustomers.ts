@@ -6,7 +6,8 @@ import type { Ledger } from '../../ledger/ledger';
 import type { Customer } from '../../ledger/records';
 import { getNationalNumber } from '../../phones';
 import type { SaleRow } from '../rows/parsedRows';
-import { hashInSlices, visitInSlices } from '../slices';
+import { forEachYielding } from '../../iteration';
+import { hashYielding } from './hashYielding';
 
 /** A name with one phone number, or with none. The first row that has both gives the spelling. */
 interface Person {
@@ -38,13 +39,13 @@ async function listPeople(
   context: ActionContext,
 ): Promise<Person[]> {
   const firstRows = new Map<string, Pick<Person, 'row' | 'saleId'>>();
-  await visitInSlices(rows, context, (row, index) => {
+  await forEachYielding(rows, context, (row, index) => {
     const key = getPersonKey(row);
     if (!firstRows.has(key)) firstRows.set(key, { row, saleId: deriveIdFromHash(rowHashes[index] ?? '') });
   });
-  const hashes = await hashInSlices([...firstRows.keys()], context);
+  const hashes = await hashYielding([...firstRows.keys()], context);
   const people: Person[] = [];
-  await visitInSlices([...firstRows.values()], context, ({ row, saleId }, index) => {
+  await forEachYielding([...firstRows.values()], context, ({ row, saleId }, index) => {
     people.push({
       row,
       saleId,
@@ -119,12 +120,12 @@ export async function resolveCustomers(
   context: ActionContext,
 ): Promise<CustomerResolution> {
   const peopleByName = new Map<string, Person[]>();
-  await visitInSlices(await listPeople(rows, rowHashes, context), context, (person) =>
+  await forEachYielding(await listPeople(rows, rowHashes, context), context, (person) =>
     appendToGroup(peopleByName, person.row.normalizedName, person),
   );
   const customerIdByKey = new Map<string, string>();
   const changedCustomers = new Map<string, Customer>();
-  await visitInSlices([...peopleByName.values()], context, (people) => {
+  await forEachYielding([...peopleByName.values()], context, (people) => {
     resolveNamesakes(ledger, people, context).forEach((customer, person) => {
       customerIdByKey.set(getPersonKey(person.row), customer.id);
       if (ledger.customers.get(customer.id) !== customer) changedCustomers.set(customer.id, customer);

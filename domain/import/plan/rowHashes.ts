@@ -3,7 +3,8 @@ import type { ActionContext } from '../../ledger/changes';
 import { normalizeName } from '../../names/normalizeName';
 import { normalizeReference } from '../cells/texts';
 import type { ParsedRow } from '../rows/parsedRows';
-import { hashInSlices, visitInSlices } from '../slices';
+import { forEachYielding } from '../../iteration';
+import { hashYielding } from './hashYielding';
 
 /** Stored ids derive from this text, so a change to it makes every imported row look new. */
 function getRowIdentity(row: ParsedRow): string {
@@ -17,11 +18,11 @@ function getRowIdentity(row: ParsedRow): string {
 export async function hashRows(rows: readonly ParsedRow[], context: ActionContext): Promise<string[]> {
   const occurrenceCounts = new Map<string, number>();
   const texts: string[] = [];
-  await visitInSlices(rows, context, (row) => {
+  await forEachYielding(rows, context, (row) => {
     const identity = getRowIdentity(row);
     const occurrenceIndex = occurrenceCounts.get(identity) ?? 0;
     occurrenceCounts.set(identity, occurrenceIndex + 1);
     texts.push(`${identity}|${occurrenceIndex}`);
   });
-  return hashInSlices(texts, context);
+  return hashYielding(texts, context);
 }

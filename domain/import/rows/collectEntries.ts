@@ -16,7 +16,7 @@ import {
   findTableCurrency,
   listTitleRows,
 } from '../layout/titles';
-import { visitInSlices, type Yielder } from '../slices';
+import { forEachYielding, type Yielder } from '../../iteration';
 import {
   getCell,
   getCellText,
@@ -198,7 +198,7 @@ export async function collectEntries(
   yielder: Yielder,
 ): Promise<Entry[]> {
   const collector = new EntryCollector(sheet, layout, options);
-  await visitInSlices(sheet.rows, yielder, (row, rowIndex) => {
+  await forEachYielding(sheet.rows, yielder, (row, rowIndex) => {
     if (rowIndex > layout.headerRowIndex) collector.addRow(row, rowIndex);
   });
   return collector.entries;

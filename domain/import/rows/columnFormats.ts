@@ -2,7 +2,7 @@ import { countDaysBetween } from '../../dates';
 import type { CalendarDate } from '../../ledger/records';
 import { UNDECIDED_STYLE, updateDecimalStyle, type AmountToken, type DecimalStyle } from '../cells/amounts';
 import type { DateOrder, DateReadings } from '../cells/dates';
-import { visitInSlices, type Yielder } from '../slices';
+import { forEachYielding, type Yielder } from '../../iteration';
 import type { Entry } from './collectEntries';
 
 export interface DateFormat {
@@ -95,7 +95,7 @@ export async function decideDecimalStyle(
 ): Promise<DecimalStyle> {
   let style = UNDECIDED_STYLE;
   for (const readColumn of columnReaders) {
-    await visitInSlices(entries, yielder, (entry) => {
+    await forEachYielding(entries, yielder, (entry) => {
       style = updateDecimalStyle(style, readColumn(entry));
     });
     if (style.separator !== 'undecided') break;

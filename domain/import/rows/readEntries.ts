@@ -4,7 +4,7 @@ import type { Agorot, CalendarDate } from '../../ledger/records';
 import { readAmount, UNDECIDED_STYLE, type DecimalStyle } from '../cells/amounts';
 import { readCurrencyCell } from '../cells/currency';
 import { getAmountColumn, type TableLayout } from '../layout/fields';
-import { visitInSlices, type Yielder } from '../slices';
+import { forEachYielding, type Yielder } from '../../iteration';
 import { getCell, getCellText, isBlankCell, isBlankRow, type Cell, type Sheet } from '../workbook';
 import type { Entry } from './collectEntries';
 import { readEntryDate, type DateFormat } from './columnFormats';
@@ -94,7 +94,7 @@ export async function readEntries<Row extends object>(
   };
 
   const result: ReadRows<Row> = { rows: [], skippedRows: [], period: null };
-  await visitInSlices(entries, yielder, (entry) => {
+  await forEachYielding(entries, yielder, (entry) => {
     const date = readEntryDate(entry, format.dateFormat);
     const outcome = readEntry(entry, date);
     if (typeof outcome === 'string') result.skippedRows.push(describeSkippedRow(entry, outcome, format));

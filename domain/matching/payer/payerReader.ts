@@ -6,7 +6,7 @@ import type { BankLine, CalendarDate, CalendarMonth } from '../../ledger/records
 import { parseCustomerName } from '../../names/compareNames';
 import { getNationalNumber } from '../../phones';
 import { getCustomerDirectory, prepareCustomerDirectory } from '../customerDirectory';
-import { forEachYielding, type Yielder } from '../iteration';
+import { forEachYielding, type Yielder } from '../../iteration';
 import { createTextSplitter, type Description, type SplitText } from './description';
 import { extractName, type PayerName } from './extractName';
 import { learnWording } from './wording';

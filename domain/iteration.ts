@@ -1,4 +1,4 @@
-import type { ActionContext } from '../ledger/changes';
+import type { ActionContext } from './ledger/changes';
 
 export type Yielder = Pick<ActionContext, 'yieldThread'>;
 
@@ -7,35 +7,35 @@ const BATCH_SIZE = 32;
 /** This many records sort in about 10 ms. */
 const NATIVE_SORT_LENGTH = 2000;
 
-/** Calls `visit` for each item, and lets the screen draw between batches. */
+/** Calls `visit` for each item, and yields the thread before each batch. */
 export async function forEachYielding<Item>(
   items: Iterable<Item>,
-  context: Yielder,
-  visit: (item: Item) => void,
+  yielder: Yielder,
+  visit: (item: Item, index: number) => void,
 ): Promise<void> {
-  let count = 0;
+  let index = 0;
   for (const item of items) {
-    visit(item);
-    count += 1;
-    if (count % BATCH_SIZE === 0) await context.yieldThread();
+    if (index % BATCH_SIZE === 0) await yielder.yieldThread();
+    visit(item, index);
+    index += 1;
   }
 }
 
-/** A sorted copy of `items`, by a merge sort that lets the screen draw during a large one. */
+/** A sorted copy of `items`, by a merge sort that yields the thread while it sorts a long list. */
 export async function sortYielding<Item extends object>(
   items: readonly Item[],
   compare: (first: Item, second: Item) => number,
-  context: Yielder,
+  yielder: Yielder,
 ): Promise<Item[]> {
-  await context.yieldThread();
+  await yielder.yieldThread();
   if (items.length <= NATIVE_SORT_LENGTH) return [...items].sort(compare);
   const middle = Math.floor(items.length / 2);
-  const left = await sortYielding(items.slice(0, middle), compare, context);
-  const right = await sortYielding(items.slice(middle), compare, context);
+  const left = await sortYielding(items.slice(0, middle), compare, yielder);
+  const right = await sortYielding(items.slice(middle), compare, yielder);
 
   const merged: Item[] = [];
   let rightIndex = 0;
-  await forEachYielding(left, context, (item) => {
+  await forEachYielding(left, yielder, (item) => {
     for (let other = right[rightIndex]; other && compare(other, item) < 0; other = right[rightIndex]) {
       merged.push(other);
       rightIndex += 1;
