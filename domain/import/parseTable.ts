@@ -12,6 +12,7 @@ import { decideDateFormat, decideDecimalStyle, type DateFormat } from './rows/co
 import { createDirectionReader } from './rows/directions';
 import type { BankRow, ParsedRow, SaleRow } from './rows/parsedRows';
 import { readEntries, type EntryFormat, type ReadRows } from './rows/readEntries';
+import { skipReversedTransfers } from './rows/reversals';
 import { createBankRowReader, createSaleRowReader, type RowWarnings } from './rows/rowReaders';
 import type { ImportSettings, ImportSource } from './settings';
 import type { Yielder } from './slices';
@@ -80,9 +81,10 @@ export async function parseTable(
   if (transactionCount > IMPORT_LIMITS.rowCount) return refuse('too_many_rows');
 
   const format = await decideFormat(entries, source, settings, yielder);
+  const headerLabels = listHeaderLabels(sheet, settings.headerRowIndex, kind);
   const details: TableDetails = {
     settings,
-    headerSignature: getHeaderSignature(listHeaderLabels(sheet, settings.headerRowIndex, kind)),
+    headerSignature: getHeaderSignature(headerLabels),
     dateFormat: format.dateFormat,
     warnings: { invalidPhoneRowNumbers: [], unknownMethodRowNumbers: [] },
   };
@@ -91,9 +93,14 @@ export async function parseTable(
     const style = format.decimalStyle;
     const readDirection = await createDirectionReader(entries, settings.columnMap, style, yielder);
     const readRow = createBankRowReader({ source, settings, style, readDirection, normalize });
-    table = { kind, ...details, ...(await readEntries(entries, format, readRow, yielder)) };
+    const rows = await readEntries(entries, format, readRow, yielder);
+    table = {
+      kind,
+      ...details,
+      ...(await skipReversedTransfers(rows, entries, settings.columnMap, yielder)),
+    };
   } else {
-    const readRow = createSaleRowReader(settings, normalize, details.warnings);
+    const readRow = createSaleRowReader(settings, headerLabels, normalize, details.warnings);
     table = { kind, ...details, ...(await readEntries(entries, format, readRow, yielder)) };
   }
   const refusal = findRefusal(table);

@@ -32,3 +32,14 @@ export function findDirection(text: string): Direction | null {
   if (isCredit === isDebit) return null;
   return isCredit ? 'credit' : 'debit';
 }
+
+/** Initials of «دائن» and «مدين». Beside an amount, «د» may instead mean dinars. */
+const DIRECTION_BY_INITIAL = new Map<string, Direction>([
+  ['د', 'credit'],
+  ['م', 'debit'],
+]);
+
+/** The direction that a cell of a direction column states. */
+export function findDirectionMark(text: string): Direction | null {
+  return DIRECTION_BY_INITIAL.get(text.trim()) ?? findDirection(text);
+}

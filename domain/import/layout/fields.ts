@@ -27,6 +27,7 @@ export const FIELDS_BY_KIND = {
     'note',
     'currency',
     'status',
+    'documentType',
   ],
 } as const satisfies Record<ImportKind, readonly string[]>;
 

@@ -1,6 +1,7 @@
 import { groupBy, memoize } from '../../collections';
 import type { ImportKind } from '../../ledger/records';
 import { containsPhrase, listPhrases, splitWords } from '../../words';
+import { findCurrency } from '../cells/currency';
 import type { ImportField } from './fields';
 
 /** What a header cell can name: a field, or a column that must not be taken for one. */
@@ -10,6 +11,8 @@ export interface HeaderMatch {
   role: HeaderRole;
   /** Of two columns with one role, the lower rank is preferred. */
   rank: number;
+  /** True if the header has further words that may change its meaning: «كود الزبون», "total cost". */
+  hasUnknownWords: boolean;
 }
 
 /** Each role's vocabularies, the most preferred first. */
@@ -31,6 +34,27 @@ const PHONE =
   'telephone|whatsapp|טלפון|נייד';
 const BALANCE = 'الرصيد|الأرصدة|balance|bal|יתרה|היתרה';
 
+/** Each of `heads` followed by each of `tails`. */
+function combinePhrases(heads: string, tails: string): string {
+  return heads
+    .split('|')
+    .flatMap((head) => tails.split('|').map((tail) => `${head} ${tail}`))
+    .join('|');
+}
+
+const FINAL_AMOUNT = [
+  combinePhrases(
+    'المبلغ|الإجمالي|المجموع|القيمة',
+    'بعد الخصم|بعد الضريبة|شامل الضريبة|مع الضريبة|شامل التوصيل|مع التوصيل',
+  ),
+  combinePhrases('amount|total', 'after discount|incl vat|including vat|with vat|incl tax|including tax'),
+].join('|');
+const STAFF_PHONE = [
+  combinePhrases('جوال|هاتف|موبايل|تلفون', 'السائق|المندوب|البائع|الموظف|المتجر'),
+  combinePhrases('driver|agent|seller|store', 'phone|mobile'),
+].join('|');
+const EARLIER_BALANCE = 'الرصيد قبل|الرصيد السابق|balance before|previous balance|opening balance';
+
 const BANK_VOCABULARY: Vocabulary = {
   date: DATE,
   payerName: [
@@ -51,7 +75,9 @@ const BANK_VOCABULARY: Vocabulary = {
       'withdrawal|withdrawals|paid out|money out|amount out|outflow|outgoing|חובה|בחובה',
   ],
   amount: ['المبلغ|المبالغ|amount|amt|סכום', 'القيمة|value|sum'],
-  direction: ['نوع الحركة|نوع العملية|نوع القيد|النوع|الاتجاه|type|direction|d c|c d|dc|drcr|indicator|סוג'],
+  direction: [
+    'نوع الحركة|نوع العملية|نوع القيد|النوع|الاتجاه|type|direction|د م|م د|d c|c d|dc|drcr|indicator|סוג',
+  ],
   balance: [BALANCE],
   reference: [
     'المرجع|المرجعي|مرجعي|reference|ref|אסמכתא|אסמכתה',
@@ -62,7 +88,7 @@ const BANK_VOCABULARY: Vocabulary = {
   currency: CURRENCY,
   status: ['الحالة|حالة الحركة|حالة العملية|status|סטטוס'],
   other: [
-    `${PHONE}|العمولة|الرسوم|الفرع|اسم الفرع|رقم الحساب|اسم الحساب|سعر الصرف|المستفيد|اسم المستفيد|` +
+    `${PHONE}|${EARLIER_BALANCE}|العمولة|الرسوم|الفرع|اسم الفرع|رقم الحساب|اسم الحساب|سعر الصرف|المستفيد|اسم المستفيد|` +
       'اسم المستلم|بنك المرسل|البنك المحول|البنك المراسل|المبلغ الأصلي|العملة الأصلية|fee|fees|commission|' +
       'branch|branch name|account|account name|iban|rate|beneficiary|beneficiary name|sender bank|' +
       'من تاريخ|إلى تاريخ|تاريخ الكشف|مجموع الدائن|from date|to date|statement date|total credit|total credits|' +
@@ -73,13 +99,13 @@ const BANK_VOCABULARY: Vocabulary = {
 const SALES_VOCABULARY: Vocabulary = {
   date: DATE,
   customerName: [
-    'الزبون|الزبونة|الزبائن|العميل|المشتري|customer|client|buyer|לקוח|הלקוח',
+    'الزبون|الزبونة|الزبائن|العميل|المشتري|customer|client|buyer|billing name|לקוח|הלקוח',
     'الاسم|المستلم|name|recipient|שם',
   ],
   amount: [
     'الصافي|المبلغ الإجمالي|إجمالي المبلغ|المبلغ الكلي|السعر الإجمالي|المبلغ النهائي|grand total|' +
-      'total amount|total price|net amount',
-    'الإجمالي|المجموع|total|סה כ',
+      `total amount|total price|net amount|${FINAL_AMOUNT}`,
+    'الإجمالي|المجموع|المطلوب|total|סה כ',
     'المبلغ|القيمة|amount|amt|value|sum|סכום',
     'السعر|الثمن|الحساب|التحصيل|price|מחיר',
   ],
@@ -101,12 +127,15 @@ const SALES_VOCABULARY: Vocabulary = {
     'البيان|الوصف|التفاصيل|description|details',
   ],
   currency: CURRENCY,
-  status: ['الحالة|حالة الطلب|حالة الدفع|حالة الفاتورة|status|payment status|order status|סטטוס'],
+  status: ['الحالة|حالة الطلب|حالة الفاتورة|status|order status|סטטוס', 'حالة الدفع|payment status'],
+  documentType: [
+    'النوع|نوع الحركة|نوع العملية|نوع المستند|نوع السند|نوع القيد|نوع الفاتورة|type|transaction type|document type',
+  ],
   other: [
     `${BALANCE}|الصنف|المنتج|اسم الصنف|اسم المنتج|اسم المندوب|اسم السائق|اسم البائع|سعر الوحدة|` +
       'سعر القطعة|الخصم|الضريبة|التوصيل|المدفوع|المتبقي|الباقي|العنوان|المدينة|رقم الحساب|item|' +
       'product|item name|product name|unit price|discount|tax|vat|shipping|paid|remaining|address|city|' +
-      'email|customer id|subtotal',
+      `email|customer id|subtotal|الربح|الوزن|التراكمي|items|profit|weight|cumulative|${STAFF_PHONE}`,
   ],
 };
 
@@ -129,8 +158,16 @@ const ROLE_PRECEDENCE: readonly HeaderRole[] = [
   'currency',
 ];
 const MAXIMUM_HEADER_LENGTH = 60;
+/** Words that leave a term's meaning as it is. */
+const NEUTRAL_WORDS = new Set(
+  listPhrases(
+    'رقم|الكامل|الرباعي|الثلاثي|الأول|البيع|المبيعات|الطلب|الطلبية|no|number|full|first|sale|sales',
+  ),
+);
+/** "Amount in ILS" names a currency, and "Amount in" a direction. */
+const AMOUNT_IN_CURRENCY = /\bamount in (?=[a-z₪])/i;
 
-interface Term extends HeaderMatch {
+interface Term extends Pick<HeaderMatch, 'role' | 'rank'> {
   phrase: string;
   precedence: number;
 }
@@ -157,7 +194,7 @@ const getTermIndex = memoize((kind: ImportKind) =>
 /** The role that a header cell names. A term that is part of a longer matching term does not count. */
 export function matchHeader(label: string, kind: ImportKind): HeaderMatch | null {
   if (label === '' || label.length > MAXIMUM_HEADER_LENGTH) return null;
-  const words = splitWords(label.replace(/([a-z])([A-Z])/g, '$1 $2'));
+  const words = splitWords(label.replace(/([a-z])([A-Z])/g, '$1 $2').replace(AMOUNT_IN_CURRENCY, 'amount '));
   const phrase = words.join(' ');
   const candidates = words
     .flatMap((word) => getTermIndex(kind).get(word) ?? [])
@@ -168,9 +205,16 @@ export function matchHeader(label: string, kind: ImportKind): HeaderMatch | null
   );
   const roles = matches.map(({ role }) => role);
   // «مدين/دائن» heads either signed amounts or direction marks. The cells tell which.
-  if (roles.includes('credit') && roles.includes('debit')) return { role: 'amount', rank: 2 };
+  if (roles.includes('credit') && roles.includes('debit'))
+    return { role: 'amount', rank: 2, hasUnknownWords: false };
   const [best] = matches.sort(
     (first, second) => first.precedence - second.precedence || first.rank - second.rank,
   );
-  return best ? { role: best.role, rank: best.rank } : null;
+  if (!best) return null;
+  const isKnown = (word: string): boolean =>
+    /^(\d+|.)$/.test(word) ||
+    NEUTRAL_WORDS.has(word) ||
+    matches.some((term) => containsPhrase(term.phrase, word)) ||
+    findCurrency(word) !== null;
+  return { role: best.role, rank: best.rank, hasUnknownWords: !words.every(isKnown) };
 }

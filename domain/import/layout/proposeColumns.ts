@@ -1,9 +1,9 @@
 import type { ImportKind } from '../../ledger/records';
 import { parsePhone } from '../../phones';
-import { createAmountTokenizer, type AmountToken } from '../cells/amounts';
+import { createAmountTokenizer, readAmount, UNDECIDED_STYLE, type AmountToken } from '../cells/amounts';
 import { findCurrency } from '../cells/currency';
 import { isDateCell } from '../cells/dates';
-import { findDirection } from '../cells/direction';
+import { findDirectionMark } from '../cells/direction';
 import { hasDigit } from '../cells/texts';
 import { findPaymentMethod } from '../rows/rowWords';
 import { getCellText, isBlankCell, type Cell, type Row, type Sheet } from '../workbook';
@@ -14,6 +14,12 @@ import { matchHeader, PRICE_RANK, type HeaderMatch } from './headerWords';
 const SAMPLE_ROW_COUNT = 40;
 const AMOUNT_FIELDS: readonly ImportField[] = ['credit', 'debit', 'amount', 'balance'];
 const TEXT_FIELDS: readonly ImportField[] = ['payerName', 'customerName'];
+/** «الاسم» outranks «كود الزبون». Among dates and phones, unknown words only decide a tie. */
+const UNKNOWN_WORD_PENALTIES: Partial<Record<ImportField, number>> = {
+  customerName: 2,
+  date: 0.5,
+  phone: 0.5,
+};
 
 const LETTERS = /[a-z\u05d0-\u05ea\u0621-\u064a\ufb50-\ufefc]{2}/i;
 
@@ -47,7 +53,11 @@ function isText(cell: Cell): boolean {
 }
 
 function isDirection(cell: Cell): boolean {
-  return typeof cell === 'string' && !hasDigit(cell) && findDirection(cell) !== null;
+  return typeof cell === 'string' && !hasDigit(cell) && findDirectionMark(cell) !== null;
+}
+
+function isMethod(cell: Cell): boolean {
+  return findPaymentMethod(getCellText(cell)) !== null;
 }
 
 /** False if the cells contradict the header. The share is low because footers and typing errors count. */
@@ -56,6 +66,7 @@ function canHoldField({ cells }: Column, field: ImportField, readers: CellReader
   if (field === 'date') return getShare(cells, readers.isDate) >= 0.25;
   if (field === 'direction') return getShare(cells, isDirection) > 0;
   if (TEXT_FIELDS.includes(field)) return getShare(cells, isText) >= 0.25;
+  if (field === 'documentType') return getShare(cells, isMethod) < 0.75;
   if (field === 'method') return getShare(cells, isText) > 0;
   if (!AMOUNT_FIELDS.includes(field)) return true;
   return getShare(cells, (cell) => readers.tokenizeAmount(cell) !== 'invalid' && !isDirection(cell)) >= 0.25;
@@ -65,7 +76,28 @@ function canHoldField({ cells }: Column, field: ImportField, readers: CellReader
 function rankColumn({ cells, label, header }: Column, field: ImportField): number {
   const isForeign = AMOUNT_FIELDS.includes(field) && findCurrency(label) === 'foreign';
   const isEmpty = field === 'payerText' ? !cells.some(isText) : cells.length === 0 && field !== 'credit';
-  return (isForeign ? 100 : 0) + (isEmpty ? 10 : 0) + (header?.rank ?? 0);
+  const unknownWordPenalty = header?.hasUnknownWords ? (UNKNOWN_WORD_PENALTIES[field] ?? 0) : 0;
+  return (isForeign ? 100 : 0) + (isEmpty ? 10 : 0) + (header?.rank ?? 0) + unknownWordPenalty;
+}
+
+/** True if each cell of `column`, but for a footer, exceeds the one above it by the cell of `amounts` beside it. */
+function isRunningTotal(column: Column, amounts: Column, { tokenizeAmount }: CellReaders): boolean {
+  const [totals = [], values = []] = [column, amounts].map(({ cells }) =>
+    cells.map((cell) => Number(readAmount(tokenizeAmount(cell), UNDECIDED_STYLE))),
+  );
+  const stepCount = totals.filter(
+    (total, index) => total - (totals[index - 1] ?? NaN) === values[index],
+  ).length;
+  return stepCount >= Math.max(2, totals.length - 2);
+}
+
+/** The best of a field's `candidates`. Undefined if only the merchant can tell which of two holds the money. */
+function chooseColumn(candidates: Column[], field: ImportField, readers: CellReaders): Column | undefined {
+  const [best, runnerUp] = candidates;
+  if (!best || !runnerUp || (field !== 'amount' && field !== 'credit')) return best;
+  if (isRunningTotal(best, runnerUp, readers)) return runnerUp;
+  const isDoubtful = field === 'amount' && best.header?.hasUnknownWords && runnerUp.cells.length > 0;
+  return isDoubtful || rankColumn(best, field) === rankColumn(runnerUp, field) ? undefined : best;
 }
 
 function removeMisleadingColumns(columnMap: ColumnMap, columns: Column[]): void {
@@ -115,7 +147,11 @@ function completeFromCells(
   if (kind === 'Bank' && columnMap.amount !== undefined) assign('direction', columns, isDirection);
   if (kind === 'Sales') {
     assign('phone', unnamedColumns, (cell) => parsePhone(getCellText(cell)).ok);
-    assign('method', unnamedColumns, (cell) => findPaymentMethod(getCellText(cell)) !== null);
+    assign(
+      'method',
+      columns.filter(({ header }) => !header || header.role === 'documentType'),
+      isMethod,
+    );
   }
   if (getNameColumn(columnMap) !== undefined) return;
   if (kind === 'Sales') assign('customerName', unnamedColumns, isText);
@@ -149,12 +185,16 @@ export function proposeColumns(
 
   const columnMap: ColumnMap = {};
   for (const field of FIELDS_BY_KIND[kind]) {
-    const [best, runnerUp] = columns
+    const candidates = columns
       .filter((column) => column.header?.role === field && canHoldField(column, field, readers))
       .sort((first, second) => rankColumn(first, field) - rankColumn(second, field));
-    const isTie = best && runnerUp && rankColumn(best, field) === rankColumn(runnerUp, field);
-    const needsChoice = isTie && (field === 'amount' || field === 'credit');
-    if (best && !needsChoice) columnMap[field] = best.index;
+    const best = chooseColumn(candidates, field, readers);
+    if (!best) continue;
+    columnMap[field] = best.index;
+    // Either of two description columns may hold the payer. A column of payer names replaces this.
+    const [, runnerUp] = candidates;
+    if (field === 'payerText' && runnerUp && rankColumn(runnerUp, field) === 0)
+      columnMap.payerName = runnerUp.index;
   }
   removeMisleadingColumns(columnMap, columns);
   completeFromCells(columnMap, columns, kind, readers);

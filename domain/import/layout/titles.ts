@@ -18,6 +18,8 @@ const ACCOUNT_WORDS = new Set(
 );
 /** No name contains a currency's code or sign, or «بال» before a currency. */
 const EXPLICIT_CURRENCY = /\b[A-Z]{3}\b|[₪$€£]|بال\S+/g;
+/** The word that follows «حساب», as in «كشف حساب دولار للسيد أحمد». */
+const ACCOUNT_CURRENCY = /حساب (?:جاري |توفير )?\S+/g;
 
 /** The rows above the header that are not blank. */
 export function listTitleRows(sheet: Sheet, headerRowIndex: number): Row[] {
@@ -58,7 +60,8 @@ export function findMentionedCurrency(row: Row): Currency | null {
     .filter((part) =>
       splitWords(part).every((word) => ACCOUNT_WORDS.has(word) || /^\d|^.$/.test(word) || findCurrency(word)),
     );
-  return [...accountParts, ...(text.match(EXPLICIT_CURRENCY) ?? [])].map(findCurrency).find(Boolean) ?? null;
+  const statedParts = [EXPLICIT_CURRENCY, ACCOUNT_CURRENCY].flatMap((pattern) => text.match(pattern) ?? []);
+  return [...accountParts, ...statedParts].map(findCurrency).find(Boolean) ?? null;
 }
 
 /** The currency in the header of the amount column or, failing that, of the balance column. */

@@ -1,16 +1,17 @@
 import { memoize } from '../../collections';
 import type { Agorot } from '../../ledger/records';
 import { createAmountTokenizer, readAmount, type DecimalStyle } from '../cells/amounts';
-import { findDirection, type Direction } from '../cells/direction';
+import { findDirectionMark, type Direction } from '../cells/direction';
 import type { ColumnMap } from '../layout/fields';
 import { visitInSlices, type Yielder } from '../slices';
 import { getCell, getCellText } from '../workbook';
 import type { Entry } from './collectEntries';
+import { isOutgoingText } from './rowWords';
 
 /** The direction of an entry whose amount is positive. Null if the file does not show it. */
 export type DirectionReader = (entry: Entry) => Direction | null;
 
-function isNegative({ amount }: Entry): boolean {
+export function isNegative({ amount }: Entry): boolean {
   return typeof amount === 'number' ? amount < 0 : typeof amount === 'object' && amount.isNegative;
 }
 
@@ -69,7 +70,7 @@ export async function createDirectionReader(
 ): Promise<DirectionReader> {
   if (columnMap.credit !== undefined) return () => 'credit';
   const transactions = entries.filter(({ defect }) => defect === null);
-  const findCachedDirection = memoize(findDirection);
+  const findCachedDirection = memoize(findDirectionMark);
   const readMark: DirectionReader = ({ row }) =>
     findCachedDirection(getCellText(getCell(row, columnMap.direction)));
   let unsignedDebitCount = 0;
@@ -89,5 +90,5 @@ export async function createDirectionReader(
       return (entry) => directions.get(entry) ?? null;
   }
   // Where only the credits are marked, an amount without a mark may be a debit.
-  return hasCreditMarks ? readMarkOrSign : () => 'credit';
+  return hasCreditMarks ? readMarkOrSign : ({ name }) => (isOutgoingText(name) ? null : 'credit');
 }

@@ -47,6 +47,7 @@ type ProblemSkipReason =
   | 'debit_and_credit'
   | 'missing_name'
   | 'name_too_long'
+  | 'not_a_sale'
   | 'extra_cells'
   | 'other_table';
 

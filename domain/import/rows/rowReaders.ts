@@ -11,7 +11,13 @@ import { getCell, getCellText, type Cell } from '../workbook';
 import type { Entry } from './collectEntries';
 import type { DirectionReader } from './directions';
 import type { BankRow, SaleRow, SkipReason } from './parsedRows';
-import { findPaymentMethod, isCancelledText, isPendingText } from './rowWords';
+import {
+  findPaymentMethod,
+  isCancelledText,
+  isCreditDocumentText,
+  isInvoiceTotalLabel,
+  isPendingText,
+} from './rowWords';
 
 /** Applies one kind's own rules to an entry whose date and amount have been read. */
 export type RowReader<Row> = (entry: Entry, date: CalendarDate, amount: Agorot) => Row | SkipReason;
@@ -77,8 +83,26 @@ function readPhone(cell: Cell): string | null {
   return /[1-9١-٩۱-۹]/.test(text) ? 'invalid' : null;
 }
 
+/** Dashes and ditto marks. */
+const PLACEHOLDER_NAME = /^[-–_.?,،"'“”′〃=*/\\ ]*$/;
+/** A customer's subtotal: «مجموع أحمد». */
+const SUBTOTAL_NAME = /^(?:ال)?(?:مجموع|اجمالي) /;
+
+/** Returns a test for the rows that repeat their invoice's total, as an export with a row per item does. */
+function createRepeatedTotalTest(amountLabel: string): (values: (string | number | null)[]) => boolean {
+  if (!isInvoiceTotalLabel(amountLabel)) return () => false;
+  const seenKeys = new Set<string>();
+  return (values) => {
+    const key = values.join('|');
+    const isRepeated = !values.includes(null) && seenKeys.has(key);
+    seenKeys.add(key);
+    return isRepeated;
+  };
+}
+
 export function createSaleRowReader(
   { columnMap }: ImportSettings,
+  headerLabels: readonly string[],
   normalize: (text: string) => string,
   warnings: RowWarnings,
 ): RowReader<SaleRow> {
@@ -88,16 +112,22 @@ export function createSaleRowReader(
     getCellText(cell) === '' ? 'Bank' : findPaymentMethod(String(cell)),
   );
   const isCancelled = memoize((cell: Cell) => isCancelledText(getCellText(cell)));
+  const isCreditDocument = memoize((cell: Cell) => isCreditDocumentText(getCellText(cell)));
+  const isRepeatedTotal = createRepeatedTotalTest(headerLabels[columnMap.amount ?? -1] ?? '');
 
   return ({ row, rowNumber, name: cellText }, date, amount) => {
     const name = readName(cellText);
     const methodCell = getCell(row, columnMap.method);
     if (isCancelled(getCell(row, columnMap.status)) || isCancelled(methodCell)) return 'not_completed';
+    if (isCreditDocument(getCell(row, columnMap.documentType))) return 'not_a_sale';
     if (amount < 0) return 'negative_amount';
     if (amount > LIMITS.saleAmount) return 'amount_too_large';
     if (name.length > LIMITS.nameLength) return 'name_too_long';
     const normalizedName = normalize(name);
-    if (/^[-–_.? ]*$/.test(normalizedName)) return 'missing_name';
+    if (PLACEHOLDER_NAME.test(normalizedName)) return 'missing_name';
+    if (SUBTOTAL_NAME.test(normalizedName)) return 'summary_row';
+    const reference = readReference(getCell(row, columnMap.reference));
+    if (isRepeatedTotal([reference, date, amount, normalizedName])) return 'duplicate';
 
     const phone = readCachedPhone(getCell(row, columnMap.phone));
     const method = readMethod(methodCell);
@@ -109,7 +139,7 @@ export function createSaleRowReader(
       amount,
       name,
       normalizedName,
-      reference: readReference(getCell(row, columnMap.reference)),
+      reference,
       phone: phone === 'invalid' ? null : phone,
       method: method ?? 'Bank',
       note: readOptionalText(getCell(row, columnMap.note), LIMITS.noteLength),

@@ -25,7 +25,7 @@ const SUMMARY_QUALIFIERS = new Set(
 const SUMMARY_HINT = /مجموع|ملخص|صافي|turnover|مجاميع|جمالي|رصيد|total|bal|sum|forward|יתר|סה/;
 /** These start only a summary, whatever follows them. */
 const SUMMARY_START =
-  /^((brought|carried) forward|(opening|closing) balance|صافي (حركات|حركه|مبيعات)|رصيد (افتتاحي|ختامي|مدور|منقول|مرحل))( |$)/;
+  /^((brought|carried) forward|(opening|closing) balance|صافي (حركات|حركه|مبيعات)|رصيد (افتتاحي|ختامي|مدور|منقول|مرحل|(اول|اخر) مده))( |$)/;
 /** «و», «لل» and «بال» are written as part of the next word. */
 const ATTACHED_PARTICLE = /^(?:وال|لل|بال|و)/;
 const FOOTER_TEXT =
@@ -58,11 +58,13 @@ function hasAnyPhrase(text: string, phrases: readonly string[]): boolean {
 }
 
 const CANCELLED_WORDS = listPhrases(
-  'ملغي|ملغية|ملغاة|ملغى|ملغ|إلغاء|لاغي|لاغية|مرتجع|مرتجعة|راجع|مرفوض|مرفوضة|فشل|فشلت|فاشلة|معكوسة|غير ناجحة|' +
+  'ملغي|ملغية|ملغاة|ملغى|ملغ|إلغاء|الإلغاء|لاغي|لاغية|مرتجع|مرتجعة|راجع|مرفوض|مرفوضة|فشل|فشلت|فاشلة|معكوسة|غير ناجحة|' +
+    'غير ناجح|فاشل|معكوس|مرجع|إرجاع|مسترجع|مسترجعة|منتهية الصلاحية|unsuccessful|not successful|fail|failure|error|expired|' +
     'cancelled|canceled|void|voided|refunded|returned|rejected|declined|failed|reversed|בוטל|מבוטל',
 );
 const PENDING_WORDS = listPhrases(
-  'معلق|معلقة|قيد الانتظار|قيد التنفيذ|قيد المعالجة|غير مكتملة|pending|processing',
+  'معلق|معلقة|قيد الانتظار|قيد التنفيذ|قيد المعالجة|غير مكتملة|غير مكتمل|لم تتم|لم يتم|لم تكتمل|بانتظار|' +
+    'pending|processing|in progress|on hold|not completed|incomplete',
 );
 
 export function isCancelledText(text: string): boolean {
@@ -71,6 +73,34 @@ export function isCancelledText(text: string): boolean {
 
 export function isPendingText(text: string): boolean {
   return hasAnyPhrase(text, PENDING_WORDS);
+}
+
+/** These are tested on every row of a long statement, so they read the text as the file has it. */
+const REVERSAL_TEXT =
+  /(?:^|[^\u0621-\u064a])(?:عكس|[اإ]لغاء|[اإ]رجاع|مرتجع[ةه]?|معكوس[ةه]?)(?![\u0621-\u064a])|\b(?:revers(?:al|ed)|returned)\b/i;
+const OUTGOING_TEXT = /^(?:\S+ )?(?:صادر[ةه]?|سحب|عمول[ةه]|outgoing|outward|withdrawal|commission)(?: |$)/i;
+
+export function isReversalText(description: string): boolean {
+  return REVERSAL_TEXT.test(description);
+}
+
+/** True if one of the description's first two words says that money left the account. */
+export function isOutgoingText(description: string): boolean {
+  return OUTGOING_TEXT.test(description);
+}
+
+const CREDIT_DOCUMENT_WORDS = listPhrases(
+  'دفعة|قبض|مقبوضات|تحصيل|تسديد|سداد|مرتجع|مردود|مردودات|إشعار دائن|payment|receipt voucher|credit note|return|refund',
+);
+
+/** True for the type of a row that lowers a customer's debt. */
+export function isCreditDocumentText(text: string): boolean {
+  return hasAnyPhrase(text, CREDIT_DOCUMENT_WORDS);
+}
+
+/** True for the header of an amount that belongs to a whole invoice, not to one of its items. */
+export function isInvoiceTotalLabel(label: string): boolean {
+  return hasAnyPhrase(label, listPhrases('الفاتورة|الطلب|الطلبية|invoice|order|grand total'));
 }
 
 /** Wallets come first, since «تحويل جوال باي» also has a bank's word. */
