@@ -4,6 +4,13 @@ export function sumBy<Item>(items: Iterable<Item>, getValue: (item: Item) => num
   return sum;
 }
 
+/** Adds `amount` to the total of `key`, and returns the new total. */
+export function addToTotal<Key>(totals: Map<Key, number>, key: Key, amount: number): number {
+  const total = (totals.get(key) ?? 0) + amount;
+  totals.set(key, total);
+  return total;
+}
+
 export function appendToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
   const group = groups.get(key);
   if (group) group.push(item);

@@ -4,6 +4,7 @@ import {
   addDays,
   addMonths,
   countDaysBetween,
+  extendToWholeMonths,
   fromDayNumber,
   getMonth,
   getMonthPeriod,
@@ -98,4 +99,9 @@ test.each([
   ['2026-03-21', false],
 ])('isInPeriod: %s in 10 to 20 March is %s', (date, expected) => {
   expect(isInPeriod(date, { startDate: '2026-03-10', endDate: '2026-03-20' })).toBe(expected);
+});
+
+test('a period extends to the whole months that it overlaps', () => {
+  const period = extendToWholeMonths({ startDate: '2026-02-20', endDate: '2026-03-05' });
+  expect(period).toEqual({ startDate: '2026-02-01', endDate: '2026-03-31' });
 });

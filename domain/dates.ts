@@ -7,6 +7,8 @@ export interface Period {
 }
 
 export const MILLISECONDS_PER_DAY = 86_400_000;
+/** The serial number of 1970-01-01 in each of Excel's date systems. */
+export const UNIX_EPOCH_SERIAL = { 1900: 25_569, 1904: 24_107 } as const;
 
 /** Joins date parts without validating them. `month` starts at 1. */
 export function formatCalendarDate(year: number, month: number, day: number): CalendarDate {
@@ -55,6 +57,14 @@ export function addMonths(month: CalendarMonth, monthCount: number): CalendarMon
 
 export function getMonthPeriod(month: CalendarMonth): Period {
   return { startDate: `${month}-01`, endDate: addDays(`${addMonths(month, 1)}-01`, -1) };
+}
+
+/** The whole months that `period` overlaps. */
+export function extendToWholeMonths({ startDate, endDate }: Period): Period {
+  return {
+    startDate: getMonthPeriod(getMonth(startDate)).startDate,
+    endDate: getMonthPeriod(getMonth(endDate)).endDate,
+  };
 }
 
 export function listPeriodMonths({ startDate, endDate }: Period): CalendarMonth[] {

@@ -1,12 +1,20 @@
+import type { Result } from './result';
+
 const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const THOUSANDS_POSITIONS = /\B(?=(\d{3})+$)/g;
 const INVISIBLE_MARKS = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
-const SUSPECT_CHARACTER = /[\u0000\ud800-\udfff]/;
+const TYPOGRAPHIC_DASHES = /[\u2010-\u2015\u2212]/g;
+const NUL_OR_SURROGATE = /[\u0000\ud800-\udfff]/;
 const UNSTORABLE_CHARACTERS = /([\ud800-\udbff][\udc00-\udfff])|[\u0000\ud800-\udfff]/g;
 
 /** Converts Arabic-Indic and Persian digits to ASCII. Both ranges start at a multiple of 16. */
 export function normalizeDigits(text: string): string {
   return text.replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
+/** Converts typographic hyphens, dashes and the minus sign to the ASCII hyphen. */
+export function normalizeDashes(text: string): string {
+  return text.replace(TYPOGRAPHIC_DASHES, '-');
 }
 
 /** Removes bidirectional and zero-width marks, which pasted and exported text often carries. */
@@ -16,7 +24,19 @@ export function removeInvisibleMarks(text: string): string {
 
 /** The server refuses a record that holds a NUL or half of a surrogate pair. */
 export function removeUnstorableCharacters(text: string): string {
-  return SUSPECT_CHARACTER.test(text) ? text.replace(UNSTORABLE_CHARACTERS, '$1') : text;
+  return NUL_OR_SURROGATE.test(text) ? text.replace(UNSTORABLE_CHARACTERS, '$1') : text;
+}
+
+/** Cleans and trims typed text. Null if nothing is left. */
+export function parseOptionalText(text: string, maximumLength: number): Result<string | null, 'too_long'> {
+  const value = removeUnstorableCharacters(text).trim();
+  return value.length > maximumLength ? { ok: false, error: 'too_long' } : { ok: true, value: value || null };
+}
+
+export function parseRequiredText(text: string, maximumLength: number): Result<string, 'empty' | 'too_long'> {
+  const result = parseOptionalText(text, maximumLength);
+  if (!result.ok) return result;
+  return result.value === null ? { ok: false, error: 'empty' } : { ok: true, value: result.value };
 }
 
 /** Keeps an amount or a phone number in left-to-right order inside Arabic text. Display only. */

@@ -11,8 +11,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { t } from '@/core/i18n/translate';
 import type { Ledger } from '@/domain/ledger/ledger';
 import type { PayerAlias } from '@/domain/ledger/records';
-import { formatPayerAlias } from '@/domain/matching/linePayer';
-import { listCustomerAliases, removePayerAlias } from '@/domain/review/payerAliases';
+import { formatPayerAlias, listCustomerAliases } from '@/domain/matching/linePayer';
+import { removePayerAlias } from '@/domain/review/payerAliases';
 import { useCommit } from '@/hooks/useCommit';
 import { useLedgerSelector } from '@/hooks/useLedgerSelector';
 

@@ -14,8 +14,9 @@ import { Column, Row } from '@/components/ui/Stack';
 import { formatPeriod } from '@/core/i18n/format';
 import { t } from '@/core/i18n/translate';
 import { SPACING } from '@/core/theme/tokens';
+import { extendToWholeMonths } from '@/domain/dates';
 import type { ImportSummary } from '@/domain/import/plan/planImport';
-import { getOtherKind, getReconcilePeriod, hasRecordsInPeriod } from '@/domain/import/review';
+import { getOtherKind, hasRecordsInPeriod } from '@/domain/import/review';
 import type { Ledger } from '@/domain/ledger/ledger';
 import { formatCount, isolateUserText } from '@/domain/text';
 import { getSheetName } from '@/hooks/imports/importReview';
@@ -76,7 +77,8 @@ export function ResultStep({
 }: ResultStepProps): ReactNode {
   const navigation = useNavigation();
   const otherKind = getOtherKind(flow.kind);
-  const period = useMemo(() => filePeriod && getReconcilePeriod(filePeriod), [filePeriod]);
+  // A statement's first transfers pay for sales from days before.
+  const period = useMemo(() => filePeriod && extendToWholeMonths(filePeriod), [filePeriod]);
   const canReconcile = useLedgerSelector(
     useCallback(
       (ledger: Ledger) => period !== null && hasRecordsInPeriod(ledger, otherKind, period),

@@ -7,7 +7,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Sheet } from '@/components/ui/Sheet';
 import { t } from '@/core/i18n/translate';
 import { summarizePlan } from '@/domain/import/plan/planImport';
-import { getOtherKind, looksLikeOtherKind } from '@/domain/import/review';
+import { getOtherKind, isLikelyOtherKind } from '@/domain/import/review';
 import { isolateUserText } from '@/domain/text';
 import type { ImportReview } from '@/hooks/imports/importReview';
 import type { ImportFlow } from '@/hooks/imports/useImportFlow';
@@ -35,7 +35,7 @@ export function ReviewStep({ flow, review }: { flow: ImportFlow; review: ImportR
     () => (plan.ok ? summarizePlan(plan.value, forcedRowNumbers) : null),
     [plan, forcedRowNumbers],
   );
-  const isOtherKind = useMemo(() => looksLikeOtherKind(source, settings), [source, settings]);
+  const isOtherKind = useMemo(() => isLikelyOtherKind(source, settings), [source, settings]);
   const otherKind = getOtherKind(source.kind);
 
   function goBack(): void {

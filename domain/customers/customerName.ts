@@ -1,13 +1,11 @@
 import { LIMITS } from '../ledger/limits';
 import type { Result } from '../result';
-import { removeInvisibleMarks, removeUnstorableCharacters } from '../text';
+import { parseRequiredText, removeInvisibleMarks, removeUnstorableCharacters } from '../text';
 
 export type NameError = 'empty' | 'too_long';
 
 /** Validates a typed name. Invisible marks are removed and white space is collapsed. */
 export function parseName(text: string): Result<string, NameError> {
-  const name = removeInvisibleMarks(removeUnstorableCharacters(text)).replace(/\s+/g, ' ').trim();
-  if (name === '') return { ok: false, error: 'empty' };
-  if (name.length > LIMITS.nameLength) return { ok: false, error: 'too_long' };
-  return { ok: true, value: name };
+  const name = removeInvisibleMarks(removeUnstorableCharacters(text)).replace(/\s+/g, ' ');
+  return parseRequiredText(name, LIMITS.nameLength);
 }

@@ -1,5 +1,5 @@
 import { groupBy } from '../collections';
-import { getMonth, getMonthPeriod, type Period } from '../dates';
+import type { Period } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { listInPeriod } from '../ledger/periods';
 import type { ImportKind } from '../ledger/records';
@@ -69,7 +69,7 @@ export function getOtherKind(kind: ImportKind): ImportKind {
 }
 
 /** A sales sheet imported as a statement would mark every sale in it as paid, so the review asks. */
-export function looksLikeOtherKind(
+export function isLikelyOtherKind(
   source: ImportSource,
   { sheetIndex, headerRowIndex, columnMap }: ImportSettings,
 ): boolean {
@@ -89,14 +89,6 @@ export function looksLikeOtherKind(
   // A statement's own terms, such as «المرسل» and «البيان», have the first rank. «الاسم» does not.
   const namesPayer = matchHeader(labels[salesMap.customerName ?? -1] ?? '', 'Bank')?.rank === 0;
   return !hasBankColumns && bankMap.balance === undefined && !namesPayer;
-}
-
-/** The whole months that a file touches: a statement's first transfers pay for sales from days before. */
-export function getReconcilePeriod({ startDate, endDate }: Period): Period {
-  return {
-    startDate: getMonthPeriod(getMonth(startDate)).startDate,
-    endDate: getMonthPeriod(getMonth(endDate)).endDate,
-  };
 }
 
 export function hasRecordsInPeriod(ledger: Ledger, kind: ImportKind, period: Period): boolean {

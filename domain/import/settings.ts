@@ -1,6 +1,6 @@
 import { UNKNOWN_BANK, type BankIdentity } from '../banks/banks';
 import { listBankSpellings, recognizeTitleBank, type BankSpellings } from '../banks/recognizeBank';
-import type { ActionContext } from '../ledger/changes';
+import type { Yielder } from '../iteration';
 import type { Ledger } from '../ledger/ledger';
 import type { ImportKind } from '../ledger/records';
 import type { DecimalSeparator } from './cells/amounts';
@@ -77,10 +77,7 @@ export function proposeSettings(source: ImportSource, layout: TableLayout): Impo
 }
 
 /** Finds the sheet, the header row, the columns and the bank. `source.workbook` must have a sheet. */
-export async function proposeImport(
-  source: ImportSource,
-  { yieldThread }: Pick<ActionContext, 'yieldThread'>,
-): Promise<ImportProposal> {
+export async function proposeImport(source: ImportSource, { yieldThread }: Yielder): Promise<ImportProposal> {
   const layouts: TableLayout[] = [];
   for (const sheetIndex of source.workbook.sheets.keys()) {
     await yieldThread();

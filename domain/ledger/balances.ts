@@ -1,5 +1,5 @@
 import { compareStrings, groupBy, sumBy } from '../collections';
-import type { Allocation } from './conflicts';
+import { sumAllocation, type Allocation } from './conflicts';
 import { listCustomerIds, resolveCustomerId } from './customerIdentity';
 import { memoizeByRevision, type Ledger } from './ledger';
 import type { Agorot, BankLine, BankLineStatus, Match, Sale, SaleStatus } from './records';
@@ -31,8 +31,7 @@ export function getAllocation(ledger: Ledger, match: Match): Allocation {
 
 /** True for a confirmed match that settles some of its sale. */
 export function isEffectiveMatch(ledger: Ledger, match: Match): boolean {
-  const { allocatedAmount, writeOffAmount } = getAllocation(ledger, match);
-  return match.state === 'Confirmed' && allocatedAmount + writeOffAmount > 0;
+  return match.state === 'Confirmed' && sumAllocation(getAllocation(ledger, match)) > 0;
 }
 
 /** Oldest first, in the same order on every phone. */

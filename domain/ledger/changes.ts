@@ -15,7 +15,7 @@ export interface ActionContext {
   createId: () => string;
   /** SHA-256 of each text, in hex. */
   hashTexts: (texts: readonly string[]) => Promise<string[]>;
-  /** Lets the screen draw if the thread has been busy for a while. Await it every few hundred items. */
+  /** Yields the thread once its time slice has passed. `forEachYielding` awaits it between batches. */
   yieldThread: () => Promise<void>;
 }
 

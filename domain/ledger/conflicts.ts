@@ -1,4 +1,4 @@
-import { compareStrings, sumBy } from '../collections';
+import { addToTotal, compareStrings, sumBy } from '../collections';
 import type { Ledger } from './ledger';
 import type { Agorot, Match } from './records';
 
@@ -14,6 +14,16 @@ export interface ConflictResolution {
   /** By sale id and by bank line id: the stored amounts that do not count. */
   saleRefunds: Map<string, Agorot>;
   bankLineRefunds: Map<string, Agorot>;
+}
+
+/** What an allocation settles of its sale. */
+export function sumAllocation({ allocatedAmount, writeOffAmount }: Allocation): Agorot {
+  return allocatedAmount + writeOffAmount;
+}
+
+/** The sale's recorded payments. Those of two phones can exceed its amount. */
+export function sumSalePayments(ledger: Ledger, saleId: string): Agorot {
+  return sumBy(ledger.payments.listBy('saleId', saleId), (payment) => payment.amount);
 }
 
 /** Manual matches first, then the newest, so that a new link takes effect as the merchant made it. */
@@ -37,12 +47,7 @@ function listContestedMatches(ledger: Ledger): Match[] {
 function getSaleCapacity(ledger: Ledger, saleId: string): Agorot {
   const sale = ledger.sales.get(saleId);
   if (!sale || sale.cancelled) return 0;
-  const paidAmount = sumBy(ledger.payments.listBy('saleId', saleId), (payment) => payment.amount);
-  return Math.max(0, sale.amount - paidAmount);
-}
-
-function addRefund(refunds: Map<string, Agorot>, id: string, amount: Agorot): void {
-  refunds.set(id, (refunds.get(id) ?? 0) + amount);
+  return Math.max(0, sale.amount - sumSalePayments(ledger, saleId));
 }
 
 /** Grants the matches of over-allocated sales and bank lines their amounts, in priority order. */
@@ -72,8 +77,8 @@ export function resolveConflicts(ledger: Ledger): ConflictResolution {
     const saleRefund = lineRefund + match.writeOffAmount - writeOffAmount;
     if (saleRefund === 0) continue;
     resolution.allocations.set(match.id, { allocatedAmount, writeOffAmount });
-    addRefund(resolution.saleRefunds, saleId, saleRefund);
-    addRefund(resolution.bankLineRefunds, bankLineId, lineRefund);
+    addToTotal(resolution.saleRefunds, saleId, saleRefund);
+    addToTotal(resolution.bankLineRefunds, bankLineId, lineRefund);
   }
   return resolution;
 }

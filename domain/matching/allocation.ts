@@ -1,6 +1,6 @@
 import { sumBy } from '../collections';
 import { compareSalesByAge } from '../ledger/balances';
-import type { Allocation } from '../ledger/conflicts';
+import { sumAllocation, type Allocation } from '../ledger/conflicts';
 import type { Agorot, Sale } from '../ledger/records';
 
 export interface SaleAllocation extends Allocation {
@@ -13,19 +13,19 @@ export interface Debt {
   remainingAmount: Agorot;
 }
 
+export function sumDebts(debts: readonly Debt[]): Agorot {
+  return sumBy(debts, (debt) => debt.remainingAmount);
+}
+
 /**
- * Divides `transferAmount` among `debts`, oldest first. A shortfall within `tolerance` is written
+ * Divides `amount` among `debts`, oldest first. A shortfall within `tolerance` is written
  * off and settles every sale; a larger one is a part payment. Sales that receive nothing are left
  * out, and an excess stays unallocated.
  */
-export function allocateAmount(
-  transferAmount: Agorot,
-  debts: readonly Debt[],
-  tolerance: Agorot,
-): SaleAllocation[] {
-  if (transferAmount <= 0) return [];
-  const settlesAll = sumBy(debts, (debt) => debt.remainingAmount) - transferAmount <= tolerance;
-  let unallocatedAmount = transferAmount;
+export function allocateAmount(amount: Agorot, debts: readonly Debt[], tolerance: Agorot): SaleAllocation[] {
+  if (amount <= 0) return [];
+  const settlesAll = sumDebts(debts) - amount <= tolerance;
+  let unallocatedAmount = amount;
   return [...debts]
     .sort((first, second) => compareSalesByAge(first.sale, second.sale))
     .map(({ sale, remainingAmount }) => {
@@ -33,5 +33,5 @@ export function allocateAmount(
       unallocatedAmount -= allocatedAmount;
       return { sale, allocatedAmount, writeOffAmount: settlesAll ? remainingAmount - allocatedAmount : 0 };
     })
-    .filter(({ allocatedAmount, writeOffAmount }) => allocatedAmount + writeOffAmount > 0);
+    .filter((allocation) => sumAllocation(allocation) > 0);
 }

@@ -1,6 +1,7 @@
-import { appendToGroup, sumBy } from '../collections';
+import { appendToGroup } from '../collections';
+import { sumAllocation } from '../ledger/conflicts';
 import type { Agorot } from '../ledger/records';
-import { allocateAmount, type SaleAllocation } from './allocation';
+import { allocateAmount, sumDebts, type SaleAllocation } from './allocation';
 import type { OpenDebt } from './debtIndex';
 import { forEachYielding, type Yielder } from '../iteration';
 import type { MatchReason } from './reasons';
@@ -28,11 +29,7 @@ interface QueueEntry {
   owedAmount: Agorot;
 }
 
-function sumDebts(debts: readonly OpenDebt[]): Agorot {
-  return sumBy(debts, (debt) => debt.remainingAmount);
-}
-
-/** Hands out debts to transfers, so that no sale is assigned more than it owes. */
+/** Assigns debts to transfers, so that no sale is assigned more than it owes. */
 export class Assigner {
   readonly assignments = new Map<Transfer, Assignment>();
 
@@ -51,14 +48,14 @@ export class Assigner {
    */
   async assignGreedily(
     transfers: readonly Transfer[],
-    propose: (transfer: Transfer) => Proposal | null,
+    proposeMatch: (transfer: Transfer) => Proposal | null,
   ): Promise<void> {
     const queues = new Map<number, QueueEntry[]>();
     /** Accepts a proposal of at least `currentPriority` at once, since no better one is waiting. */
-    const submit = (transfer: Transfer, currentPriority: number): void => {
-      const proposal = propose(transfer);
+    const submitProposal = (transfer: Transfer, currentPriority: number): void => {
+      const proposal = proposeMatch(transfer);
       if (!proposal) return;
-      if (proposal.priority >= currentPriority) this.accept(transfer, proposal);
+      if (proposal.priority >= currentPriority) this.acceptProposal(transfer, proposal);
       else
         appendToGroup(queues, proposal.priority, {
           transfer,
@@ -67,7 +64,7 @@ export class Assigner {
         });
     };
     await forEachYielding(this.listUnassigned(transfers), this.context, (transfer) =>
-      submit(transfer, Infinity),
+      submitProposal(transfer, Infinity),
     );
 
     while (queues.size > 0) {
@@ -76,8 +73,8 @@ export class Assigner {
         queues.get(priority) ?? [],
         this.context,
         ({ transfer, proposal, owedAmount }) => {
-          if (sumDebts(proposal.debts) === owedAmount) this.accept(transfer, proposal);
-          else submit(transfer, priority);
+          if (sumDebts(proposal.debts) === owedAmount) this.acceptProposal(transfer, proposal);
+          else submitProposal(transfer, priority);
         },
       );
       queues.delete(priority);
@@ -85,11 +82,11 @@ export class Assigner {
     }
   }
 
-  private accept(transfer: Transfer, { debts, score, reasons }: Proposal): void {
+  private acceptProposal(transfer: Transfer, { debts, score, reasons }: Proposal): void {
     const allocations = allocateAmount(transfer.amount, debts, this.tolerance);
-    for (const { sale, allocatedAmount, writeOffAmount } of allocations) {
-      const debt = debts.find((candidate) => candidate.sale === sale);
-      if (debt) debt.remainingAmount -= allocatedAmount + writeOffAmount;
+    for (const allocation of allocations) {
+      const debt = debts.find(({ sale }) => sale === allocation.sale);
+      if (debt) debt.remainingAmount -= sumAllocation(allocation);
     }
     this.assignments.set(transfer, { transfer, allocations, score, reasons });
   }

@@ -6,7 +6,7 @@ import { DebtIndex, type OpenDebt } from './debtIndex';
 import type { Payer } from './payer/payerReader';
 import type { Transfer } from './transfers';
 
-/** If more debtors than this share a word, the word is no lead without an equal amount. */
+/** If more debtors than this share a word, the word selects only those who owe an equal amount. */
 const MAXIMUM_DEBTOR_COUNT = 6;
 /** The nearest sales of one amount. If there are more, none stands out from the others. */
 const SAME_AMOUNT_COUNT = 4;

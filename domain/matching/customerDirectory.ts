@@ -1,12 +1,11 @@
 import { appendToGroup, memoize } from '../collections';
-import type { ActionContext } from '../ledger/changes';
 import { resolveCustomerId } from '../ledger/customerIdentity';
 import type { Ledger } from '../ledger/ledger';
 import type { Customer } from '../ledger/records';
 import { parseCustomerName, type CustomerName } from '../names/compareNames';
 import { NameIndex } from '../names/nameIndex';
 import { getNationalNumber } from '../phones';
-import { forEachYielding } from '../iteration';
+import { forEachYielding, type Yielder } from '../iteration';
 
 /** The customers' names and phone numbers. A merged customer's also identify the survivor. */
 interface CustomerDirectory {
@@ -52,10 +51,7 @@ export function getCustomerDirectory(ledger: Ledger): CustomerDirectory {
 }
 
 /** Fills the cache of `getCustomerDirectory` without blocking the thread. */
-export async function prepareCustomerDirectory(
-  ledger: Ledger,
-  context: Pick<ActionContext, 'yieldThread'>,
-): Promise<void> {
+export async function prepareCustomerDirectory(ledger: Ledger, context: Yielder): Promise<void> {
   if (findCurrentDirectory(ledger)) return;
   const directory = createDirectory(ledger);
   await forEachYielding(ledger.customers.list(), context, (customer) =>

@@ -1,4 +1,4 @@
-import { sumBy } from '../collections';
+import { addToTotal, sumBy } from '../collections';
 import type { Agorot, BankLine } from '../ledger/records';
 import type { CustomerName, NameComparison, NameRelation } from '../names/compareNames';
 import type { NameIndex } from '../names/nameIndex';
@@ -28,9 +28,9 @@ const RELATION_SHARES: Record<NameRelation, number> = {
 const UNKNOWN_FAMILY_SHARE = 0.16;
 
 /** About one credit in sixteen pays no sale. */
-const STRANGER_SHARE = 0.06;
+const UNRELATED_CREDIT_SHARE = 0.06;
 /** Only about one sale in four is left for this pass, so its chance of fitting counts four times. */
-const LEFTOVER_BITS = 2;
+const UNASSIGNED_SALE_BITS = 2;
 /** A short statement says little about the account, so it is blended with three days of a busy shop. */
 const PRIOR_DAY_COUNT = 3;
 const PRIOR_LINE_COUNT = 75;
@@ -61,16 +61,16 @@ export function createPaymentRater(lines: readonly BankLine[]): PaymentRater {
   const countsByAmount = new Map<Agorot, number>();
   const dates = new Set<string>();
   for (const { amount, date } of lines) {
-    countsByAmount.set(amount, (countsByAmount.get(amount) ?? 0) + 1);
+    addToTotal(countsByAmount, amount, 1);
     dates.add(date);
   }
   const totalCount = lines.length + PRIOR_LINE_COUNT;
-  const strangersPerDay = (STRANGER_SHARE * totalCount) / (dates.size + PRIOR_DAY_COUNT);
+  const unrelatedCreditsPerDay = (UNRELATED_CREDIT_SHARE * totalCount) / (dates.size + PRIOR_DAY_COUNT);
 
   return (amount, likelihood) => {
     const priorShare = AMOUNT_SHARES.find(([step]) => amount % step === 0)?.[1] ?? 0;
     const otherCount = Math.max(0, (countsByAmount.get(amount) ?? 0) - 1);
     const amountShare = Math.max(priorShare / 2, (otherCount + priorShare * PRIOR_LINE_COUNT) / totalCount);
-    return LEFTOVER_BITS + Math.log2(likelihood / (strangersPerDay * amountShare));
+    return UNASSIGNED_SALE_BITS + Math.log2(likelihood / (unrelatedCreditsPerDay * amountShare));
   };
 }

@@ -72,7 +72,7 @@ function findByPhoneOrAlias(ledger: Ledger, payer: Payer): Map<string, PayerReas
 /** False if the description holds a second name, or a single word that other customers' names also hold. */
 function isNameDecisive(ledger: Ledger, { name }: Payer): boolean {
   const [firstWord, secondWord] = name?.words ?? [];
-  if (!firstWord || name?.hasRival) return false;
+  if (!firstWord || name?.hasAlternative) return false;
   return secondWord !== undefined || getCustomerDirectory(ledger).nameIndex.countNames(firstWord) === 1;
 }
 

@@ -1,3 +1,4 @@
+import { listCustomerIds } from '../ledger/customerIdentity';
 import type { Ledger } from '../ledger/ledger';
 import type { BankLine, PayerAlias } from '../ledger/records';
 import { readPayer, type Payer } from './payer/payerReader';
@@ -13,6 +14,11 @@ export function getLinePayer(ledger: Ledger, line: BankLine): LinePayer {
   const { name, keys } = readPayer(ledger, line);
   const key = keys[0] ?? null;
   return { key, displayText: name?.spelling ?? key ?? line.payerText };
+}
+
+/** Includes the aliases of the customers who were merged into this one. */
+export function listCustomerAliases(ledger: Ledger, customerId: string): PayerAlias[] {
+  return listCustomerIds(ledger, customerId).flatMap((id) => ledger.payerAliases.listBy('customerId', id));
 }
 
 export function listPayerAliases(ledger: Ledger, { keys }: Payer): PayerAlias[] {

@@ -1,8 +1,9 @@
 import { getBankLineStatus } from '../ledger/balances';
 import { createMetadata, markDeleted, type ActionContext } from '../ledger/changes';
+import { sumAllocation } from '../ledger/conflicts';
 import { deriveMatchId } from '../ledger/ids';
 import type { Ledger } from '../ledger/ledger';
-import type { Agorot, Match, Timestamp } from '../ledger/records';
+import type { Match, Timestamp } from '../ledger/records';
 import type { Debt } from './allocation';
 import type { Assigner, Assignment } from './assignment';
 import { CONFIRMATION_SCORE } from './formula';
@@ -91,14 +92,14 @@ export function reserveSuggestion(
 ): Match[] {
   const matches = listStoredSuggestions(ledger, bankLineId);
   const line = ledger.bankLines.get(bankLineId);
-  const getAmount = (match: Match): Agorot => match.allocatedAmount + match.writeOffAmount;
+
   const fits = matches.every(
-    (match) => getAmount(match) <= (debtsBySaleId.get(match.saleId)?.remainingAmount ?? 0),
+    (match) => sumAllocation(match) <= (debtsBySaleId.get(match.saleId)?.remainingAmount ?? 0),
   );
   if (!fits || (line && getBankLineStatus(ledger, line) !== 'Unmatched')) return matches.map(markDeleted);
   for (const match of matches) {
     const debt = debtsBySaleId.get(match.saleId);
-    if (debt) debt.remainingAmount -= getAmount(match);
+    if (debt) debt.remainingAmount -= sumAllocation(match);
   }
   return [];
 }

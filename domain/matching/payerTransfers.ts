@@ -1,14 +1,14 @@
-import { compareStrings, groupBy, memoize } from '../collections';
+import { addToTotal, compareStrings, groupBy, memoize } from '../collections';
 import type { Agorot } from '../ledger/records';
 import type { Transfer } from './transfers';
 
 /** What a transfer costs a customer whose sales it does not fit. */
-const MISFIT_BITS = 1;
+const MISMATCH_BITS = 1;
 /** The caps keep one coincidence, or a busy customer who fits every round amount, from deciding alone. */
 const MAXIMUM_TRANSFER_BITS = 5;
 const MAXIMUM_TOTAL_BITS = 8;
 /** A payer pays for one customer, and rarely for two or three. */
-const LEAD_COUNT = 3;
+const BEST_CUSTOMER_COUNT = 3;
 
 /** A description that names no payer has nothing in common with another. */
 function getPayerKey({ payer, line }: Transfer): string {
@@ -48,9 +48,9 @@ export class PayerTransfers {
     const ownFits = new Map<string, number>();
     const payerFits = this.fitsByPayer.get(getPayerKey(transfer)) ?? new Map<string, number>();
     for (const { customerId, paymentBits } of fits) {
-      const bits = Math.max(0, Math.min(MAXIMUM_TRANSFER_BITS, paymentBits) + MISFIT_BITS);
+      const bits = Math.max(0, Math.min(MAXIMUM_TRANSFER_BITS, paymentBits) + MISMATCH_BITS);
       ownFits.set(customerId, bits);
-      payerFits.set(customerId, (payerFits.get(customerId) ?? 0) + bits);
+      addToTotal(payerFits, customerId, bits);
     }
     this.fitsByTransfer.set(transfer, ownFits);
     this.fitsByPayer.set(getPayerKey(transfer), payerFits);
@@ -60,19 +60,19 @@ export class PayerTransfers {
   getSupportBits(transfer: Transfer, customerId: string): number {
     const totalBits = this.fitsByPayer.get(getPayerKey(transfer))?.get(customerId) ?? 0;
     const ownBits = this.fitsByTransfer.get(transfer)?.get(customerId) ?? 0;
-    const bits = totalBits - ownBits - MISFIT_BITS * this.countOthers(transfer);
+    const bits = totalBits - ownBits - MISMATCH_BITS * this.countOthers(transfer);
     return Math.max(0, Math.min(MAXIMUM_TOTAL_BITS, bits));
   }
 
-  private readonly listPayerLeads = memoize((payerKey: string) =>
+  private readonly listPayerCustomerIds = memoize((payerKey: string) =>
     [...(this.fitsByPayer.get(payerKey) ?? [])]
       .sort((first, second) => second[1] - first[1] || compareStrings(first[0], second[0]))
-      .slice(0, LEAD_COUNT)
+      .slice(0, BEST_CUSTOMER_COUNT)
       .map(([customerId]) => customerId),
   );
 
   /** The ids of the customers whom the payer's transfers fit best. */
-  listLeads(transfer: Transfer): readonly string[] {
-    return this.fitsByTransfer.has(transfer) ? this.listPayerLeads(getPayerKey(transfer)) : [];
+  listBestCustomerIds(transfer: Transfer): readonly string[] {
+    return this.fitsByTransfer.has(transfer) ? this.listPayerCustomerIds(getPayerKey(transfer)) : [];
   }
 }

@@ -1,5 +1,5 @@
-import { sumBy } from '../collections';
 import type { Agorot } from '../ledger/records';
+import { sumDebts } from './allocation';
 import type { CustomerDebts, OpenDebt } from './debtIndex';
 import type { MatchingSettings } from './formula';
 import type { PaymentReason } from './reasons';
@@ -54,7 +54,7 @@ export function listPaymentReasons(
   { amountTolerance, dateWindowDays }: MatchingSettings,
 ): PaymentReason[] {
   const reasons: PaymentReason[] = debts.length > 1 ? ['sum_of_sales'] : [];
-  const excess = amount - sumBy(debts, (debt) => debt.remainingAmount);
+  const excess = amount - sumDebts(debts);
   if (Math.abs(excess) > amountTolerance) reasons.push(excess > 0 ? 'overpayment' : 'part_payment');
   else if (excess !== 0) reasons.push('within_tolerance');
   else if (debts.length === 1) reasons.push('same_amount');
@@ -75,7 +75,7 @@ class OptionSearch {
     private readonly tolerance: Agorot,
   ) {}
 
-  consider(debts: OpenDebt[], share: number): void {
+  considerOption(debts: OpenDebt[], share: number): void {
     const methodFactor = debts.some(({ sale }) => sale.method === 'Wallet') ? WALLET_FACTOR : 1;
     const delayShare = getDelayShare(this.transfer.dayNumber - getNewestDayNumber(debts));
     const likelihood = share * methodFactor * delayShare;
@@ -93,12 +93,13 @@ class OptionSearch {
   considerSingleSales(debts: OpenDebt[], hasOtherTransfer: (amount: Agorot) => boolean): void {
     const { amount } = this.transfer;
     for (const debt of debts) {
-      const rest = debt.remainingAmount - amount;
+      const excessDebt = debt.remainingAmount - amount;
       const totalRating = this.rateTotal(debt.remainingAmount);
-      if (totalRating > 0) this.consider([debt], PAYMENT_SHARES.whole * totalRating);
-      else if (rest > 0 && hasOtherTransfer(rest)) this.consider([debt], PAYMENT_SHARES.part);
-      else if (rest > 0)
-        this.consider([debt], PAYMENT_SHARES.part * getPartShare(amount, debt.remainingAmount));
+      if (totalRating > 0) this.considerOption([debt], PAYMENT_SHARES.whole * totalRating);
+      else if (excessDebt > 0 && hasOtherTransfer(excessDebt))
+        this.considerOption([debt], PAYMENT_SHARES.part);
+      else if (excessDebt > 0)
+        this.considerOption([debt], PAYMENT_SHARES.part * getPartShare(amount, debt.remainingAmount));
     }
   }
 
@@ -112,7 +113,7 @@ class OptionSearch {
       if (totalRating > 0) {
         const share = chosen.length === 1 ? PAYMENT_SHARES.twoSales : PAYMENT_SHARES.moreSales;
         // The more sales there are to choose from, the likelier it is that some add up by chance.
-        this.consider([...chosen, debt], (share * totalRating) / (debts.length - 1) ** chosen.length);
+        this.considerOption([...chosen, debt], (share * totalRating) / (debts.length - 1) ** chosen.length);
       } else if (chosen.length < 2) {
         this.considerCombinations(debts, [...chosen, debt], newTotal, index + 1);
       }
@@ -128,7 +129,7 @@ class OptionSearch {
       chosen.push(debt);
       total += debt.remainingAmount;
       const totalRating = chosen.length > 1 ? this.rateTotal(total) : 0;
-      if (totalRating > 0) this.consider([...chosen], PAYMENT_SHARES.moreSales * totalRating);
+      if (totalRating > 0) this.considerOption([...chosen], PAYMENT_SHARES.moreSales * totalRating);
     }
     return chosen;
   }
@@ -167,6 +168,6 @@ export function findPaymentOption(
     search.considerConsecutiveSales(dueDebts);
   }
   const oldestDebts = search.considerConsecutiveSales(dueDebts.reverse());
-  if (!search.best && oldestDebts.length > 0) search.consider(oldestDebts, PAYMENT_SHARES.unexplained);
+  if (!search.best && oldestDebts.length > 0) search.considerOption(oldestDebts, PAYMENT_SHARES.unexplained);
   return search.best;
 }

@@ -16,6 +16,7 @@ import { getDayNumber } from './debtIndex';
 import { computeScore } from './formula';
 import { identifyPayer, REASONS_BY_RELATION, type Identification } from './identifyPayer';
 import { forEachYielding, type Yielder } from '../iteration';
+import { listCustomerAliases } from './linePayer';
 import { createPayerReader, preparePayerReaders, readPayer, type Payer } from './payer/payerReader';
 import type { MatchReason } from './reasons';
 
@@ -127,10 +128,8 @@ function isPayerCompared(dayGap: number, dateWindowDays: number): boolean {
 
 /** Passes the few payers who may identify the customer, so that the others need no lookup. */
 function createIdentificationFilter(ledger: Ledger, customerId: string): (payer: Payer) => boolean {
-  const ids = listCustomerIds(ledger, customerId);
-  const names = ids.map((id) => getCustomerName(ledger, id));
-  const aliases = ids.flatMap((id) => ledger.payerAliases.listBy('customerId', id));
-  const aliasKeys = new Set(aliases.map((alias) => alias.normalizedPayer));
+  const names = listCustomerIds(ledger, customerId).map((id) => getCustomerName(ledger, id));
+  const aliasKeys = new Set(listCustomerAliases(ledger, customerId).map((alias) => alias.normalizedPayer));
   return ({ name, phoneNumbers, keys }) =>
     phoneNumbers.length > 0 ||
     keys.some((key) => aliasKeys.has(key)) ||
@@ -155,9 +154,9 @@ export function rankLinesForSale(ledger: Ledger, sale: Sale): RankedLine[] {
   const dayNumber = getDayNumber(sale.date);
   const customerId = resolveCustomerId(ledger, sale.customerId);
   const readLinePayer = createPayerReader(ledger);
-  const couldIdentify = createIdentificationFilter(ledger, customerId);
+  const canIdentifyCustomer = createIdentificationFilter(ledger, customerId);
   const ratePayer = memoize((payer: Payer) =>
-    rateName(ledger, payer, couldIdentify(payer) ? identifyPayer(ledger, payer) : [], customerId),
+    rateName(ledger, payer, canIdentifyCustomer(payer) ? identifyPayer(ledger, payer) : [], customerId),
   );
 
   const dayGaps: number[] = [];

@@ -2,7 +2,6 @@ import { memoize } from '../collections';
 import { getMonth, type Period } from '../dates';
 import { compareSalesByAge, getBankLineStatus, getRemainingAmount, listOpenSales } from '../ledger/balances';
 import type { ActionContext } from '../ledger/changes';
-import { listCustomerIds } from '../ledger/customerIdentity';
 import type { ChangeSet, Ledger } from '../ledger/ledger';
 import { getSettings } from '../ledger/merchant';
 import { listInPeriod } from '../ledger/periods';
@@ -14,6 +13,7 @@ import { createOpenDebt, CustomerDebts, isPayableByTransfer } from './debtIndex'
 import { createPaymentRater } from './evidence';
 import { CONFIRMATION_SCORE, proposeByFormula, SUGGESTION_SCORE } from './formula';
 import { forEachYielding, sortYielding } from '../iteration';
+import { listCustomerAliases } from './linePayer';
 import { listAssignedMatches, reserveSuggestion } from './matchChanges';
 import { preparePayerReaders } from './payer/payerReader';
 import { Progress } from './progress';
@@ -94,7 +94,7 @@ class MatchingRun {
     });
   }
 
-  async suggestLeftovers(): Promise<void> {
+  async suggestUnassignedTransfers(): Promise<void> {
     const { ledger, context, progress } = this;
     const search = new CandidateSearch(getCustomerDirectory(ledger).nameIndex);
     await forEachYielding(this.debts.bySaleId.values(), context, (debt) => {
@@ -109,10 +109,7 @@ class MatchingRun {
     };
     const hasPayer = memoize(
       (customerId: string) =>
-        this.identifiedCustomerIds.has(customerId) ||
-        listCustomerIds(ledger, customerId).some(
-          (id) => ledger.payerAliases.listBy('customerId', id).length > 0,
-        ),
+        this.identifiedCustomerIds.has(customerId) || listCustomerAliases(ledger, customerId).length > 0,
     );
     const input = {
       debts: this.debts,
@@ -147,7 +144,7 @@ export async function runMatching(
   await run.readDebts();
   await run.applyFormula();
   await run.reserveOtherSuggestions();
-  await run.suggestLeftovers();
+  await run.suggestUnassignedTransfers();
   const matches = await run.listChangedMatches();
   progress.finish();
   return matches.length > 0 ? { matches } : {};

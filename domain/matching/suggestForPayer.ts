@@ -1,9 +1,9 @@
-import { appendToGroup, sumBy } from '../collections';
+import { addToTotal, appendToGroup, sumBy } from '../collections';
 import { addMonths, getMonth } from '../dates';
 import { compareSalesByAge, getAllocation, getBankLineStatus, getRemainingAmount } from '../ledger/balances';
 import type { ActionContext } from '../ledger/changes';
-import type { Allocation } from '../ledger/conflicts';
-import { listCustomerIds, resolveCustomerId } from '../ledger/customerIdentity';
+import { sumAllocation } from '../ledger/conflicts';
+import { listCustomerIds } from '../ledger/customerIdentity';
 import type { ChangeSet, Ledger } from '../ledger/ledger';
 import { getSettings } from '../ledger/merchant';
 import type { Agorot, BankLine, Match } from '../ledger/records';
@@ -14,6 +14,7 @@ import { proposeByFormula, SUGGESTION_SCORE } from './formula';
 import { removeCertainty } from './identifyPayer';
 import { forEachYielding, sortYielding } from '../iteration';
 import { listAssignedMatches, listStoredSuggestions } from './matchChanges';
+import { getMatchCustomerId } from './matchCustomer';
 import { listPayerLines, readPayer } from './payer/payerReader';
 import { isStrongSuggestion } from './reasons';
 import { runSuggestionPass } from './suggestionPass';
@@ -21,17 +22,6 @@ import { compareLinesByDate, createTransferReader, type Transfer } from './trans
 
 /** A statement that is under review rarely reaches further from the confirmed line. A run covers the rest. */
 const MONTH_OFFSETS = [-1, 0, 1];
-
-function sumAllocation({ allocatedAmount, writeOffAmount }: Allocation): Agorot {
-  return allocatedAmount + writeOffAmount;
-}
-
-function getSaleCustomerIds(ledger: Ledger, matches: readonly Match[]): string[] {
-  return matches.flatMap(({ saleId }) => {
-    const sale = ledger.sales.get(saleId);
-    return sale ? [resolveCustomerId(ledger, sale.customerId)] : [];
-  });
-}
 
 /** The confirmed payers' other lines that still need the merchant's attention, with the payers' customers. */
 async function findOtherLines(
@@ -44,7 +34,7 @@ async function findOtherLines(
   const customerIdsByLine = new Map<BankLine, string[]>();
   for (const match of confirmedMatches) {
     const confirmedLine = ledger.bankLines.get(match.bankLineId);
-    const [customerId] = getSaleCustomerIds(ledger, [match]);
+    const customerId = getMatchCustomerId(ledger, match);
     const payerKey = confirmedLine && readPayer(ledger, confirmedLine).keys[0];
     if (!confirmedLine || !customerId || !payerKey) continue;
     for (const month of MONTH_OFFSETS.map((offset) => addMonths(getMonth(confirmedLine.date), offset))) {
@@ -75,7 +65,7 @@ async function collectDebts(
   for (const match of confirmedMatches) {
     const stored = ledger.matches.get(match.id);
     const storedAmount = stored?.state === 'Confirmed' ? sumAllocation(getAllocation(ledger, stored)) : 0;
-    paidAmounts.set(match.saleId, (paidAmounts.get(match.saleId) ?? 0) + sumAllocation(match) - storedAmount);
+    addToTotal(paidAmounts, match.saleId, sumAllocation(match) - storedAmount);
   }
 
   const debts = new CustomerDebts();
@@ -120,7 +110,9 @@ export async function suggestForPayer(
   await forEachYielding(lines, context, (line) => {
     const learned = readTransfer(line, customerIdsByLine.get(line));
     const transfer = { ...learned, identifications: learned.identifications.map(removeCertainty) };
-    const lineGuessedIds = getSaleCustomerIds(ledger, listStoredSuggestions(ledger, line.id));
+    const lineGuessedIds = listStoredSuggestions(ledger, line.id).flatMap(
+      (match) => getMatchCustomerId(ledger, match) ?? [],
+    );
     transfers.push(transfer);
     guessedIds.set(transfer, lineGuessedIds);
     for (const id of lineGuessedIds) customerIds.add(id);

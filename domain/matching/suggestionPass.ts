@@ -14,9 +14,9 @@ import { listReasons, type PayerReason } from './reasons';
 import type { Transfer } from './transfers';
 
 /** Odds of 8 to 1. These are assigned first, which takes their sales away from the doubtful transfers. */
-const CLEAR_BITS = 3;
+const HIGH_CONFIDENCE_BITS = 3;
 /** Odds of 1 to 2. Rejecting a suggestion is one tap, and finding a sale by hand is several. */
-const DOUBTFUL_BITS = -1;
+const MINIMUM_SUGGESTION_BITS = -1;
 /** A stranger's name needs even odds, since the card gives the merchant nothing else to judge by. */
 const DIFFERENT_NAME_BITS = 0;
 /** Most customers always pay from one account, so one who has a payer already rarely has another. */
@@ -62,17 +62,17 @@ class Suggester {
     this.payerTransfers = new PayerTransfers(transfers);
   }
 
-  /** Lets an unidentified payer's transfers support each other. Call it for each before `propose`. */
+  /** Lets an unidentified payer's transfers support each other. Call it for each before `proposeMatch`. */
   recordFits(transfer: Transfer): void {
     if (transfer.identifications.length > 0 || this.payerTransfers.countOthers(transfer) === 0) return;
     this.payerTransfers.addFits(transfer, this.listFits(transfer, this.input.findCustomerIds(transfer)));
   }
 
   /** The best customer's sales, if the odds against a stranger and all other customers reach `minimumBits`. */
-  propose(transfer: Transfer, minimumBits: number): Proposal | null {
+  proposeMatch(transfer: Transfer, minimumBits: number): Proposal | null {
     const customerIds = new Set(this.input.findCustomerIds(transfer));
     for (const { customerId } of transfer.identifications) customerIds.add(customerId);
-    for (const customerId of this.payerTransfers.listLeads(transfer)) customerIds.add(customerId);
+    for (const customerId of this.payerTransfers.listBestCustomerIds(transfer)) customerIds.add(customerId);
     const [best, ...others] = this.listFits(transfer, customerIds)
       .map((fit) => this.rateFit(transfer, fit))
       .sort(
@@ -82,8 +82,8 @@ class Suggester {
     if (!best) return null;
 
     // Between namesakes the merchant has to choose anyway, so they do not cancel each other out.
-    const rivals = best.isIdentified ? others.filter((other) => !other.isIdentified) : others;
-    const bits = best.bits - Math.log2(1 + sumBy(rivals, (rival) => 2 ** rival.bits));
+    const alternatives = best.isIdentified ? others.filter((other) => !other.isIdentified) : others;
+    const bits = best.bits - Math.log2(1 + sumBy(alternatives, (alternative) => 2 ** alternative.bits));
     if (bits < minimumBits || (best.reason === 'different_name' && bits < DIFFERENT_NAME_BITS)) return null;
     const { debts } = best.fit.option;
     return {
@@ -140,7 +140,7 @@ class Suggester {
     const reason = REASONS_BY_RELATION[comparison.relation];
     const isAmbiguous =
       reason === 'similar_name' &&
-      (transfer.identifications.length > 0 || transfer.payer.name?.hasRival === true);
+      (transfer.identifications.length > 0 || transfer.payer.name?.hasAlternative === true);
     return { fit, reason, isIdentified: false, isAmbiguous, bits };
   }
 }
@@ -156,7 +156,7 @@ export async function runSuggestionPass(
   const transfers = assigner.listUnassigned(allTransfers);
   const suggester = new Suggester(ledger, transfers, input);
   await forEachYielding(transfers, context, (transfer) => suggester.recordFits(transfer));
-  for (const minimumBits of [CLEAR_BITS, DOUBTFUL_BITS]) {
-    await assigner.assignGreedily(transfers, (transfer) => suggester.propose(transfer, minimumBits));
+  for (const minimumBits of [HIGH_CONFIDENCE_BITS, MINIMUM_SUGGESTION_BITS]) {
+    await assigner.assignGreedily(transfers, (transfer) => suggester.proposeMatch(transfer, minimumBits));
   }
 }

@@ -1,9 +1,9 @@
 import { compareStrings, memoize } from '../collections';
-import { resolveCustomerId } from '../ledger/customerIdentity';
 import type { Ledger } from '../ledger/ledger';
 import type { Agorot, BankLine } from '../ledger/records';
 import { getDayNumber, type OpenDebt } from './debtIndex';
 import { identifyPayer, markAmbiguous, type Identification } from './identifyPayer';
+import { getMatchCustomerId } from './matchCustomer';
 import { createPayerReader, type Payer } from './payer/payerReader';
 
 /** A bank line with what the matcher knows about it. */
@@ -19,7 +19,10 @@ export interface Transfer {
 }
 
 /** A rejection may mean the wrong customer, so their other sales are only suggested for that line. */
-function doubtRejectedCustomers(identifications: Identification[], customerIds: string[]): Identification[] {
+function markRejectedCustomersAmbiguous(
+  identifications: Identification[],
+  customerIds: string[],
+): Identification[] {
   if (customerIds.length === 0) return identifications;
   return identifications.map((identification) =>
     customerIds.includes(identification.customerId) ? markAmbiguous(identification) : identification,
@@ -37,26 +40,26 @@ export function compareLinesByDate(first: BankLine, second: BankLine): number {
 /** The result caches what it learns about each payer, so use it for one revision of `ledger` only. */
 export function createTransferReader(ledger: Ledger): TransferReader {
   const readPayer = createPayerReader(ledger);
-  const identify = memoize((payer: Payer) => identifyPayer(ledger, payer));
+  const identifyCachedPayer = memoize((payer: Payer) => identifyPayer(ledger, payer));
   return (line, learnedCustomerIds) => {
     const payer = readPayer(line);
     const identifications = learnedCustomerIds
       ? identifyPayer(ledger, payer, learnedCustomerIds)
-      : identify(payer);
+      : identifyCachedPayer(payer);
     const rejectedSaleIds: string[] = [];
     const rejectedCustomerIds: string[] = [];
-    for (const { state, saleId } of ledger.matches.listBy('bankLineId', line.id)) {
-      if (state !== 'Rejected') continue;
-      rejectedSaleIds.push(saleId);
-      const sale = ledger.sales.get(saleId);
-      if (sale) rejectedCustomerIds.push(resolveCustomerId(ledger, sale.customerId));
+    for (const match of ledger.matches.listBy('bankLineId', line.id)) {
+      if (match.state !== 'Rejected') continue;
+      rejectedSaleIds.push(match.saleId);
+      const customerId = getMatchCustomerId(ledger, match);
+      if (customerId) rejectedCustomerIds.push(customerId);
     }
     return {
       line,
       amount: line.amount,
       dayNumber: getDayNumber(line.date),
       payer,
-      identifications: doubtRejectedCustomers(identifications, rejectedCustomerIds),
+      identifications: markRejectedCustomersAmbiguous(identifications, rejectedCustomerIds),
       rejectedSaleIds,
       rejectedCustomerIds,
     };

@@ -38,7 +38,7 @@ const getLatinEnding = memoize(({ root }: NameWord): string => {
   return `${vowel} ${ending}`.replaceAll('e', 'a').replaceAll('o', 'u');
 });
 
-function soundsAlike(first: NameWord, second: NameWord): boolean {
+function hasSameSound(first: NameWord, second: NameWord): boolean {
   if (first.soundKey !== second.soundKey || (first.isArabic && second.isArabic)) return false;
   if (first.isArabic) return getSpellingPattern(first).test(getUndoubledText(second));
   if (second.isArabic) return getSpellingPattern(second).test(getUndoubledText(first));
@@ -79,7 +79,7 @@ function isNear(first: NameWord, second: NameWord): boolean {
 export function compareWords(first: NameWord, second: NameWord): WordAgreement {
   if (first.stem === second.stem) return 'same';
   if (first.text.length > MAXIMUM_WORD_LENGTH || second.text.length > MAXIMUM_WORD_LENGTH) return 'none';
-  if (soundsAlike(first, second)) return 'sound';
+  if (hasSameSound(first, second)) return 'sound';
   return isNear(first, second) ? 'near' : 'none';
 }
 

@@ -1,4 +1,4 @@
-import { appendToGroup, memoize, sumBy } from '../collections';
+import { addToTotal, appendToGroup, memoize, sumBy } from '../collections';
 import type { CustomerName } from './compareNames';
 import { isSameWord } from './compareWords';
 import type { NameWord } from './nameWord';
@@ -18,7 +18,7 @@ export class NameIndex {
   add(id: string, { given, rest }: CustomerName): void {
     this.nameCount += 1;
     for (const word of given ? [given, ...rest] : rest) {
-      this.countsByStem.set(word.stem, (this.countsByStem.get(word.stem) ?? 0) + 1);
+      addToTotal(this.countsByStem, word.stem, 1);
       if (!this.indexedWords.has(word)) appendToGroup(this.wordsBySoundKey, word.soundKey, word);
       this.indexedWords.add(word);
     }

@@ -1,22 +1,14 @@
 import { appendToGroup } from '../collections';
 import { listCustomerSales } from '../ledger/balances';
 import { createMetadata, markDeleted, type ActionContext } from '../ledger/changes';
-import { listCustomerIds, resolveCustomerId } from '../ledger/customerIdentity';
+import { resolveCustomerId } from '../ledger/customerIdentity';
 import type { ChangeSet, Ledger } from '../ledger/ledger';
 import type { Match, PayerAlias } from '../ledger/records';
-import { getLinePayer, listLineAliases } from '../matching/linePayer';
+import { getLinePayer, listCustomerAliases, listLineAliases } from '../matching/linePayer';
+import { getMatchCustomerId } from '../matching/matchCustomer';
 import type { MatchReason } from '../matching/reasons';
 
 const ALIAS_REASON: MatchReason = 'known_payer';
-
-function getMatchCustomerId(ledger: Ledger, match: Match): string | undefined {
-  const sale = ledger.sales.get(match.saleId);
-  return sale && resolveCustomerId(ledger, sale.customerId);
-}
-
-export function listCustomerAliases(ledger: Ledger, customerId: string): PayerAlias[] {
-  return listCustomerIds(ledger, customerId).flatMap((id) => ledger.payerAliases.listBy('customerId', id));
-}
 
 function listCustomerMatches(ledger: Ledger, customerId: string): Match[] {
   return listCustomerSales(ledger, customerId).flatMap(({ id }) => ledger.matches.listBy('saleId', id));

@@ -1,4 +1,4 @@
-import { compareStrings, groupBy } from '../collections';
+import { addToTotal, compareStrings, groupBy } from '../collections';
 import { getMonth, isInPeriod, type Period } from '../dates';
 import {
   compareSalesByAge,
@@ -124,7 +124,7 @@ export function getInitialTab(results: Results): ResultsTab {
 export function countLinesInOtherMonths(lines: Iterable<BankLine>, period: Period): MonthCount[] {
   const counts = new Map<CalendarMonth, number>();
   for (const { date } of lines) {
-    if (!isInPeriod(date, period)) counts.set(getMonth(date), (counts.get(getMonth(date)) ?? 0) + 1);
+    if (!isInPeriod(date, period)) addToTotal(counts, getMonth(date), 1);
   }
   return [...counts]
     .map(([month, count]) => ({ month, count }))

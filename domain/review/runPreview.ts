@@ -10,8 +10,9 @@ import type { Ledger } from '../ledger/ledger';
 import { getSettings } from '../ledger/merchant';
 import { listInPeriod } from '../ledger/periods';
 import type { Agorot } from '../ledger/records';
+import { isPayableByTransfer } from '../matching/debtIndex';
 import { countLinesInOtherMonths, type MonthCount } from './results';
-import { getPendingSuggestions } from './suggestions';
+import { getPendingSuggestions, selectUnmatchedLines } from './suggestions';
 
 /** What a matching run of one period would work on. */
 export interface RunPreview {
@@ -32,13 +33,11 @@ export interface RunPreview {
 export function getRunPreview(ledger: Ledger, period: Period): RunPreview {
   const suggestions = getPendingSuggestions(ledger);
   const lines = listInPeriod(ledger.bankLines, period);
-  const allUnmatchedLines = listUnallocatedLines(ledger).filter(
-    (line) => getBankLineStatus(ledger, line) === 'Unmatched' && !suggestions.has(line.id),
-  );
+  const allUnmatchedLines = selectUnmatchedLines(ledger, listUnallocatedLines(ledger));
   const unmatchedLines = allUnmatchedLines.filter((line) => isInPeriod(line.date, period));
   const lastSaleDate = addDays(period.endDate, getSettings(ledger).dateWindowDays);
   const openSales = listOpenSales(ledger).filter(
-    (sale) => sale.method !== 'Cash' && sale.date <= lastSaleDate,
+    (sale) => isPayableByTransfer(sale) && sale.date <= lastSaleDate,
   );
   return {
     lineCount: lines.length,

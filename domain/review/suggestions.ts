@@ -1,5 +1,10 @@
 import { groupBy, sumBy } from '../collections';
-import { compareSalesByAge, getRemainingAmount, getUnallocatedAmount } from '../ledger/balances';
+import {
+  compareSalesByAge,
+  getBankLineStatus,
+  getRemainingAmount,
+  getUnallocatedAmount,
+} from '../ledger/balances';
 import { resolveCustomerId } from '../ledger/customerIdentity';
 import { memoizeByRevision, type Ledger } from '../ledger/ledger';
 import { getSettings } from '../ledger/merchant';
@@ -71,6 +76,12 @@ export const getPendingSuggestions = memoizeByRevision((ledger): ReadonlyMap<str
   );
   return suggestions;
 });
+
+/** The Unmatched lines among `lines` that have no pending suggestion. */
+export function selectUnmatchedLines(ledger: Ledger, lines: readonly BankLine[]): BankLine[] {
+  const suggestions = getPendingSuggestions(ledger);
+  return lines.filter((line) => getBankLineStatus(ledger, line) === 'Unmatched' && !suggestions.has(line.id));
+}
 
 /** The ids, after merges, of the customers who may already have paid. */
 export const getCustomerIdsWithSuggestions = memoizeByRevision((ledger): ReadonlySet<string> => {

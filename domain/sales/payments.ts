@@ -2,6 +2,7 @@ import { getRemainingAmount, listCustomerSales, sumRemainingAmounts } from '../l
 import { createMetadata, markDeleted, type ActionContext } from '../ledger/changes';
 import type { ChangeSet, Ledger } from '../ledger/ledger';
 import type { Agorot, CalendarDate, Payment, PaymentMethod, Sale } from '../ledger/records';
+import { allocateAmount } from '../matching/allocation';
 
 export interface PaymentInput {
   amount: Agorot;
@@ -21,7 +22,7 @@ export function createPayment(saleId: string, input: PaymentInput, context: Acti
   };
 }
 
-/** Pays `sales` in the given order. */
+/** Pays `sales`, oldest first. */
 function allocatePayment(
   ledger: Ledger,
   sales: readonly Sale[],
@@ -32,14 +33,12 @@ function allocatePayment(
   if (!Number.isInteger(input.amount) || input.amount <= 0 || input.amount > remainingAmount) {
     throw new RangeError(`amount must be an integer from 1 to ${remainingAmount}, got ${input.amount}`);
   }
-  const payments: Payment[] = [];
-  let unallocatedAmount = input.amount;
-  for (const sale of sales) {
-    const amount = Math.min(unallocatedAmount, getRemainingAmount(ledger, sale.id));
-    if (amount > 0) payments.push(createPayment(sale.id, { ...input, amount }, context));
-    unallocatedAmount -= amount;
-  }
-  return { payments };
+  const debts = sales.map((sale) => ({ sale, remainingAmount: getRemainingAmount(ledger, sale.id) }));
+  return {
+    payments: allocateAmount(input.amount, debts, 0).map(({ sale, allocatedAmount }) =>
+      createPayment(sale.id, { ...input, amount: allocatedAmount }, context),
+    ),
+  };
 }
 
 /** Pays the customer's Open sales, oldest first. Throws if `amount` exceeds their balance. */

@@ -1,4 +1,4 @@
-import { getMonth, getMonthPeriod, type Period } from '../dates';
+import { extendToWholeMonths, type Period } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import type { BankLine, CalendarDate, ImportBatch } from '../ledger/records';
 import { listSettlementConflicts } from '../review/settlementConflicts';
@@ -18,11 +18,13 @@ export interface PendingWork {
 }
 
 function summarizeItems(items: readonly { line: BankLine }[]): PendingItems | null {
-  const months = [...new Set(items.map(({ line }) => getMonth(line.date)))].sort();
-  const [firstMonth] = months;
-  if (!firstMonth) return null;
-  const { endDate } = getMonthPeriod(months.at(-1) ?? firstMonth);
-  return { count: items.length, period: { startDate: getMonthPeriod(firstMonth).startDate, endDate } };
+  const dates = [...new Set(items.map(({ line }) => line.date))].sort();
+  const [startDate] = dates;
+  if (!startDate) return null;
+  return {
+    count: items.length,
+    period: extendToWholeMonths({ startDate, endDate: dates.at(-1) ?? startDate }),
+  };
 }
 
 function findLatestStatement(ledger: Ledger): PendingWork['latestStatement'] {

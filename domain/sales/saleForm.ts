@@ -1,6 +1,6 @@
-import { sumBy } from '../collections';
 import { listDuplicateCustomers, type CustomerDetails } from '../customers/customerActions';
 import { parseName, type NameError } from '../customers/customerName';
+import { sumSalePayments } from '../ledger/conflicts';
 import { getCustomer } from '../ledger/customerIdentity';
 import type { Ledger } from '../ledger/ledger';
 import { LIMITS } from '../ledger/limits';
@@ -8,7 +8,7 @@ import type { Agorot, CalendarDate, Customer, PaymentMethod, Sale } from '../led
 import { formatAmountInput, parseAmountInput, type AmountError } from '../money';
 import { parsePhone } from '../phones';
 import type { Result } from '../result';
-import { removeUnstorableCharacters } from '../text';
+import { parseOptionalText } from '../text';
 
 export interface SaleFormValues {
   amount: string;
@@ -77,18 +77,12 @@ export function toSaleFormValues(sale: Sale): SaleFormValues {
 
 /** The least that `sale` can be edited to. Two phones can record more than its amount between them. */
 export function getMinimumAmount(ledger: Ledger, sale: Sale): Agorot {
-  const paidAmount = sumBy(ledger.payments.listBy('saleId', sale.id), (payment) => payment.amount);
-  return Math.min(sale.amount, paidAmount);
+  return Math.min(sale.amount, sumSalePayments(ledger, sale.id));
 }
 
 function parseSaleAmount(text: string, minimum: Agorot): Result<Agorot, AmountError | 'below_payments'> {
   const amount = parseAmountInput(text);
   return amount.ok && amount.value < minimum ? { ok: false, error: 'below_payments' } : amount;
-}
-
-function parseOptionalText(text: string, maximumLength: number): Result<string | null, 'too_long'> {
-  const value = removeUnstorableCharacters(text).trim();
-  return value.length > maximumLength ? { ok: false, error: 'too_long' } : { ok: true, value: value || null };
 }
 
 /** Of the namesakes that a typed phone does not rule out, one who has that phone comes before the rest. */

@@ -1,4 +1,4 @@
-import { compareStrings, groupBy, sumBy } from '../collections';
+import { compareStrings, groupBy, memoize, sumBy } from '../collections';
 import { createCustomerFilter } from '../customers/customerSearch';
 import { getMonth } from '../dates';
 import { getRemainingAmount, getSaleStatus, listCustomerSales } from '../ledger/balances';
@@ -74,16 +74,11 @@ function createQueryFilter(ledger: Ledger, query: string): (sale: Sale) => boole
   const foldedQuery = foldText(query);
   if (foldedQuery === '') return () => true;
   const isMatchingCustomer = createCustomerFilter(query);
-  const resultsByCustomerId = new Map<string, boolean>();
-  return (sale) => {
-    let isMatch = resultsByCustomerId.get(sale.customerId);
-    if (isMatch === undefined) {
-      const customer = getCustomer(ledger, sale.customerId);
-      isMatch = customer !== undefined && isMatchingCustomer(customer);
-      resultsByCustomerId.set(sale.customerId, isMatch);
-    }
-    return isMatch || getFoldedReference(sale).includes(foldedQuery);
-  };
+  const isMatchingCustomerId = memoize((customerId: string) => {
+    const customer = getCustomer(ledger, customerId);
+    return customer !== undefined && isMatchingCustomer(customer);
+  });
+  return (sale) => isMatchingCustomerId(sale.customerId) || getFoldedReference(sale).includes(foldedQuery);
 }
 
 /** Groups the `sales` that pass `filter` by day, in their given order. */
@@ -109,13 +104,13 @@ export function filterSales(ledger: Ledger, sales: readonly Sale[], filter: Sale
 }
 
 /** Above this many matching customers, a query is too vague to point at one month. */
-const MAXIMUM_SEARCHED_CUSTOMERS = 50;
+const MAXIMUM_SEARCHED_CUSTOMER_COUNT = 50;
 
 /** The latest month in which a customer found by `filter.query` has a sale that passes `filter`. */
 export function findLatestResultMonth(ledger: Ledger, filter: SaleFilter): CalendarMonth | undefined {
   if (foldText(filter.query) === '') return undefined;
   const customers = listCustomers(ledger).filter(createCustomerFilter(filter.query));
-  if (customers.length > MAXIMUM_SEARCHED_CUSTOMERS) return undefined;
+  if (customers.length > MAXIMUM_SEARCHED_CUSTOMER_COUNT) return undefined;
   const sales = customers.flatMap(({ id }) => listCustomerSales(ledger, id)).sort(compareNewestFirst);
   const [latestDay] = filterSales(ledger, sales, filter).days;
   return latestDay && getMonth(latestDay.date);

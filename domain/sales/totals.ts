@@ -1,7 +1,6 @@
-import { sumBy } from '../collections';
+import { addToTotal, sumBy } from '../collections';
 import { addMonths, getMonth } from '../dates';
 import {
-  getBankLineStatus,
   getRemainingAmount,
   groupOpenSalesByCustomer,
   listOpenSales,
@@ -10,7 +9,7 @@ import {
 import type { Ledger } from '../ledger/ledger';
 import { LIMITS } from '../ledger/limits';
 import type { Agorot, CalendarDate, CalendarMonth } from '../ledger/records';
-import { getPendingSuggestions } from '../review/suggestions';
+import { selectUnmatchedLines } from '../review/suggestions';
 import { getAgeBand, getAgeInDays, type AgeBand } from './ageBands';
 
 export interface MonthTotals {
@@ -38,10 +37,7 @@ export function getMonthTotals(ledger: Ledger, month: CalendarMonth): MonthTotal
   const salesAmount = sumBy(sales, (sale) => sale.amount);
   const openSales = sales.filter((sale) => getRemainingAmount(ledger, sale.id) > 0);
   const outstandingAmount = sumRemainingAmounts(ledger, openSales);
-  const suggestions = getPendingSuggestions(ledger);
-  const unmatchedLines = ledger.bankLines
-    .listBy('month', month)
-    .filter((line) => getBankLineStatus(ledger, line) === 'Unmatched' && !suggestions.has(line.id));
+  const unmatchedLines = selectUnmatchedLines(ledger, ledger.bankLines.listBy('month', month));
   return {
     salesAmount,
     collectedAmount: salesAmount - outstandingAmount,
@@ -56,7 +52,7 @@ export function getMonthTotals(ledger: Ledger, month: CalendarMonth): MonthTotal
 export function getAgeing(ledger: Ledger, today: CalendarDate): Ageing {
   const amountsByDate = new Map<CalendarDate, Agorot>();
   for (const { id, date } of listOpenSales(ledger)) {
-    amountsByDate.set(date, (amountsByDate.get(date) ?? 0) + getRemainingAmount(ledger, id));
+    addToTotal(amountsByDate, date, getRemainingAmount(ledger, id));
   }
   const amountsByBand = { withinWeek: 0, withinMonth: 0, older: 0 };
   amountsByDate.forEach((amount, date) => {

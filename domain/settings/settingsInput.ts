@@ -3,7 +3,7 @@ import type { Agorot } from '../ledger/records';
 import { parseAmountInput, type AmountError } from '../money';
 import { REMINDER_PLACEHOLDERS } from '../reminders/reminderTemplate';
 import type { Result } from '../result';
-import { normalizeDigits, removeInvisibleMarks, removeUnstorableCharacters } from '../text';
+import { normalizeDigits, parseRequiredText, removeInvisibleMarks } from '../text';
 
 export type TemplateError = 'empty' | 'too_long' | 'unknown_placeholder';
 
@@ -20,14 +20,11 @@ export function parseDateWindow(text: string): Result<number, 'out_of_range'> {
 
 /** Refuses a mistyped placeholder, which would otherwise reach every customer as it is. */
 export function parseReminderTemplate(text: string): Result<string, TemplateError> {
-  const template = removeUnstorableCharacters(text).trim();
-  if (template === '') return { ok: false, error: 'empty' };
-  if (template.length > LIMITS.reminderTemplateLength) return { ok: false, error: 'too_long' };
+  const template = parseRequiredText(text, LIMITS.reminderTemplateLength);
+  if (!template.ok) return template;
   const literalText = REMINDER_PLACEHOLDERS.reduce(
     (rest, placeholder) => rest.replaceAll(placeholder, ''),
-    template,
+    template.value,
   );
-  return /[{}]/.test(literalText)
-    ? { ok: false, error: 'unknown_placeholder' }
-    : { ok: true, value: template };
+  return /[{}]/.test(literalText) ? { ok: false, error: 'unknown_placeholder' } : template;
 }

@@ -1,10 +1,11 @@
-import { mapChanges, type ActionContext } from '../ledger/changes';
+import type { Yielder } from '../iteration';
+import { mapChanges } from '../ledger/changes';
 import type { ChangeSet, Ledger } from '../ledger/ledger';
 import { TABLE_NAMES, type StoredRecord, type TableName } from '../ledger/records';
 
 const ROWS_PER_YIELD = 5000;
 
-interface BatchOptions extends Pick<ActionContext, 'yieldThread'> {
+interface BatchOptions extends Yielder {
   predicate: (record: StoredRecord) => boolean;
   batchSize: number;
 }

@@ -6,7 +6,7 @@ export type IdentityKind = 'phone' | 'email';
 
 export const CODE_LENGTH = 6;
 
-const MAX_EMAIL_LENGTH = 254;
+const MAXIMUM_EMAIL_LENGTH = 254;
 /** Catches typing mistakes. The server has the full rule. */
 const EMAIL_ADDRESS = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
 const WHOLE_CODE = new RegExp(`(?:^|\\D)(\\d{${CODE_LENGTH}})(?!\\d)`);
@@ -14,7 +14,7 @@ const WHOLE_CODE = new RegExp(`(?:^|\\D)(\\d{${CODE_LENGTH}})(?!\\d)`);
 function parseEmail(text: string): Result<string, 'empty' | 'invalid'> {
   const address = normalizeDigits(removeInvisibleMarks(text)).trim().toLowerCase();
   if (address === '') return { ok: false, error: 'empty' };
-  const isValid = address.length <= MAX_EMAIL_LENGTH && EMAIL_ADDRESS.test(address);
+  const isValid = address.length <= MAXIMUM_EMAIL_LENGTH && EMAIL_ADDRESS.test(address);
   return isValid ? { ok: true, value: address } : { ok: false, error: 'invalid' };
 }
 

@@ -43,7 +43,7 @@ function parseRecord(
 }
 
 /** Removes what keeps a quoted cell from being recognized: Excel's `="007"`, and spaces before the quote. */
-function uncoverQuotes(line: string, delimiter: string): string {
+function normalizeQuotedCells(line: string, delimiter: string): string {
   if (!line.includes('="') && !line.includes(' "')) return line;
   const cell = `(^|[${delimiter}])(?: *=?("[^"]*") *|"="("[^"]*")"")(?=[${delimiter}]|$)`;
   return line.replace(new RegExp(cell, 'g'), '$1$2$3');
@@ -67,7 +67,8 @@ export async function readDelimitedText(
   for (let start = 0; start < lines.length;) {
     await yieldThread();
     const end = Math.min(start + LINES_PER_SLICE, lines.length);
-    for (let index = start; index < end; index++) lines[index] = uncoverQuotes(lines[index] ?? '', delimiter);
+    for (let index = start; index < end; index++)
+      lines[index] = normalizeQuotedCells(lines[index] ?? '', delimiter);
     const { data, errors } = parseLines(lines.slice(start, end), delimiter);
     if (errors.length === 0) {
       rows.push(...data);

@@ -1,6 +1,6 @@
 import { memoize } from '../../collections';
 import type { Agorot } from '../../ledger/records';
-import { normalizeDigits, removeInvisibleMarks } from '../../text';
+import { normalizeDashes, normalizeDigits, removeInvisibleMarks } from '../../text';
 import { splitWords } from '../../words';
 import type { Cell } from '../workbook';
 import { findCurrency, type Currency } from './currency';
@@ -35,7 +35,6 @@ const PLAIN_NUMBER = /^\d[\d.,]*\d$|^\d$/;
 const AMOUNT_PARTS = /^(\D*?)((?:\d|[.,٫](?=\d))(?:[\d.,٫' ]*\d)?)(\D*)$/;
 const SCIENTIFIC_NUMBER = /^-?(?=\.?\d)\d*[.,]?\d*e[+-]?\d{1,2}$/i;
 const PLACEHOLDER = /^(?:[\s\-_.*/₪]*|n\/?a|null|nil|none)$/i;
-const MINUS_SIGNS = /[\u2010-\u2015\u2212]/g;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(?:([.,' ])\d{3})(?:\1\d{3})*$/;
 /** `1,250` and `1.250` are thousands under one convention and decimals under the other. */
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
@@ -71,8 +70,7 @@ export function createAmountTokenizer(): (cell: Cell) => AmountToken {
     if (cell.length <= MAXIMUM_TEXT_LENGTH && PLAIN_NUMBER.test(cell))
       return { digits: cell, isNegative: false, isSigned: false, currency: null };
 
-    const text = normalizeDigits(removeInvisibleMarks(cell.normalize('NFKC')))
-      .replace(MINUS_SIGNS, '-')
+    const text = normalizeDashes(normalizeDigits(removeInvisibleMarks(cell.normalize('NFKC'))))
       .replace(/[٬’]/g, "'")
       .replace(/،/g, ',')
       .replace(/\s+/g, ' ')

@@ -1,8 +1,8 @@
-import { formatCalendarDate, fromDayNumber } from '../../dates';
+import { formatCalendarDate, fromDayNumber, UNIX_EPOCH_SERIAL } from '../../dates';
 import { LIMITS } from '../../ledger/limits';
 import type { CalendarDate } from '../../ledger/records';
 import { foldText } from '../../names/normalizeName';
-import { normalizeDigits } from '../../text';
+import { normalizeDashes, normalizeDigits } from '../../text';
 import { containsPhrase, listPhrases, toPhrase } from '../../words';
 import type { Cell } from '../workbook';
 
@@ -15,8 +15,6 @@ export type DateReadings = Record<DateOrder, CalendarDate | null>;
 
 const NO_DATE: DateReadings = { dayFirst: null, monthFirst: null, yearFirst: null };
 const MAXIMUM_TEXT_LENGTH = 60;
-/** The serial number of 1970-01-01. */
-const UNIX_EPOCH_SERIAL = { 1900: 25_569, 1904: 24_107 };
 /** Less than a second: a computed serial can fall just short of midnight. */
 const SERIAL_ROUNDING_MARGIN = 1e-6;
 
@@ -48,12 +46,16 @@ export function removeTime(cell: Cell): Cell {
   return cell?.includes(':') && cell.length <= MAXIMUM_TEXT_LENGTH ? cell.replace(TRAILING_TIME, '$1') : cell;
 }
 
+function isStorableDate(date: CalendarDate): boolean {
+  return date >= LIMITS.minimumDate && date <= LIMITS.maximumDate;
+}
+
 function buildDate(year: number, month: number, day: number): CalendarDate | null {
   const fullYear = year < 100 ? 2000 + year : year;
   const dayCount = new Date(Date.UTC(fullYear, month, 0)).getUTCDate();
   if (fullYear < 1000 || month < 1 || month > 12 || day < 1 || day > dayCount) return null;
   const date = formatCalendarDate(fullYear, month, day);
-  return date >= LIMITS.minimumDate && date <= LIMITS.maximumDate ? date : null;
+  return isStorableDate(date) ? date : null;
 }
 
 function readAnyOrder(date: CalendarDate | null): DateReadings {
@@ -83,7 +85,7 @@ function readNumber(value: number, isDate1904: boolean): DateReadings {
   }
   if (!(value > 0 && value < 100_000)) return NO_DATE;
   const date = fromDayNumber(Math.floor(value) - UNIX_EPOCH_SERIAL[isDate1904 ? 1904 : 1900]);
-  return date >= LIMITS.minimumDate && date <= LIMITS.maximumDate ? readAnyOrder(date) : NO_DATE;
+  return isStorableDate(date) ? readAnyOrder(date) : NO_DATE;
 }
 
 function readMonthNameDate(text: string): DateReadings {
@@ -98,10 +100,7 @@ function readMonthNameDate(text: string): DateReadings {
 export function readDateCell(cell: Cell, isDate1904: boolean): DateReadings {
   if (typeof cell === 'number') return readNumber(cell, isDate1904);
   if (cell === undefined || cell.length > MAXIMUM_TEXT_LENGTH) return NO_DATE;
-  const text = foldText(cell)
-    .replace(TIME_OF_DAY, ' ')
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .trim();
+  const text = normalizeDashes(foldText(cell).replace(TIME_OF_DAY, ' ')).trim();
   if (/^'?\d{5,8}(?:[.,]\d+)?$/.test(text))
     return readNumber(parseInt(text.replace("'", ''), 10), isDate1904);
   const [, first, second = '', third = ''] = NUMERIC_DATE.exec(text) ?? [];

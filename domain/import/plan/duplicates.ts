@@ -1,5 +1,5 @@
 import { OTHER_BANK_CODE } from '../../banks/banks';
-import { appendToGroup } from '../../collections';
+import { addToTotal, appendToGroup } from '../../collections';
 import { listPeriodMonths, type Period } from '../../dates';
 import { resolveCustomerId } from '../../ledger/customerIdentity';
 import { deriveIdFromHash } from '../../ledger/ids';
@@ -175,7 +175,7 @@ export async function checkDuplicates<Row extends ParsedRow, Stored extends Reco
     const stored = table.getStored(id);
     if (stored?.deleted === false) {
       candidates.delete(stored);
-      duplicateCounts.set(stored.importBatchId, (duplicateCounts.get(stored.importBatchId) ?? 0) + 1);
+      addToTotal(duplicateCounts, stored.importBatchId, 1);
     }
     checkedRows.push({ row, rowHash, id, status: getExactStatus(stored) });
   });

@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from '../../collections';
+import { addToTotal, groupBy, sumBy } from '../../collections';
 import { isInPeriod, type Period } from '../../dates';
 import type { Sale } from '../../ledger/records';
 import type { ParsedRow } from '../rows/parsedRows';
@@ -25,12 +25,6 @@ export function getAmountKey({ date, amount }: Pick<Sale, 'date' | 'amount'>): s
   return `${date}|${amount}`;
 }
 
-function incrementCount(counts: Map<string, number>, key: string): number {
-  const count = (counts.get(key) ?? 0) + 1;
-  counts.set(key, count);
-  return count;
-}
-
 /** `rowCounts` counts the new rows by date, and by `getAmountKey`. */
 async function hasSameAmounts(
   records: readonly ImportedRecord[],
@@ -43,7 +37,7 @@ async function hasSameAmounts(
   await forEachYielding(records, yielder, (record) => {
     const key = getAmountKey(record);
     dates.add(record.date);
-    if (incrementCount(recordCounts, key) <= (rowCounts.get(key) ?? 0)) pairedAmounts.push(record.amount);
+    if (addToTotal(recordCounts, key, 1) <= (rowCounts.get(key) ?? 0)) pairedAmounts.push(record.amount);
   });
   const rowCount = sumBy(dates, (date) => rowCounts.get(date) ?? 0);
   return (
@@ -66,8 +60,8 @@ export async function listReplacedRecords<Stored extends ImportedRecord>(
 
   const rowCounts = new Map<string, number>();
   await forEachYielding(newRows, yielder, (row) => {
-    incrementCount(rowCounts, row.date);
-    incrementCount(rowCounts, getAmountKey(row));
+    addToTotal(rowCounts, row.date, 1);
+    addToTotal(rowCounts, getAmountKey(row), 1);
   });
   const replacedGroups: Stored[][] = [];
   for (const [batchId, records] of recordsByBatchId) {

@@ -25,12 +25,12 @@ export interface CustomerResolution {
   changedCustomers: ReadonlyMap<string, Customer>;
 }
 
-function getNumber(phone: string | null): string {
+function getPhoneKey(phone: string | null): string {
   return phone === null ? '' : getNationalNumber(phone);
 }
 
 function getPersonKey(row: SaleRow): string {
-  return `customer|${row.normalizedName}|${getNumber(row.phone)}`;
+  return `customer|${row.normalizedName}|${getPhoneKey(row.phone)}`;
 }
 
 async function listPeople(
@@ -49,7 +49,7 @@ async function listPeople(
     people.push({
       row,
       saleId,
-      nationalNumber: getNumber(row.phone),
+      nationalNumber: getPhoneKey(row.phone),
       derivedId: deriveIdFromHash(hashes[index] ?? ''),
     });
   });
@@ -82,29 +82,29 @@ function resolveNamesakes(ledger: Ledger, people: Person[], context: ActionConte
   for (const record of records) {
     const customer = getCustomer(ledger, record.id) ?? record;
     namesakes.set(customer.id, customer);
-    customerByNumber.set(getNumber(customer.phone), customer);
-    if (record.phone) customerByNumber.set(getNumber(record.phone), customer);
+    customerByNumber.set(getPhoneKey(customer.phone), customer);
+    if (record.phone) customerByNumber.set(getPhoneKey(record.phone), customer);
   }
   // The derived id finds a customer whom the merchant has renamed, or given another number, since.
-  const findKnown = (person: Person): Customer | undefined =>
+  const findKnownCustomer = (person: Person): Customer | undefined =>
     customerByNumber.get(person.nationalNumber) ??
     getCustomer(ledger, person.derivedId) ??
     (records.length === 0 ? findEarlierCustomer(ledger, person) : undefined);
 
   const withPhone = people.filter(({ nationalNumber }) => nationalNumber !== '');
   const withoutPhone = people.find(({ nationalNumber }) => nationalNumber === '');
-  const hasOneNewNumber = withPhone.filter((person) => !findKnown(person)).length === 1;
+  const hasOneNewNumber = withPhone.filter((person) => !findKnownCustomer(person)).length === 1;
   const resolved = new Map<Person, Customer>();
   for (const person of withPhone) {
     const phoneless = hasOneNewNumber && namesakes.size === 1 ? customerByNumber.get('') : undefined;
     const customer =
-      findKnown(person) ??
+      findKnownCustomer(person) ??
       (phoneless ? { ...phoneless, phone: person.row.phone } : createCustomer(person, context));
     resolved.set(person, customer);
   }
   for (const customer of resolved.values()) namesakes.set(customer.id, customer);
   if (withoutPhone) {
-    const known = findKnown(withoutPhone);
+    const known = findKnownCustomer(withoutPhone);
     const onlyNamesake = namesakes.size === 1 ? [...namesakes.values()][0] : undefined;
     const customer = known ? (namesakes.get(known.id) ?? known) : onlyNamesake;
     resolved.set(withoutPhone, customer ?? createCustomer(withoutPhone, context));

@@ -1,4 +1,5 @@
 import { OTHER_BANK_CODE } from '../../banks/banks';
+import { addToTotal } from '../../collections';
 import type { ActionContext } from '../../ledger/changes';
 import { normalizeName } from '../../names/normalizeName';
 import { normalizeReference } from '../cells/texts';
@@ -20,8 +21,7 @@ export async function hashRows(rows: readonly ParsedRow[], context: ActionContex
   const texts: string[] = [];
   await forEachYielding(rows, context, (row) => {
     const identity = getRowIdentity(row);
-    const occurrenceIndex = occurrenceCounts.get(identity) ?? 0;
-    occurrenceCounts.set(identity, occurrenceIndex + 1);
+    const occurrenceIndex = addToTotal(occurrenceCounts, identity, 1) - 1;
     texts.push(`${identity}|${occurrenceIndex}`);
   });
   return hashYielding(texts, context);

@@ -40,7 +40,7 @@ export interface Entry {
   debit: AmountToken;
   /** The account's currency at this row. The row's own cells can still state another. */
   isForeignAccount: boolean;
-  /** Set if the row's place in the table already rules it out. */
+  /** Set if the row's position in the table already rules it out. */
   defect: 'summary_row' | 'other_table' | null;
 }
 

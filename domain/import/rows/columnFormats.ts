@@ -69,15 +69,16 @@ export function decideDateFormat(
   const readings = [...new Set(entries.map(({ dateReadings }) => dateReadings))].filter(
     ({ dayFirst, monthFirst, yearFirst }) => dayFirst !== monthFirst || dayFirst !== yearFirst,
   );
-  const [columnLead = 0, titleLead = 0] = [readings, titleDates].map(
+  const [columnMargin = 0, titleMargin = 0] = [readings, titleDates].map(
     (dates) => countFits(dates, 'monthFirst') - countFits(dates, 'dayFirst'),
   );
-  const monthFirstLead = columnLead || titleLead;
-  const likelyOrder = monthFirstLead > 0 ? 'monthFirst' : 'dayFirst';
+  const monthFirstMargin = columnMargin || titleMargin;
+  const likelyOrder = monthFirstMargin > 0 ? 'monthFirst' : 'dayFirst';
   const order = chosenOrder ?? (isYearFirst(readings) ? 'yearFirst' : likelyOrder);
   return {
     order: readings.length > 0 ? order : 'dayFirst',
-    isAmbiguous: monthFirstLead === 0 && readings.some(({ dayFirst, monthFirst }) => dayFirst !== monthFirst),
+    isAmbiguous:
+      monthFirstMargin === 0 && readings.some(({ dayFirst, monthFirst }) => dayFirst !== monthFirst),
     hasSwappedSerials: readings.length > 0 && detectSwappedSerials(entries, order),
   };
 }

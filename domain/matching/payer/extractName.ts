@@ -11,7 +11,7 @@ export interface PayerName {
   /** In the statement's own spelling. */
   spelling: string;
   /** True if another phrase of the description could be the payer instead. */
-  hasRival: boolean;
+  hasAlternative: boolean;
   /** True if it follows «من» or the like, or holds a word of some customer's name. Otherwise it may be wording. */
   isLikelyName: boolean;
   /**
@@ -75,7 +75,7 @@ function compareCandidates(first: Candidate, second: Candidate): number {
 }
 
 /** Even the phrase after «من» may be a bank's name, so another that looks like a person's still counts. */
-function couldBePayer({ words, knownWordCount }: Candidate, best: Candidate): boolean {
+function isPossiblePayer({ words, knownWordCount }: Candidate, best: Candidate): boolean {
   if (words.length < 2) return false;
   return !best.isIntroduced || (!best.isCustomerName && (knownWordCount > 0 || words.some(isFamilyShaped)));
 }
@@ -137,11 +137,11 @@ export function extractName(
   const [best] = candidates.length > 1 ? [...candidates].sort(compareCandidates) : candidates;
   if (!best || (mentionsCash && best.introduction !== 'origin' && best.knownWordCount < 2)) return null;
 
-  const guesses = candidates.filter((other) => other === best || couldBePayer(other, best));
+  const guesses = candidates.filter((other) => other === best || isPossiblePayer(other, best));
   return {
     words: best.words,
     spelling: best.isCustomerName ? getSpelling(best) : guesses.map(getSpelling).join(' / '),
-    hasRival: !best.isIntroduced && guesses.some((other) => other !== best && other.knownWordCount > 0),
+    hasAlternative: !best.isIntroduced && guesses.some((other) => other !== best && other.knownWordCount > 0),
     isLikelyName: best.introduction === 'origin' || best.knownWordCount > 0,
     keys: listKeys(best, guesses, phrases),
   };

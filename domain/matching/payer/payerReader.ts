@@ -111,7 +111,7 @@ function learnMonth(ledger: Ledger, month: CalendarMonth, cache: ReaderCache): P
     const name = readName(text.description);
     const phoneNumbers = text.phoneNumbers.filter((number) => !merchantPhones.includes(number));
     const keys = listKeys(name, phoneNumbers);
-    const identity = `${name?.spelling}|${name?.hasRival}|${keys.join()}`;
+    const identity = `${name?.spelling}|${name?.hasAlternative}|${keys.join()}`;
     const payer = payersByIdentity.get(identity) ?? { name, phoneNumbers, keys };
     payersByIdentity.set(identity, payer);
     return payer;
