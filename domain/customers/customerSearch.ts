@@ -33,8 +33,9 @@ function compareCustomersByName(first: Customer, second: Customer): number {
   return compareStrings(first.normalizedName, second.normalizedName) || compareStrings(first.id, second.id);
 }
 
-export const listCustomersByName = memoizeByRevision((ledger): readonly Customer[] =>
-  listCustomers(ledger).sort(compareCustomersByName),
+export const listCustomersByName = memoizeByRevision(
+  (ledger): readonly Customer[] => listCustomers(ledger).sort(compareCustomersByName),
+  'customers',
 );
 
 /** The customers that `query` finds, for a picker: names that start with it first, each group by name. */

@@ -7,6 +7,7 @@ import type { Customer } from './records';
  * the smallest id of the cycle survives.
  */
 export function resolveCustomerId(ledger: Ledger, customerId: string): string {
+  if (!ledger.customers.get(customerId)?.mergedIntoId) return customerId;
   const visitedIds: string[] = [];
   let id = customerId;
   while (!visitedIds.includes(id)) {

@@ -132,14 +132,42 @@ export function applyChanges(ledger: Ledger, changes: ChangeSet): void {
   ledger.revision += 1;
 }
 
-/** Caches `derive(ledger)` until the ledger next changes. Callers must not mutate the result. */
-export function memoizeByRevision<Value>(derive: (ledger: Ledger) => Value): (ledger: Ledger) => Value {
+/** Faster than `applyChanges`, for stored `records` whose ids `ledger` does not have yet. */
+export function loadRecords<Name extends TableName>(
+  ledger: Ledger,
+  tableName: Name,
+  records: readonly StoredRecord<Name>[],
+): void {
+  getTable(ledger, tableName).append(records);
+  const updateNetAmounts = NET_AMOUNT_UPDATERS[tableName];
+  for (const record of records) {
+    if (record.syncState === 'Pending') ledger.pendingCount += 1;
+    if (!record.deleted) updateNetAmounts?.(ledger, record, 1);
+  }
+  ledger.conflicts = resolveConflicts(ledger);
+  ledger.revision += 1;
+}
+
+/** Builds, in slices, the indexes that a screen would otherwise build when it first opens. */
+export async function buildIndexes(ledger: Ledger, yieldThread: () => Promise<void>): Promise<void> {
+  for (const tableName of TABLE_NAMES) await getTable(ledger, tableName).buildIndexes(yieldThread);
+}
+
+/**
+ * Caches `derive(ledger)` until the ledger next changes, or the table `tableName` if `derive` reads
+ * no other. Callers must not mutate the result.
+ */
+export function memoizeByRevision<Value>(
+  derive: (ledger: Ledger) => Value,
+  tableName?: TableName,
+): (ledger: Ledger) => Value {
   const cache = new WeakMap<Ledger, { revision: number; value: Value }>();
   return (ledger) => {
     const entry = cache.get(ledger);
-    if (entry?.revision === ledger.revision) return entry.value;
+    const { revision } = tableName ? ledger[tableName] : ledger;
+    if (entry?.revision === revision) return entry.value;
     const value = derive(ledger);
-    cache.set(ledger, { revision: ledger.revision, value });
+    cache.set(ledger, { revision, value });
     return value;
   };
 }

@@ -10,36 +10,36 @@ export type Settlement = { date: CalendarDate; amount: Agorot } & (
   | { kind: 'writeOff'; match: Match }
 );
 
-/** Two phones can each record the same cash, so payments count only up to the sale's amount. */
-function listPaymentSettlements(ledger: Ledger, sale: Sale): Settlement[] {
-  let unpaidAmount = sale.amount;
-  return ledger.payments
-    .listBy('saleId', sale.id)
-    .sort((first, second) => first.createdAt - second.createdAt || compareStrings(first.id, second.id))
-    .map((payment) => {
-      const amount = Math.min(payment.amount, unpaidAmount);
-      unpaidAmount -= amount;
-      return { kind: 'payment', date: payment.date, amount, payment };
-    });
+function comparePayments(first: Payment, second: Payment): number {
+  return first.createdAt - second.createdAt || compareStrings(first.id, second.id);
 }
 
-function listMatchSettlements(ledger: Ledger, sale: Sale, match: Match): Settlement[] {
-  const { allocatedAmount, writeOffAmount } = getAllocation(ledger, match);
-  const bankLine = ledger.bankLines.get(match.bankLineId);
-  const date = bankLine?.date ?? sale.date;
-  const writeOff: Settlement = { kind: 'writeOff', date, amount: writeOffAmount, match };
-  return bankLine
-    ? [{ kind: 'transfer', date, amount: allocatedAmount, match, bankLine }, writeOff]
-    : [writeOff];
+function compareMatches(first: Match, second: Match): number {
+  return compareStrings(first.id, second.id);
 }
 
 /** The credits of `sale`. Unless it is cancelled, they sum to its amount less its remaining amount. */
 export function listSettlements(ledger: Ledger, sale: Sale): Settlement[] {
-  if (sale.cancelled) return [];
-  const matchSettlements = ledger.matches
-    .listBy('saleId', sale.id)
-    .filter((match) => match.state === 'Confirmed')
-    .sort((first, second) => compareStrings(first.id, second.id))
-    .flatMap((match) => listMatchSettlements(ledger, sale, match));
-  return [...listPaymentSettlements(ledger, sale), ...matchSettlements].filter(({ amount }) => amount > 0);
+  const settlements: Settlement[] = [];
+  if (sale.cancelled) return settlements;
+
+  // Two phones can each record the same cash, so payments count only up to the sale's amount.
+  let unpaidAmount = sale.amount;
+  for (const payment of ledger.payments.listBy('saleId', sale.id).sort(comparePayments)) {
+    const amount = Math.min(payment.amount, unpaidAmount);
+    unpaidAmount -= amount;
+    if (amount > 0) settlements.push({ kind: 'payment', date: payment.date, amount, payment });
+  }
+
+  for (const match of ledger.matches.listBy('saleId', sale.id).sort(compareMatches)) {
+    if (match.state !== 'Confirmed') continue;
+    const { allocatedAmount, writeOffAmount } = getAllocation(ledger, match);
+    const bankLine = ledger.bankLines.get(match.bankLineId);
+    const date = bankLine?.date ?? sale.date;
+    if (bankLine && allocatedAmount > 0) {
+      settlements.push({ kind: 'transfer', date, amount: allocatedAmount, match, bankLine });
+    }
+    if (writeOffAmount > 0) settlements.push({ kind: 'writeOff', date, amount: writeOffAmount, match });
+  }
+  return settlements;
 }

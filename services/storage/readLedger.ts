@@ -1,6 +1,6 @@
 import { create } from 'superstruct';
 
-import { applyChanges, createLedger, type Ledger } from '@/domain/ledger/ledger';
+import { createLedger, loadRecords, type Ledger } from '@/domain/ledger/ledger';
 import { TABLE_NAMES, type StoredRecord } from '@/domain/ledger/records';
 import type { KeyValueStorage } from '@/services/adapters/types';
 import { createThreadYielder } from '@/services/yieldThread';
@@ -50,7 +50,7 @@ export async function readLedger(storage: KeyValueStorage, index: StorageIndex):
       const keys = shardKeys.slice(start, start + SHARDS_PER_READ);
       const textsByKey = new Map(await storage.multiGet(keys));
       for (const key of keys) {
-        applyChanges(ledger, { [tableName]: parseShard(key, textsByKey.get(key)) });
+        loadRecords(ledger, tableName, parseShard(key, textsByKey.get(key)));
         await yieldThread();
       }
     }
