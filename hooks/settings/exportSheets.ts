@@ -1,10 +1,11 @@
 import { t } from '@/core/i18n/translate';
 import { getCustomerLists } from '@/domain/customers/customerSummaries';
+import { forEachYielding, sortYielding, type Yielder } from '@/domain/iteration';
 import { compareSalesByAge, getRemainingAmount, getSaleStatus } from '@/domain/ledger/balances';
 import { getCustomer } from '@/domain/ledger/customerIdentity';
 import type { Ledger } from '@/domain/ledger/ledger';
 import { toAmountCell, toDateCell } from '@/services/spreadsheet/outputCells';
-import type { OutputSheet } from '@/services/spreadsheet/writeWorkbook';
+import type { OutputCell, OutputSheet } from '@/services/spreadsheet/writeWorkbook';
 
 const SALE_COLUMNS = [
   'date',
@@ -29,34 +30,23 @@ function createSheet(name: string, columns: readonly ColumnName[], rows: OutputS
   };
 }
 
-function buildSalesSheet(ledger: Ledger): OutputSheet {
-  const statusNames = {
-    Open: t('common.saleStatuses.Open'),
-    Paid: t('common.saleStatuses.Paid'),
-    Cancelled: t('common.saleStatuses.Cancelled'),
-  };
-  const methodNames = {
-    Cash: t('common.methods.Cash'),
-    Bank: t('common.methods.Bank'),
-    Wallet: t('common.methods.Wallet'),
-  };
-  const rows = ledger.sales
-    .list()
-    .sort(compareSalesByAge)
-    .map((sale) => {
-      const customer = getCustomer(ledger, sale.customerId);
-      return [
-        toDateCell(sale.date),
-        customer?.name ?? null,
-        customer?.phone ?? null,
-        toAmountCell(sale.amount),
-        toAmountCell(getRemainingAmount(ledger, sale.id)),
-        statusNames[getSaleStatus(ledger, sale)],
-        methodNames[sale.method],
-        sale.reference,
-        sale.note,
-      ];
-    });
+async function buildSalesSheet(ledger: Ledger, context: Yielder): Promise<OutputSheet> {
+  const rows: OutputCell[][] = [];
+  const sales = await sortYielding(ledger.sales.list(), compareSalesByAge, context);
+  await forEachYielding(sales, context, (sale) => {
+    const customer = getCustomer(ledger, sale.customerId);
+    rows.push([
+      toDateCell(sale.date),
+      customer?.name ?? null,
+      customer?.phone ?? null,
+      toAmountCell(sale.amount),
+      toAmountCell(getRemainingAmount(ledger, sale.id)),
+      t(`common.saleStatuses.${getSaleStatus(ledger, sale)}`),
+      t(`common.methods.${sale.method}`),
+      sale.reference,
+      sale.note,
+    ]);
+  });
   return createSheet(t('common.tabs.sales'), SALE_COLUMNS, rows);
 }
 
@@ -71,7 +61,9 @@ function buildBalancesSheet(ledger: Ledger): OutputSheet {
   return createSheet(t('settings.export.balancesSheet'), BALANCE_COLUMNS, rows);
 }
 
-/** Every sale, and every customer's balance. */
-export function buildExportSheets(ledger: Ledger): OutputSheet[] {
-  return [buildSalesSheet(ledger), buildBalancesSheet(ledger)];
+/** Every sale, and every customer's balance. `ledger` must not change until this resolves. */
+export async function buildExportSheets(ledger: Ledger, context: Yielder): Promise<OutputSheet[]> {
+  const salesSheet = await buildSalesSheet(ledger, context);
+  await context.yieldThread();
+  return [salesSheet, buildBalancesSheet(ledger)];
 }

@@ -5,7 +5,7 @@ import { useShowToast } from '@/core/feedback/ToastProvider';
 import { t } from '@/core/i18n/translate';
 import { useLedgerStore } from '@/core/ledger/LedgerProvider';
 import { useToday } from '@/hooks/useToday';
-import { writeWorkbook } from '@/services/spreadsheet/writeWorkbook';
+import { prepareWorkbook } from '@/services/spreadsheet/writeWorkbook';
 import { waitForNextTask } from '@/services/yieldThread';
 
 import { buildExportSheets } from './exportSheets';
@@ -22,9 +22,10 @@ export function useExportLedger(): { exportLedger: () => Promise<void>; isExport
       return showToast({ message: t('settings.export.empty'), isError: true });
     setIsExporting(true);
     try {
+      const writeBytes = await prepareWorkbook(await store.read(buildExportSheets), store.createContext());
       // Writing the workbook blocks the thread, so the spinner is drawn first.
       await waitForNextTask();
-      const bytes = writeWorkbook(buildExportSheets(store.ledger));
+      const bytes = writeBytes();
       await fileSharer.shareWorkbook({ fileName: t('settings.export.fileName', { date: today }), bytes });
     } finally {
       setIsExporting(false);

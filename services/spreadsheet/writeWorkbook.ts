@@ -1,4 +1,6 @@
-import type { CellObject } from 'xlsx';
+import type { CellObject, WorkSheet } from 'xlsx';
+
+import { forEachYielding, type Yielder } from '@/domain/iteration';
 
 import { loadSheetJs } from './loadSheetJs';
 
@@ -12,25 +14,52 @@ export interface OutputSheet {
   columnWidths?: readonly number[];
 }
 
-function toCellObject(cell: OutputCell): CellObject | null {
-  if (cell === null) return null;
-  const { value, format } = typeof cell === 'object' ? cell : { value: cell, format: undefined };
-  return { t: typeof value === 'number' ? 'n' : 's', v: value, ...(format && { z: format }) };
+interface CellSheet extends Omit<OutputSheet, 'rows'> {
+  rows: (CellObject | undefined)[][];
 }
 
-/** The bytes of a right-to-left .xlsx workbook. */
-export function writeWorkbook(sheets: readonly OutputSheet[]): Uint8Array {
+function toCellObject(cell: OutputCell): CellObject | undefined {
+  if (cell === null) return undefined;
+  if (typeof cell !== 'object') return { t: typeof cell === 'number' ? 'n' : 's', v: cell };
+  return { t: typeof cell.value === 'number' ? 'n' : 's', v: cell.value, z: cell.format };
+}
+
+function writeCellSheets(sheets: readonly CellSheet[]): Uint8Array {
   const { utils, write } = loadSheetJs();
   const workbook = utils.book_new();
   workbook.Workbook = { Views: [{ RTL: true }] };
   for (const { name, rows, columnWidths = [] } of sheets) {
-    const worksheet = utils.aoa_to_sheet(
-      rows.map((row) => row.map(toCellObject)),
-      { dense: true },
-    );
+    const columnCount = rows.reduce((count, row) => Math.max(count, row.length), 1);
+    const lastCell = { r: Math.max(0, rows.length - 1), c: columnCount - 1 };
+    // SheetJS skips the `undefined` cells of a dense sheet, although its type omits them.
+    const worksheet: WorkSheet = {
+      '!data': rows as CellObject[][],
+      '!ref': utils.encode_range({ r: 0, c: 0 }, lastCell),
+    };
     if (columnWidths.length > 0) worksheet['!cols'] = columnWidths.map((width) => ({ wch: width }));
     utils.book_append_sheet(workbook, worksheet, name);
   }
   const options = { type: 'array', bookType: 'xlsx', bookSST: true, compression: true } as const;
   return new Uint8Array(write(workbook, options) as ArrayBuffer);
+}
+
+/** The bytes of a right-to-left .xlsx workbook. */
+export function writeWorkbook(sheets: readonly OutputSheet[]): Uint8Array {
+  return writeCellSheets(
+    sheets.map((sheet) => ({ ...sheet, rows: sheet.rows.map((row) => row.map(toCellObject)) })),
+  );
+}
+
+/** Converts `sheets` in slices. The returned function is `writeWorkbook`'s one blocking SheetJS call. */
+export async function prepareWorkbook(
+  sheets: readonly OutputSheet[],
+  context: Yielder,
+): Promise<() => Uint8Array> {
+  const cellSheets: CellSheet[] = [];
+  for (const sheet of sheets) {
+    const rows: CellSheet['rows'] = [];
+    await forEachYielding(sheet.rows, context, (row) => rows.push(row.map(toCellObject)));
+    cellSheets.push({ ...sheet, rows });
+  }
+  return () => writeCellSheets(cellSheets);
 }

@@ -82,6 +82,11 @@ export class LedgerStore {
     });
   }
 
+  /** Runs `derive` between writes, so that it sees one state of the ledger even if it yields. */
+  read<Value>(derive: (ledger: Ledger, context: ActionContext) => Promise<Value>): Promise<Value> {
+    return this.enqueue(() => derive(this.ledger, this.createContext()));
+  }
+
   /** Reverts an edit. Resolves to false, and changes nothing, if its records have changed since. */
   async undo({ changes, inverseChanges }: Commit): Promise<boolean> {
     const undoCommit = await this.commit((ledger) => (isLatestChange(ledger, changes) ? inverseChanges : {}));
