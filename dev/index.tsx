@@ -16,6 +16,10 @@ import { seedDemoMerchant } from './demo/seedDemoMerchant';
 
 const isBrowser = Platform.OS === 'web';
 
+// Safari lacks these two, which React Native has.
+globalThis.requestIdleCallback ??= (callback) => window.setTimeout(callback, 0);
+globalThis.cancelIdleCallback ??= (callbackId) => clearTimeout(callbackId);
+
 /** The development server runs on the computer that serves the bundle. */
 const serverHost = isBrowser ? window.location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
 

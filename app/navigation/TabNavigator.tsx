@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CustomersScreen } from '@/app/customers/CustomersScreen';
@@ -10,6 +11,7 @@ import { t } from '@/core/i18n/translate';
 import type { TabParamList } from '@/core/routes';
 import { useTheme } from '@/core/theme/ThemeProvider';
 import { TYPOGRAPHY } from '@/core/theme/tokens';
+import { usePreloadedTabCount } from '@/hooks/usePreloadedTabCount';
 
 /** The default height clips this font's labels. */
 const TAB_BAR_HEIGHT = 62;
@@ -26,13 +28,23 @@ function createTabOptions(title: string, icon: 'home' | 'receipt' | 'people'): B
   };
 }
 
+/** Mounts a tab when it is preloaded or first focused. `navigation.preload` would render it in one block. */
+function PreloadedTab({ isPreloaded, children }: { isPreloaded: boolean; children: ReactNode }): ReactNode {
+  const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+  return isPreloaded || hasBeenFocused ? children : null;
+}
+
 export function TabNavigator(): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const preloadedCount = usePreloadedTabCount(2);
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
+        lazy: false,
         tabBarInactiveTintColor: colors.muted,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
@@ -48,11 +60,13 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen
         name="Sales"
         component={SalesScreen}
+        layout={({ children }) => <PreloadedTab isPreloaded={preloadedCount >= 1}>{children}</PreloadedTab>}
         options={createTabOptions(t('common.tabs.sales'), 'receipt')}
       />
       <Tab.Screen
         name="Customers"
         component={CustomersScreen}
+        layout={({ children }) => <PreloadedTab isPreloaded={preloadedCount >= 2}>{children}</PreloadedTab>}
         options={createTabOptions(t('common.tabs.customers'), 'people')}
       />
     </Tab.Navigator>

@@ -22,4 +22,7 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
   return library;
 });
 
+// React Native installs these, and its preset does not. A test runs the callbacks if it needs idle time.
+Object.assign(globalThis, { requestIdleCallback: jest.fn(), cancelIdleCallback: jest.fn() });
+
 setUpTests();
