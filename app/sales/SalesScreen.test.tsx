@@ -30,7 +30,7 @@ function listNames() {
 
 async function swipeOpenSale(translationX) {
   await act(async () =>
-    fireGestureHandler(getByGestureTestId(`swipe-${openSale.id}`), [
+    fireGestureHandler(getByGestureTestId('swipe-0'), [
       { state: State.BEGAN, translationX: 0 },
       { state: State.ACTIVE, translationX },
       { state: State.END, translationX },

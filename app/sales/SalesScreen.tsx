@@ -1,10 +1,8 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useScrollToTop } from '@react-navigation/native';
-import { useRef, type ReactNode } from 'react';
-import type { FlatList } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { NewSaleButton } from '@/components/sales/NewSaleButton';
-import { SaleDayList, type SaleListItem } from '@/components/sales/SaleDayList';
+import { SaleDayList } from '@/components/sales/SaleDayList';
 import { MethodFilter, StatusFilter } from '@/components/sales/SaleFilters';
 import { NoResults, NoSales } from '@/components/sales/SalesEmptyState';
 import { MonthSwitcher } from '@/components/ui/MonthSwitcher';
@@ -16,8 +14,6 @@ import { useSaleList } from '@/hooks/sales/useSaleList';
 
 export function SalesScreen({ route }: BottomTabScreenProps<TabParamList, 'Sales'>): ReactNode {
   const { month, setMonth, filter, updateFilter, clearFilter, list, listFilter } = useSaleList(route.params);
-  const listRef = useRef<FlatList<SaleListItem>>(null);
-  useScrollToTop(listRef);
   const isFiltered = Object.values(listFilter).some(Boolean);
 
   return (
@@ -42,9 +38,7 @@ export function SalesScreen({ route }: BottomTabScreenProps<TabParamList, 'Sales
       hasList
     >
       <SaleDayList
-        // A new list starts at the top and mounts one screen of rows, not the old list's whole window.
-        key={JSON.stringify([month, listFilter])}
-        ref={listRef}
+        scrollKey={JSON.stringify([month, listFilter])}
         days={list.days}
         emptyState={
           isFiltered ? (

@@ -10,7 +10,7 @@ import { t } from '@/core/i18n/translate';
 import { useTheme } from '@/core/theme/ThemeProvider';
 import { SPACING } from '@/core/theme/tokens';
 import type { CustomerSummary } from '@/domain/customers/customerSummaries';
-import { useCollectionStatus } from '@/hooks/customers/useCollectionStatus';
+import { useCollectionStatusGetter } from '@/hooks/customers/useCollectionStatusGetter';
 import { useToday } from '@/hooks/useToday';
 
 import { describeDebtAge } from './AgeBadge';
@@ -27,7 +27,8 @@ export function BalanceCard({ summary, showsName, children }: BalanceCardProps):
   const { customer, balance, oldestOpenDate } = summary;
   const { tones } = useTheme();
   const today = useToday();
-  const { lastReminderAge } = useCollectionStatus(customer.id, today);
+  const getCollectionStatus = useCollectionStatusGetter(today);
+  const { lastReminderAge } = getCollectionStatus(customer.id);
   const age = describeDebtAge({ oldestOpenDate, today });
 
   return (

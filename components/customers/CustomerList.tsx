@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { memo, useCallback, type ReactNode } from 'react';
 
-import { LIST_PROPS } from '@/components/ui/Screen';
+import { RecyclingList } from '@/components/ui/RecyclingList';
 import type { CustomerSummary } from '@/domain/customers/customerSummaries';
+import { useCollectionStatusGetter } from '@/hooks/customers/useCollectionStatusGetter';
 import { useToday } from '@/hooks/useToday';
 
 import { CustomerRow } from './CustomerRow';
-
-const NO_ROWS: readonly CustomerSummary[] = [];
 
 interface CustomerListProps {
   summaries: readonly CustomerSummary[];
@@ -16,41 +14,29 @@ interface CustomerListProps {
   scrollKey: string;
 }
 
-/** The rows render at low priority, so that a tap on the tab or a filter paints first. */
 export const CustomerList = memo(function CustomerList({
   summaries,
   scrollKey,
 }: CustomerListProps): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
-  const listRef = useRef<FlatList<CustomerSummary>>(null);
-  const isScrolled = useRef(false);
-  const rows = useDeferredValue(summaries, NO_ROWS);
   const openCustomer = useCallback(
     (customerId: string) => navigation.navigate('Customer', { customerId }),
     [navigation],
   );
-
-  useEffect(() => {
-    if (isScrolled.current) listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollKey]);
+  const getCollectionStatus = useCollectionStatusGetter(today);
 
   return (
-    <FlatList
-      {...LIST_PROPS}
-      ref={listRef}
-      data={rows}
-      onScroll={({ nativeEvent }) => {
-        isScrolled.current = nativeEvent.contentOffset.y > 0;
-      }}
-      // Keyed by index, so that a keystroke updates the mounted rows and mounts no new ones.
-      keyExtractor={(_summary, index) => String(index)}
+    <RecyclingList
+      items={summaries}
+      scrollKey={scrollKey}
       renderItem={({ item, index }) => (
         <CustomerRow
-          summary={item}
+          {...item}
+          {...getCollectionStatus(item.customer.id)}
           today={today}
           isFirst={index === 0}
-          isLast={index === rows.length - 1}
+          isLast={index === summaries.length - 1}
           onPress={openCustomer}
         />
       )}

@@ -8,13 +8,12 @@ import { joinCaption } from '@/core/i18n/format';
 import { t } from '@/core/i18n/translate';
 import type { CustomerSummary } from '@/domain/customers/customerSummaries';
 import type { CalendarDate } from '@/domain/ledger/records';
-import { useCollectionStatus } from '@/hooks/customers/useCollectionStatus';
+import type { CollectionStatus } from '@/hooks/customers/useCollectionStatusGetter';
 
 import { AgeBadge } from './AgeBadge';
 import { describePhone } from './describePhone';
 
-interface CustomerRowProps {
-  summary: CustomerSummary;
+interface CustomerRowProps extends CustomerSummary, CollectionStatus {
   today: CalendarDate;
   isFirst: boolean;
   isLast: boolean;
@@ -22,15 +21,17 @@ interface CustomerRowProps {
 }
 
 export const CustomerRow = memo(function CustomerRow({
-  summary,
+  customer,
+  balance,
+  openSaleCount,
+  oldestOpenDate,
+  hasPendingSuggestion,
+  lastReminderAge,
   today,
   isFirst,
   isLast,
   onPress,
 }: CustomerRowProps): ReactNode {
-  const { customer, balance, openSaleCount, oldestOpenDate } = summary;
-  const { hasPendingSuggestion, lastReminderAge } = useCollectionStatus(customer.id, today);
-
   function getCaption(): string {
     if (balance === 0) return describePhone(customer);
     if (hasPendingSuggestion) return t('reminders.cautions.pending_suggestion');

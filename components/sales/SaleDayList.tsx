@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
-import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import { memo, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, type ListRenderItemInfo } from 'react-native';
 
 import { AmountText } from '@/components/ui/AmountText';
 import { AppText } from '@/components/ui/AppText';
 import { RowGroupItem } from '@/components/ui/Card';
+import { RecyclingList } from '@/components/ui/RecyclingList';
 import { LIST_PROPS } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { formatRelativeDate } from '@/core/i18n/format';
 import { SPACING } from '@/core/theme/tokens';
-import type { Sale } from '@/domain/ledger/records';
-import { summarizeSale, type SaleDay } from '@/domain/sales/saleList';
+import type { Ledger } from '@/domain/ledger/ledger';
+import type { Agorot, Sale } from '@/domain/ledger/records';
+import { summarizeSale, type SaleDay, type SaleSummary } from '@/domain/sales/saleList';
 import { useLedgerSelector } from '@/hooks/useLedgerSelector';
 import { useToday } from '@/hooks/useToday';
 
@@ -18,67 +20,85 @@ import { NEW_SALE_BUTTON_CLEARANCE } from './NewSaleButton';
 import { SaleRow } from './SaleRow';
 import { SwipeToEdit } from './SwipeToEdit';
 
-export type SaleListItem = SaleDay | Sale;
-
-function isSale(item: SaleListItem | undefined): item is Sale {
-  return item !== undefined && 'id' in item;
+/** A day's header belongs to the item of its first sale, so that any row can be reused for any item. */
+interface SaleListItem {
+  sale: Sale;
+  day: SaleDay;
 }
 
-function getItemKey(item: SaleListItem): string {
-  return isSale(item) ? item.id : item.date;
-}
-
-const DayHeader = memo(function DayHeader({ date, amount }: Pick<SaleDay, 'date' | 'amount'>): ReactNode {
+const DayHeader = memo(function DayHeader({ label, amount }: { label: string; amount: Agorot }): ReactNode {
   return (
     <Row style={styles.dayHeader}>
       <AppText variant="label" color="muted" role="heading">
-        {formatRelativeDate(date, useToday())}
+        {label}
       </AppText>
       <AmountText amount={amount} variant="label" weight="semibold" color="muted" />
     </Row>
   );
 });
 
-const EditableSaleRow = memo(function EditableSaleRow({ sale }: { sale: Sale }): ReactNode {
-  const navigation = useNavigation();
-  const summary = useLedgerSelector(useCallback((ledger) => summarizeSale(ledger, sale), [sale]));
-  const openSale = useCallback(
-    () => navigation.navigate('SaleForm', { saleId: sale.id }),
-    [navigation, sale.id],
-  );
+interface EditableSaleRowProps extends SaleSummary {
+  index: number;
+  isFirst: boolean;
+  isLast: boolean;
+  onEdit: (saleId: string) => void;
+}
+
+const EditableSaleRow = memo(function EditableSaleRow({
+  index,
+  isFirst,
+  isLast,
+  onEdit,
+  ...summary
+}: EditableSaleRowProps): ReactNode {
   return (
-    <SwipeToEdit testID={`swipe-${sale.id}`} onEdit={openSale}>
-      <SaleRow {...summary} onPress={openSale} />
-    </SwipeToEdit>
+    <RowGroupItem isFirst={isFirst} isLast={isLast}>
+      <SwipeToEdit testID={`swipe-${index}`} onEdit={() => onEdit(summary.sale.id)}>
+        <SaleRow {...summary} onPress={onEdit} />
+      </SwipeToEdit>
+    </RowGroupItem>
   );
 });
 
+function createSaleSummarizer(ledger: Ledger): (sale: Sale) => SaleSummary {
+  return (sale) => summarizeSale(ledger, sale);
+}
+
 interface SaleDayListProps {
-  ref: Ref<FlatList<SaleListItem>>;
   days: readonly SaleDay[];
+  /** The list returns to its top when this changes. */
+  scrollKey: string;
   emptyState: ReactElement;
 }
 
 /** Sales under a header for each day. */
-export function SaleDayList({ ref, days, emptyState }: SaleDayListProps): ReactNode {
-  const items = useMemo(() => days.flatMap((day): SaleListItem[] => [day, ...day.sales]), [days]);
-  const renderItem = useCallback<ListRenderItem<SaleListItem>>(
-    ({ item, index }) =>
-      isSale(item) ? (
-        <RowGroupItem isFirst={!isSale(items[index - 1])} isLast={!isSale(items[index + 1])}>
-          <EditableSaleRow sale={item} />
-        </RowGroupItem>
-      ) : (
-        <DayHeader date={item.date} amount={item.amount} />
-      ),
-    [items],
-  );
+export function SaleDayList({ days, scrollKey, emptyState }: SaleDayListProps): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  const getSummary = useLedgerSelector(createSaleSummarizer);
+  const editSale = useCallback((saleId: string) => navigation.navigate('SaleForm', { saleId }), [navigation]);
+  const items = useMemo(() => days.flatMap((day) => day.sales.map((sale) => ({ sale, day }))), [days]);
+
+  function renderItem({ item: { sale, day }, index }: ListRenderItemInfo<SaleListItem>): ReactElement {
+    const isFirst = sale === day.sales[0];
+    return (
+      <>
+        {isFirst && <DayHeader label={formatRelativeDate(day.date, today)} amount={day.amount} />}
+        <EditableSaleRow
+          {...getSummary(sale)}
+          index={index}
+          isFirst={isFirst}
+          isLast={sale === day.sales.at(-1)}
+          onEdit={editSale}
+        />
+      </>
+    );
+  }
+
   return (
-    <FlatList
-      {...LIST_PROPS}
-      ref={ref}
-      data={items}
-      keyExtractor={getItemKey}
+    <RecyclingList
+      items={items}
+      scrollKey={scrollKey}
       renderItem={renderItem}
       ListEmptyComponent={items.length === 0 ? emptyState : undefined}
       contentContainerStyle={CONTENT_STYLE}

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -15,7 +15,6 @@ const ACTIVATION_DISTANCE = 16;
 const EDIT_DISTANCE = 56;
 
 interface SwipeToEditProps {
-  /** Must be stable. */
   onEdit: () => void;
   testID: string;
   children: ReactNode;
@@ -27,6 +26,12 @@ export function SwipeToEdit({ onEdit, testID, children }: SwipeToEditProps): Rea
   const offset = useSharedValue(0);
   // Most rows are never swiped, so the labels behind a row mount with its first swipe.
   const [hasBeenSwiped, setHasBeenSwiped] = useState(false);
+  // A reused row keeps its gesture, whose worklets are costly to create.
+  const onEditRef = useRef(onEdit);
+  useLayoutEffect(() => {
+    onEditRef.current = onEdit;
+  });
+  const handleEdit = useCallback(() => onEditRef.current(), []);
 
   const swipe = useMemo(
     () =>
@@ -36,15 +41,16 @@ export function SwipeToEdit({ onEdit, testID, children }: SwipeToEditProps): Rea
         .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .onStart(() => scheduleOnRN(setHasBeenSwiped, true))
         .onUpdate(({ translationX }) => offset.set(clamp(translationX, -ACTION_WIDTH, ACTION_WIDTH)))
+        // eslint-disable-next-line react-hooks/refs -- The ref is read when the swipe ends, not during render.
         .onEnd(({ translationX }, isCompleted) => {
           offset.set(withTiming(0, { duration: MOTION_MILLISECONDS }));
-          if (isCompleted && Math.abs(translationX) >= EDIT_DISTANCE) scheduleOnRN(onEdit);
+          if (isCompleted && Math.abs(translationX) >= EDIT_DISTANCE) scheduleOnRN(handleEdit);
         }),
-    [offset, onEdit, testID],
+    [handleEdit, offset, testID],
   );
   const rowMotion = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
-  const action = (
+  const action = hasBeenSwiped && (
     <View style={styles.action}>
       <Icon name="create-outline" color="info" />
       <AppText variant="badge" color="info">

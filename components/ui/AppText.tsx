@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
-import { useTheme } from '@/core/theme/ThemeProvider';
+import { useForegroundStyles } from '@/core/theme/colorStyles';
 import {
   FONT_FAMILIES,
-  getForegroundColor,
   MAXIMUM_FONT_SCALE,
   TYPOGRAPHY,
   type ForegroundColor,
@@ -31,7 +30,7 @@ export function AppText({
   children,
   ...props
 }: AppTextProps): ReactNode {
-  const theme = useTheme();
+  const foregroundStyles = useForegroundStyles();
   return (
     <Text
       maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
@@ -39,8 +38,8 @@ export function AppText({
       style={[
         styles.text,
         variantStyles[variant],
-        { color: getForegroundColor(theme, color) },
-        weight && { fontFamily: FONT_FAMILIES[weight] },
+        foregroundStyles[color],
+        weight && weightStyles[weight],
         isCentered && styles.centered,
         style,
         props.adjustsFontSizeToFit && Platform.OS === 'ios' && styles.shrinkable,
@@ -59,6 +58,12 @@ export function AppText({
 }
 
 const variantStyles = StyleSheet.create({ ...TYPOGRAPHY });
+
+const weightStyles = StyleSheet.create({
+  regular: { fontFamily: FONT_FAMILIES.regular },
+  semibold: { fontFamily: FONT_FAMILIES.semibold },
+  bold: { fontFamily: FONT_FAMILIES.bold },
+});
 
 const styles = StyleSheet.create({
   text: { writingDirection: 'rtl' },

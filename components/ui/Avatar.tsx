@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '@/core/theme/ThemeProvider';
+import { useFillStyles } from '@/core/theme/colorStyles';
 import type { Tone } from '@/core/theme/tokens';
 
 import { AppText } from './AppText';
@@ -9,17 +9,23 @@ import { AppText } from './AppText';
 const SIZE = 40;
 
 /** The first character of a name in a tinted circle. Decorative: the name stands beside it. */
-export function Avatar({ name, tone = 'info' }: { name: string; tone?: Tone }): ReactNode {
-  const { tones } = useTheme();
+export const Avatar = memo(function Avatar({
+  name,
+  tone = 'info',
+}: {
+  name: string;
+  tone?: Tone;
+}): ReactNode {
+  const fillStyles = useFillStyles();
   const [initial = ''] = name;
   return (
-    <View aria-hidden style={[styles.circle, { backgroundColor: tones[tone].fill }]}>
+    <View aria-hidden style={[styles.circle, fillStyles[tone]]}>
       <AppText variant="heading" color={tone} allowFontScaling={false}>
         {initial.toUpperCase()}
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: {

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '@/core/theme/ThemeProvider';
+import { useFillStyles } from '@/core/theme/colorStyles';
 import { RADII, SPACING, type Tone } from '@/core/theme/tokens';
 
 import { AppText } from './AppText';
@@ -13,17 +13,17 @@ interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'info', icon }: BadgeProps): ReactNode {
-  const { tones } = useTheme();
+export const Badge = memo(function Badge({ label, tone = 'info', icon }: BadgeProps): ReactNode {
+  const fillStyles = useFillStyles();
   return (
-    <View style={[styles.badge, { backgroundColor: tones[tone].fill }]}>
+    <View style={[styles.badge, fillStyles[tone]]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
       <AppText variant="badge" color={tone} style={styles.label}>
         {label}
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useTheme } from '@/core/theme/ThemeProvider';
 import { getForegroundColor, type ForegroundColor } from '@/core/theme/tokens';
@@ -27,7 +27,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the label. */
-export function Icon({ name, size = 20, color = 'muted' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, color = 'muted' }: IconProps): ReactNode {
   const theme = useTheme();
   return <Ionicons name={name} size={size} color={getForegroundColor(theme, color)} aria-hidden />;
-}
+});

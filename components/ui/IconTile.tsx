@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/core/theme/ThemeProvider';
@@ -13,7 +13,7 @@ interface IconTileProps {
 }
 
 /** An outline icon in a tinted square. */
-export function IconTile({ icon, tone = 'info', size = 36 }: IconTileProps): ReactNode {
+export const IconTile = memo(function IconTile({ icon, tone = 'info', size = 36 }: IconTileProps): ReactNode {
   const { tones } = useTheme();
   return (
     <View
@@ -25,6 +25,6 @@ export function IconTile({ icon, tone = 'info', size = 36 }: IconTileProps): Rea
       <Icon name={icon} size={Math.round(size / 2)} color={tone} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });

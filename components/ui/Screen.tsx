@@ -62,14 +62,14 @@ const listStyles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
 });
 
-/** The page's padding, and a window of about two screens on each side of the visible rows. */
+/** The page's padding, and a window of one screen on each side of the visible rows. */
 export const LIST_PROPS = {
   contentContainerStyle: listStyles.content,
   keyboardShouldPersistTaps: 'handled',
   keyboardDismissMode: 'on-drag',
   initialNumToRender: 9,
-  maxToRenderPerBatch: 6,
-  windowSize: 5,
+  maxToRenderPerBatch: 5,
+  windowSize: 3,
 } as const;
 
 const useStyles = createStyles(({ colors }) => ({

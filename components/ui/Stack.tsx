@@ -11,13 +11,17 @@ interface StackProps extends ViewProps {
 
 /** Children from top to bottom. */
 export function Column({ gap, isFlexible, style, ...props }: StackProps): ReactNode {
-  return <View {...props} style={[gap && { gap: SPACING[gap] }, isFlexible && styles.flexible, style]} />;
+  return <View {...props} style={[gap && gapStyles[gap], isFlexible && styles.flexible, style]} />;
 }
 
 /** Children from start to end, centred vertically. */
-export function Row({ gap = 'sm', style, ...props }: StackProps): ReactNode {
-  return <Column {...props} gap={gap} style={[styles.row, style]} />;
+export function Row({ gap = 'sm', isFlexible, style, ...props }: StackProps): ReactNode {
+  return <View {...props} style={[gapStyles[gap], isFlexible && styles.flexible, styles.row, style]} />;
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACING).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

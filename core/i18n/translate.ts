@@ -1,6 +1,7 @@
 import { I18n, useMakePlural as createPluralizer } from 'i18n-js';
 import { ar as selectArabicPlural } from 'make-plural/cardinals';
 
+import { memoize } from '@/domain/collections';
 import { formatCount } from '@/domain/text';
 
 import { account } from './ar/account';
@@ -35,7 +36,9 @@ i18n.interpolate = (_i18n, message, values) =>
     name === 'count' ? formatCount(Number(values.count)) : String(values[name] ?? placeholder),
   );
 
+const getFixedText = memoize((key: TranslationKey) => i18n.t(key));
+
 /** The Arabic text of `key`. `values.count` selects the plural form. */
 export function t(key: TranslationKey, values?: Record<string, string | number>): string {
-  return i18n.t(key, values);
+  return values ? i18n.t(key, values) : getFixedText(key);
 }

@@ -9,16 +9,17 @@ import { getAgeInDays } from '@/domain/sales/ageBands';
 import type { CalendarDate } from '@/domain/ledger/records';
 import { useLedgerSelector } from '@/hooks/useLedgerSelector';
 
-interface CollectionStatus {
+export interface CollectionStatus {
   hasPendingSuggestion: boolean;
   /** How long ago the last reminder was, in words. Null if there was none. */
   lastReminderAge: string | null;
 }
 
-export function useCollectionStatus(customerId: string, today: CalendarDate): CollectionStatus {
+/** One subscription serves every row of a list. */
+export function useCollectionStatusGetter(today: CalendarDate): (customerId: string) => CollectionStatus {
   return useLedgerSelector(
     useCallback(
-      (ledger: Ledger) => {
+      (ledger: Ledger) => (customerId: string) => {
         const lastRemindedAt = getLastRemindedAt(ledger, customerId);
         return {
           hasPendingSuggestion: getCustomerIdsWithSuggestions(ledger).has(customerId),
@@ -28,7 +29,7 @@ export function useCollectionStatus(customerId: string, today: CalendarDate): Co
               : t('common.counts.daysAgo', { count: getAgeInDays(toCalendarDate(lastRemindedAt), today) }),
         };
       },
-      [customerId, today],
+      [today],
     ),
   );
 }
