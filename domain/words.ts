@@ -27,3 +27,9 @@ export function listPhrases(vocabulary: string): string[] {
 export function containsPhrase(phrase: string, part: string): boolean {
   return ` ${phrase} `.includes(` ${part} `);
 }
+
+/** True if one of `phrases` occurs in `text` as whole words. */
+export function hasAnyPhrase(text: string, phrases: readonly string[]): boolean {
+  const phrase = toPhrase(text);
+  return phrases.some((part) => containsPhrase(phrase, part));
+}

@@ -2,9 +2,9 @@ import * as struct from 'superstruct';
 
 import type { ReminderQueue } from '@/domain/reminders/reminderQueue';
 import type { KeyValueStorage } from '@/services/adapters/types';
+import { ACCOUNT_KEY_PREFIX } from '@/services/storage/accountKeys';
 
-/** "Delete my data" removes every key under `wislat/account/`. */
-const QUEUE_KEY = 'wislat/account/reminderQueue';
+const QUEUE_KEY = `${ACCOUNT_KEY_PREFIX}reminderQueue`;
 const FORMAT_VERSION = 1;
 
 const storedQueueSchema = struct.object({

@@ -1,8 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildBankLine, buildCustomer, buildSale } from '@/dev/testing/builders';
+import { buildBankLine, buildCustomer, buildSale, buildSuggestedMatch } from '@/dev/testing/builders';
 import { renderApp } from '@/dev/testing/renderApp';
-import { buildSuggestedMatch } from '@/dev/testing/reviewScenario';
 import { getCustomerBalance } from '@/domain/ledger/balances';
 
 // Lists render on timers, which must fire inside act().

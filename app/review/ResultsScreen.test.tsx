@@ -1,9 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MemoryStorage } from '@/dev/standIns/memoryStorage';
-import { buildBankLine, buildCustomer, buildMatch, buildPayment, buildSale } from '@/dev/testing/builders';
+import {
+  buildBankLine,
+  buildCustomer,
+  buildMatch,
+  buildPayment,
+  buildSale,
+  buildSuggestedMatch,
+} from '@/dev/testing/builders';
 import { renderApp } from '@/dev/testing/renderApp';
-import { buildSuggestedMatch } from '@/dev/testing/reviewScenario';
 import { getMonthPeriod } from '@/domain/dates';
 import { getSaleStatus } from '@/domain/ledger/balances';
 import { mergeChanges } from '@/domain/ledger/changes';

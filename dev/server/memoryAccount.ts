@@ -8,8 +8,8 @@ import type { Schemas } from '@/services/api/apiClient';
 import { listInvalidFields } from './recordValidation';
 import { ServerError } from './serverError';
 
-const MAX_PUSH_RECORD_COUNT = 1000;
-const MAX_CLOCK_SKEW_MILLISECONDS = 60_000;
+const MAXIMUM_PUSH_RECORD_COUNT = 1000;
+const MAXIMUM_CLOCK_SKEW_MILLISECONDS = 60_000;
 
 type ApiRecord = RecordVersion & { id: string };
 
@@ -56,7 +56,7 @@ export class MemoryAccount {
     const pushedChanges = TABLE_NAMES.flatMap((tableName) =>
       (records[tableName] ?? []).map((record) => ({ tableName, record })),
     );
-    if (pushedChanges.length > MAX_PUSH_RECORD_COUNT) throw new ServerError(413, 'request_too_large');
+    if (pushedChanges.length > MAXIMUM_PUSH_RECORD_COUNT) throw new ServerError(413, 'request_too_large');
     const position = this.resolvePosition(since);
     const previousVersion = this.changes.length;
     const returnedChanges: Change[] = [];
@@ -94,7 +94,7 @@ export class MemoryAccount {
   ): { status: Schemas['PushResult']['status']; winner: Change } {
     const stored = this.latestChanges.get(getKey(pushed));
     if (stored && isDeepStrictEqual(stored.record, pushed.record)) return { status: 'accepted', winner: stored };
-    const isClamped = pushed.record.updatedAt > serverTime + MAX_CLOCK_SKEW_MILLISECONDS;
+    const isClamped = pushed.record.updatedAt > serverTime + MAXIMUM_CLOCK_SKEW_MILLISECONDS;
     const updatedAt = Math.max(serverTime, (stored?.record.updatedAt ?? 0) + 1);
     const candidate = isClamped ? { ...pushed, record: { ...pushed.record, updatedAt } } : pushed;
     if (stored && compareVersions(candidate.record, stored.record) <= 0) {

@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
 import { setPhonePrefix } from '@/domain/phones';
-import { parseIdentity } from '@/domain/sync/identity';
+import { getIdentityKind, parseIdentity } from '@/domain/sync/identity';
 import type { Clock } from '@/services/adapters/types';
 import type { Schemas } from '@/services/api/apiClient';
 
@@ -11,14 +11,14 @@ import type { TestServer } from './testServer';
 
 const CODE_LIFETIME_SECONDS = 600;
 const RESEND_SECONDS = 60;
-const MAX_ATTEMPT_COUNT = 5;
+const MAXIMUM_ATTEMPT_COUNT = 5;
 const DEFAULT_PAGE_SIZE = 500;
 
 function canonicalizeIdentity(text: string): string {
-  const isEmail = text.includes('@');
-  const identity = parseIdentity(isEmail ? 'email' : 'phone', text);
+  const kind = getIdentityKind(text);
+  const identity = parseIdentity(kind, text);
   if (!identity.ok) throw new ServerError(422, 'invalid_identity');
-  return isEmail ? identity.value : setPhonePrefix(identity.value, '+970');
+  return kind === 'email' ? identity.value : setPhonePrefix(identity.value, '+970');
 }
 
 /** The server's five routes behind a `fetch` function. It has no rate limits and no purge. */
@@ -33,7 +33,7 @@ export class MemoryServer implements TestServer {
 
   readonly fetch = async (request: Request): Promise<Response> => {
     try {
-      const body = await this.route(request);
+      const body = await this.routeRequest(request);
       return body ? new Response(JSON.stringify(body)) : new Response(null, { status: 204 });
     } catch (error) {
       if (!(error instanceof ServerError)) throw error;
@@ -63,7 +63,7 @@ export class MemoryServer implements TestServer {
     };
   }
 
-  private async route(request: Request): Promise<object | void> {
+  private async routeRequest(request: Request): Promise<object | void> {
     const { pathname, searchParams } = new URL(request.url);
     switch (`${request.method} ${pathname}`) {
       case 'POST /auth/request-code':
@@ -72,11 +72,11 @@ export class MemoryServer implements TestServer {
         return this.verifyCode(await request.json());
       case 'POST /sync/push': {
         const body: Schemas['PushRequest'] = await request.json();
-        return this.authorize(request).push(body, this.clock.getTime());
+        return this.authorizeRequest(request).push(body, this.clock.getTime());
       }
       case 'GET /sync/pull': {
         const limit = Number(searchParams.get('limit') ?? DEFAULT_PAGE_SIZE);
-        return this.authorize(request).pull(searchParams.get('since'), limit, this.clock.getTime());
+        return this.authorizeRequest(request).pull(searchParams.get('since'), limit, this.clock.getTime());
       }
       case 'DELETE /account':
         return this.deleteAccount(request);
@@ -104,7 +104,7 @@ export class MemoryServer implements TestServer {
     const entry = this.codes.get(identity);
     if (!entry || entry.expiresAt <= serverTime) throw new ServerError(400, 'code_expired');
     entry.attemptCount += 1;
-    if (entry.attemptCount > MAX_ATTEMPT_COUNT) throw new ServerError(429, 'too_many_attempts');
+    if (entry.attemptCount > MAXIMUM_ATTEMPT_COUNT) throw new ServerError(429, 'too_many_attempts');
     if (entry.code !== body.code) throw new ServerError(400, 'invalid_code');
     this.codes.delete(identity);
 
@@ -122,7 +122,7 @@ export class MemoryServer implements TestServer {
     return token;
   }
 
-  private authorize(request: Request): MemoryAccount {
+  private authorizeRequest(request: Request): MemoryAccount {
     const { merchantId, isExpired } = this.readToken(request);
     const account = this.accountsById.get(merchantId);
     if (!account) throw new ServerError(410, 'account_deleted');

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { memoize } from '@/domain/collections';
 import type { TableName } from '@/domain/ledger/records';
 import openApi from '@/server/openapi.json';
 
@@ -18,15 +19,11 @@ const SCHEMA_NAMES: Record<TableName, SchemaName> = {
   reminders: 'Reminder',
 };
 
-const validators = new Map<SchemaName, z.ZodType>();
+const getValidator = memoize((schemaName: SchemaName) => z.fromJSONSchema(openApi.components.schemas[schemaName] as z.core.JSONSchema.JSONSchema));
 
 /** The fields of `record` that break the real server's OpenAPI schema. */
 export function listInvalidFields(tableName: TableName, record: object): string[] {
   const schemaName = 'purged' in record ? 'Tombstone' : SCHEMA_NAMES[tableName];
-  const validator =
-    validators.get(schemaName) ??
-    z.fromJSONSchema(openApi.components.schemas[schemaName] as z.core.JSONSchema.JSONSchema);
-  validators.set(schemaName, validator);
-  const issues = validator.safeParse(record).error?.issues ?? [];
+  const issues = getValidator(schemaName).safeParse(record).error?.issues ?? [];
   return issues.flatMap((issue) => (issue.code === 'unrecognized_keys' ? issue.keys : [String(issue.path[0])]));
 }

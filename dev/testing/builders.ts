@@ -3,7 +3,7 @@ import { hash } from 'node:crypto';
 import { createMetadata } from '@/domain/ledger/changes';
 import { deriveMatchId } from '@/domain/ledger/ids';
 import { applyChanges, createLedger, type ChangeSet, type Ledger } from '@/domain/ledger/ledger';
-import type { BankLine, Customer, Match, Payment, Sale } from '@/domain/ledger/records';
+import type { BankLine, Customer, Match, PayerAlias, Payment, Sale } from '@/domain/ledger/records';
 import { normalizeName } from '@/domain/names/normalizeName';
 
 import { createTestId } from './testStore';
@@ -87,6 +87,20 @@ export function buildPayment(sale: Sale, overrides: Partial<Payment> = {}): Paym
     createdAt: 0,
     ...overrides,
   };
+}
+
+export function buildPayerAlias(customer: Customer, normalizedPayer: string): PayerAlias {
+  return { ...createMetadata(createTestId()), customerId: customer.id, normalizedPayer };
+}
+
+/** A strong suggestion, unless `overrides` gives other reasons. */
+export function buildSuggestedMatch(sale: Sale, line: BankLine, overrides: Partial<Match> = {}): Match {
+  return buildMatch(sale, line, {
+    state: 'Suggested',
+    score: 80,
+    reasons: ['latin_spelling', 'same_amount'],
+    ...overrides,
+  });
 }
 
 export function buildLedger(...changeSets: ChangeSet[]): Ledger {

@@ -38,7 +38,7 @@ type StepAction = (ledger: Ledger, step: Step, context: ActionContext) => Change
 export const NAMES = ['أحمد خليل', 'سامي يوسف', 'هبة منصور', 'احمد خليل سعيد'];
 const PERIOD = { startDate: '2026-02-01', endDate: TEST_TODAY };
 
-function pick<Item>(items: readonly Item[], index: number): Item | undefined {
+function pickItem<Item>(items: readonly Item[], index: number): Item | undefined {
   return items[index % items.length];
 }
 
@@ -48,7 +48,7 @@ function withItem<Item>(
   action: (ledger: Ledger, item: Item, step: Step, context: ActionContext) => ChangeSet | Promise<ChangeSet>,
 ): StepAction {
   return (ledger, step, context) => {
-    const item = pick(listItems(ledger), step.index);
+    const item = pickItem(listItems(ledger), step.index);
     return item ? action(ledger, item, step, context) : {};
   };
 }
@@ -66,7 +66,7 @@ const ACTIONS: Record<string, StepAction> = {
       ...createSaleFormValues(step.date),
       ...buildCustomerValues(step),
       amount: formatAmountInput(step.amount),
-      method: pick(['Bank', 'Bank', 'Cash', 'Wallet'] as const, step.index) ?? 'Bank',
+      method: pickItem(['Bank', 'Bank', 'Cash', 'Wallet'] as const, step.index) ?? 'Bank',
       isPaidNow: step.flag,
     });
     return input ? createSale(ledger, input, context) : {};
@@ -77,7 +77,7 @@ const ACTIONS: Record<string, StepAction> = {
       { date: step.date },
       buildCustomerValues(step),
     ];
-    const values = { ...toSaleFormValues(sale), ...pick(edits, step.otherIndex) };
+    const values = { ...toSaleFormValues(sale), ...pickItem(edits, step.otherIndex) };
     const { input } = validateSaleForm(ledger, values, sale);
     return input ? editSale(ledger, sale.id, input, context) : {};
   }),
@@ -85,7 +85,7 @@ const ACTIONS: Record<string, StepAction> = {
     sales: [buildSale(customer, { amount, date })],
   })),
   importTransfer: (_, { otherIndex, amount, date }) => ({
-    bankLines: [buildBankLine(`حوالة من ${pick(NAMES, otherIndex)}`, { amount, date })],
+    bankLines: [buildBankLine(`حوالة من ${pickItem(NAMES, otherIndex)}`, { amount, date })],
   }),
   match: (ledger, _, context) => runMatching(ledger, PERIOD, context),
   confirm: (ledger, _, context) =>
@@ -93,7 +93,9 @@ const ACTIONS: Record<string, StepAction> = {
   link: withItem(
     (ledger) => ledger.bankLines.list(),
     (ledger, line, { otherIndex }, context) => {
-      const saleIds = [0, 1].flatMap((offset) => pick(listOpenSales(ledger), otherIndex + offset)?.id ?? []);
+      const saleIds = [0, 1].flatMap(
+        (offset) => pickItem(listOpenSales(ledger), otherIndex + offset)?.id ?? [],
+      );
       return linkBankLines(ledger, [{ bankLineId: line.id, saleIds }], context);
     },
   ),
@@ -122,7 +124,7 @@ const ACTIONS: Record<string, StepAction> = {
   merge: withItem(listCustomers, (ledger, duplicate, { otherIndex }) =>
     mergeCustomers(ledger, {
       duplicateId: duplicate.id,
-      survivorId: (pick(listCustomers(ledger), otherIndex) ?? duplicate).id,
+      survivorId: (pickItem(listCustomers(ledger), otherIndex) ?? duplicate).id,
     }),
   ),
   setTolerance: (ledger, { flag }, context) =>

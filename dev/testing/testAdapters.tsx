@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { TextInput } from 'react-native';
 
 import { MemoryStorage } from '@/dev/standIns/memoryStorage';
+import { createMemoryTokenStore } from '@/dev/standIns/memoryTokenStore';
 import { createScriptedPushNotifier } from '@/dev/standIns/scriptedPushNotifier';
 import type { Adapters, DatePickerProps } from '@/services/adapters/types';
 
@@ -13,15 +14,10 @@ function TestDatePicker({ value, onSelect }: DatePickerProps): ReactNode {
 
 /** Adapters for screen tests. Each function with an outside effect is a Jest mock. */
 export function createTestAdapters(overrides: Partial<Adapters> = {}): Adapters {
-  const tokens = new Map<string, string>();
   return {
     config: { serverUrl: 'https://wislat.test', supportPhone: '+970590000000', version: '1.0.0' },
     storage: new MemoryStorage(),
-    tokenStore: {
-      read: async (key) => tokens.get(key) ?? null,
-      write: async (key, value) => void tokens.set(key, value),
-      remove: async (key) => void tokens.delete(key),
-    },
+    tokenStore: createMemoryTokenStore(),
     filePicker: { pickSpreadsheet: jest.fn(async () => null) },
     fileSharer: {
       sharePdf: jest.fn(async () => {}),

@@ -1,5 +1,6 @@
 import type { TestServer } from '@/dev/server/testServer';
 import { MemoryStorage } from '@/dev/standIns/memoryStorage';
+import { createMemoryTokenStore } from '@/dev/standIns/memoryTokenStore';
 import type { ChangeOrigin } from '@/domain/ledger/changes';
 import type { ChangeSet, Ledger } from '@/domain/ledger/ledger';
 import { TABLE_NAMES, type StoredRecord } from '@/domain/ledger/records';
@@ -25,8 +26,7 @@ interface PhoneState {
 
 /** The app without its screens, on a network and a clock that the test controls. */
 export class TestPhone {
-  store!: LedgerStore;
-  service!: AccountService;
+  readonly service: AccountService;
   /** Added to the true time. */
   clockError = 0;
   /** The path of each request that was attempted. */
@@ -39,14 +39,17 @@ export class TestPhone {
     private readonly server: TestServer,
     readonly storage: MemoryStorage,
     readonly keychain: Map<string, string>,
-  ) {}
+    readonly store: LedgerStore,
+  ) {
+    this.service = new AccountService(this.createAdapters(), store);
+  }
 
   /** Nothing runs in the background until `service.start()`. */
   static async open(server: TestServer, state: Partial<PhoneState> = {}): Promise<TestPhone> {
-    const phone = new TestPhone(server, state.storage ?? new MemoryStorage(), state.keychain ?? new Map());
-    const adapters = phone.createAdapters();
-    phone.store = await openTestStore({ storage: adapters.storage, clock: adapters.clock });
-    phone.service = new AccountService(adapters, phone.store);
+    const { storage = new MemoryStorage(), keychain = new Map() } = state;
+    // The store reads the clock only when it commits, which is after `phone` is assigned.
+    const store = await openTestStore({ storage, clock: { getTime: () => phone.getTime() } });
+    const phone: TestPhone = new TestPhone(server, storage, keychain, store);
     return phone;
   }
 
@@ -72,6 +75,10 @@ export class TestPhone {
     });
     phone.clockError = this.clockError;
     return phone;
+  }
+
+  getTime(): number {
+    return Date.now() + this.clockError;
   }
 
   setOnline(isOnline: boolean): void {
@@ -126,12 +133,8 @@ export class TestPhone {
       config: { serverUrl: this.server.url, supportPhone: '', version: '' },
       storage: this.storage,
       fileSharer: { removeSharedFiles() {} },
-      clock: { getTime: () => Date.now() + this.clockError },
-      tokenStore: {
-        read: async (key) => this.keychain.get(key) ?? null,
-        write: async (key, value) => void this.keychain.set(key, value),
-        remove: async (key) => void this.keychain.delete(key),
-      },
+      clock: { getTime: () => this.getTime() },
+      tokenStore: createMemoryTokenStore(this.keychain),
       connectivity: {
         subscribe: (listener) => {
           this.connectivityListener = listener;

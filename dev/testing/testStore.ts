@@ -5,6 +5,7 @@ import { nodeCryptography } from '@/dev/standIns/nodeCryptography';
 import { toLocalDate } from '@/domain/dates';
 import type { ActionContext } from '@/domain/ledger/changes';
 import { deriveIdFromHash } from '@/domain/ledger/ids';
+import type { ChangeSet } from '@/domain/ledger/ledger';
 import type { Clock, Cryptography, KeyValueStorage } from '@/services/adapters/types';
 import { getAccountMode } from '@/services/auth/accountMode';
 import { LedgerStore, type LedgerStoreAdapters } from '@/services/storage/ledgerStore';
@@ -54,4 +55,10 @@ export async function storeSkippedSignIn(storage: KeyValueStorage): Promise<void
   const store = await openTestStore({ storage }).catch(() => null);
   if (!store || getAccountMode(store.state.getState()) !== 'signedOut') return;
   await store.commitUnstamped(({ sync }) => ({ changes: {}, sync: { ...sync, hasSkippedSignIn: true } }));
+}
+
+export async function openSeededStore(changes: ChangeSet): Promise<LedgerStore> {
+  const store = await openTestStore();
+  await store.commit(() => changes, 'automatic');
+  return store;
 }

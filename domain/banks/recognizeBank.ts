@@ -21,7 +21,7 @@ export function listBankSpellings(merchantAliases: readonly BankAlias[]): BankSp
     .sort((first, second) => second.phrase.length - first.phrase.length);
 }
 
-export function findBankCode(text: string, spellings: BankSpellings): string | undefined {
+function findBankCode(text: string, spellings: BankSpellings): string | undefined {
   const phrase = toPhrase(text);
   return spellings.find((spelling) => containsPhrase(phrase, spelling.phrase))?.bankCode;
 }

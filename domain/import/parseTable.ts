@@ -1,4 +1,5 @@
 import { memoize } from '../collections';
+import type { Yielder } from '../iteration';
 import { normalizeName } from '../names/normalizeName';
 import { createAmountTokenizer } from './cells/amounts';
 import { findTextDates } from './cells/dates';
@@ -15,7 +16,6 @@ import { readEntries, type EntryFormat, type ReadRows } from './rows/readEntries
 import { skipReversedTransfers } from './rows/reversals';
 import { createBankRowReader, createSaleRowReader, type RowWarnings } from './rows/rowReaders';
 import type { ImportSettings, ImportSource } from './settings';
-import type { Yielder } from './slices';
 import { getCell, listRowTexts } from './workbook';
 
 interface TableDetails {

@@ -3,10 +3,11 @@ import {
   buildCustomer,
   buildLedger,
   buildMatch,
+  buildPayerAlias,
   buildPayment,
   buildSale,
 } from '@/dev/testing/builders';
-import { applyMatching, buildPayerAlias, listMatchesAfterRun } from '@/dev/testing/matchingScenario';
+import { applyMatching, listMatchesAfterRun } from '@/dev/testing/matchingScenario';
 import { createTestContext } from '@/dev/testing/testStore';
 
 import { getSaleStatus } from '../ledger/balances';

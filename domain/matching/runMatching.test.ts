@@ -7,10 +7,12 @@ import {
   buildCustomer,
   buildLedger,
   buildMatch,
+  buildPayerAlias,
   buildPayment,
   buildSale,
 } from '@/dev/testing/builders';
-import { applyMatching, buildPayerAlias, measureAccuracy } from '@/dev/testing/matchingScenario';
+import { measureAccuracy } from '@/dev/testing/matchingAccuracy';
+import { applyMatching } from '@/dev/testing/matchingScenario';
 import { createTestContext } from '@/dev/testing/testStore';
 
 import { compareStrings, sumBy } from '../collections';

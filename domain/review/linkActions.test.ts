@@ -1,5 +1,12 @@
-import { buildBankLine, buildCustomer, buildMatch, buildPayment, buildSale } from '@/dev/testing/builders';
-import { buildSuggestedMatch, openSeededStore } from '@/dev/testing/reviewScenario';
+import {
+  buildBankLine,
+  buildCustomer,
+  buildMatch,
+  buildPayment,
+  buildSale,
+  buildSuggestedMatch,
+} from '@/dev/testing/builders';
+import { openSeededStore } from '@/dev/testing/testStore';
 
 import {
   getBankLineStatus,

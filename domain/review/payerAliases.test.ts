@@ -1,5 +1,5 @@
-import { buildBankLine, buildCustomer, buildSale } from '@/dev/testing/builders';
-import { buildSuggestedMatch, openSeededStore } from '@/dev/testing/reviewScenario';
+import { buildBankLine, buildCustomer, buildSale, buildSuggestedMatch } from '@/dev/testing/builders';
+import { openSeededStore } from '@/dev/testing/testStore';
 
 import { mergeChanges } from '../ledger/changes';
 import { releaseSaleMatches } from '../ledger/release';

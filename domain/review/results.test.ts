@@ -1,5 +1,11 @@
-import { buildBankLine, buildCustomer, buildLedger, buildMatch, buildSale } from '@/dev/testing/builders';
-import { buildSuggestedMatch } from '@/dev/testing/reviewScenario';
+import {
+  buildBankLine,
+  buildCustomer,
+  buildLedger,
+  buildMatch,
+  buildSale,
+  buildSuggestedMatch,
+} from '@/dev/testing/builders';
 import { createTestContext } from '@/dev/testing/testStore';
 
 import { getMonthPeriod } from '../dates';

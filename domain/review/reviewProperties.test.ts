@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { buildBankLine, buildCustomer, buildSale } from '@/dev/testing/builders';
-import { openSeededStore } from '@/dev/testing/reviewScenario';
+import { openSeededStore } from '@/dev/testing/testStore';
 
 import { getMonthPeriod } from '../dates';
 import { getBankLineStatus, getRemainingAmount, getUnallocatedAmount } from '../ledger/balances';

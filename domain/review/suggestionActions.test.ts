@@ -1,5 +1,11 @@
-import { buildBankLine, buildCustomer, buildLedger, buildSale } from '@/dev/testing/builders';
-import { buildSuggestedMatch, openSeededStore } from '@/dev/testing/reviewScenario';
+import {
+  buildBankLine,
+  buildCustomer,
+  buildLedger,
+  buildSale,
+  buildSuggestedMatch,
+} from '@/dev/testing/builders';
+import { openSeededStore } from '@/dev/testing/testStore';
 
 import { getMonthPeriod } from '../dates';
 import { getBankLineStatus, getSaleStatus } from '../ledger/balances';

@@ -5,8 +5,8 @@ import {
   buildMatch,
   buildPayment,
   buildSale,
+  buildSuggestedMatch,
 } from '@/dev/testing/builders';
-import { buildSuggestedMatch } from '@/dev/testing/reviewScenario';
 
 import { markDeleted } from '../ledger/changes';
 import { getCustomerIdsWithSuggestions, getPendingSuggestion, getPendingSuggestions } from './suggestions';

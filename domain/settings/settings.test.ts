@@ -1,7 +1,7 @@
 import { buildLedger } from '@/dev/testing/builders';
 import { createTestContext } from '@/dev/testing/testStore';
 
-import { findBankCode, listBankSpellings } from '../banks/recognizeBank';
+import { identifyBank, listBankSpellings } from '../banks/recognizeBank';
 import { applyChanges } from '../ledger/ledger';
 import { addBankAlias, listOwnAliases, parseBankAlias, removeBankAlias } from './bankAliases';
 import { parseDateWindow, parseReminderTemplate, parseTolerance } from './settingsInput';
@@ -38,7 +38,7 @@ test.each(['عليك {amout}', 'عليك {amount', '{{name}}'])(
 
 test('an added alias is recognized as its bank', () => {
   const ledger = buildLedger(addBankAlias('ALDN', 'QDS', createTestContext()));
-  expect(findBankCode('qds', listBankSpellings(ledger.bankAliases.list()))).toBe('ALDN');
+  expect(identifyBank('qds', listBankSpellings(ledger.bankAliases.list())).bankCode).toBe('ALDN');
 });
 
 test('another bank’s name cannot become an alias', () => {

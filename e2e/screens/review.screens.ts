@@ -1,7 +1,13 @@
 import { generateShop } from '@/dev/demo/generateShop';
 import { buildShopRecords } from '@/dev/demo/shopRecords';
-import { buildBankLine, buildCustomer, buildMatch, buildPayment, buildSale } from '@/dev/testing/builders';
-import { buildSuggestedMatch } from '@/dev/testing/reviewScenario';
+import {
+  buildBankLine,
+  buildCustomer,
+  buildMatch,
+  buildPayment,
+  buildSale,
+  buildSuggestedMatch,
+} from '@/dev/testing/builders';
 import { getMonthPeriod } from '@/domain/dates';
 
 import { captureScreen } from '../support/capture';

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Adapters, FileSharer } from '@/services/adapters/types';
 import { ApiClient, type Schemas } from '@/services/api/apiClient';
 import { hasApiErrorCode } from '@/services/api/apiError';
+import { removeAccountKeys } from '@/services/storage/accountKeys';
 import type { LedgerStore } from '@/services/storage/ledgerStore';
 import type { SyncMetadata } from '@/services/storage/storageIndex';
 import { RetryScheduler } from '@/services/sync/retryScheduler';
@@ -11,9 +12,6 @@ import { SyncEngine } from '@/services/sync/syncEngine';
 
 import { hasRecords } from './accountMode';
 import { Credentials } from './credentials';
-
-/** Storage keys outside the ledger that hold the merchant's data start with this. */
-const ACCOUNT_KEY_PREFIX = 'wislat/account/';
 
 export type AccountAdapters = Pick<
   Adapters,
@@ -140,8 +138,7 @@ export class AccountService {
   async signOut(): Promise<void> {
     const { storage, fileSharer } = this.adapters;
     fileSharer.removeSharedFiles();
-    const accountKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(ACCOUNT_KEY_PREFIX));
-    if (accountKeys.length > 0) await storage.multiRemove(accountKeys);
+    await removeAccountKeys(storage);
     await this.store.clear();
     this.syncEngine.resetState();
     await this.credentials.write('session', null).catch(ignoreCleanupFailure);

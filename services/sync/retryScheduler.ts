@@ -1,10 +1,13 @@
 const FIRST_RETRY_MILLISECONDS = 2_000;
-const MAX_RETRY_MILLISECONDS = 120_000;
+const MAXIMUM_RETRY_MILLISECONDS = 120_000;
 
 /** The delay is random within its upper half, so that phones do not return together after an outage. */
 function getRetryDelay(failureCount: number): number {
-  const maxDelay = Math.min(MAX_RETRY_MILLISECONDS, FIRST_RETRY_MILLISECONDS * 2 ** (failureCount - 1));
-  return maxDelay * (0.5 + Math.random() / 2);
+  const maximumDelay = Math.min(
+    MAXIMUM_RETRY_MILLISECONDS,
+    FIRST_RETRY_MILLISECONDS * 2 ** (failureCount - 1),
+  );
+  return maximumDelay * (0.5 + Math.random() / 2);
 }
 
 /** Runs `task` one call at a time, and repeats it with exponential backoff while it resolves to `retry`. */

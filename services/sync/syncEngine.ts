@@ -13,9 +13,9 @@ import { SyncRun } from './syncRun';
 
 /** Lets a series of quick changes share one request. */
 const CHANGE_DELAY_MILLISECONDS = 500;
-const MAX_BATCH_SIZE = 500;
+const MAXIMUM_BATCH_SIZE = 500;
 /** About 10 KB, which a 2G connection sends within the timeout. */
-const MIN_BATCH_SIZE = 20;
+const MINIMUM_BATCH_SIZE = 20;
 const BATCH_SIZE_DIVISOR = 5;
 
 export type SyncFailure = 'unauthorized' | 'network' | 'server' | 'storage';
@@ -51,7 +51,7 @@ export class SyncEngine {
     rejectedRecords: new Map(),
   }));
   private readonly scheduler = new RetryScheduler(() => this.runOnce());
-  private batchSize = MAX_BATCH_SIZE;
+  private batchSize = MAXIMUM_BATCH_SIZE;
 
   constructor(private readonly dependencies: SyncEngineDependencies) {}
 
@@ -139,11 +139,11 @@ export class SyncEngine {
     if (token === null) throw new ApiError('unauthorized', `The keychain has no token for ${merchantId}`);
     try {
       await run.execute(token);
-      this.batchSize = MAX_BATCH_SIZE;
+      this.batchSize = MAXIMUM_BATCH_SIZE;
     } catch (error) {
       // A connection too slow for a full batch would otherwise fail in the same way forever.
       if (hasApiErrorCode(error, 'timeout', 'request_too_large')) {
-        this.batchSize = Math.max(MIN_BATCH_SIZE, this.batchSize / BATCH_SIZE_DIVISOR);
+        this.batchSize = Math.max(MINIMUM_BATCH_SIZE, this.batchSize / BATCH_SIZE_DIVISOR);
       }
       if (!hasApiErrorCode(error, 'account_deleted') || run.isObsolete) throw error;
       await this.dependencies.onAccountDeleted();

@@ -41,7 +41,7 @@ export class SyncRun {
       await this.exchangeRecords(token);
     } catch (error) {
       if (!hasApiErrorCode(error, 'unknown_cursor')) throw error;
-      await this.restartFromScratch();
+      await this.restartFullSync();
       await this.exchangeRecords(token);
     }
   }
@@ -56,7 +56,7 @@ export class SyncRun {
   }
 
   /** The cursor goes last, so that the server reports it as unknown again after an interruption. */
-  private async restartFromScratch(): Promise<void> {
+  private async restartFullSync(): Promise<void> {
     this.assertCurrent();
     await markAllPending(this.options.store);
     await this.commit({ cursor: null }, () => ({}));

@@ -1,5 +1,5 @@
 import type { ImportKind } from '../../ledger/records';
-import { containsPhrase, listPhrases, splitWords, toPhrase } from '../../words';
+import { hasAnyPhrase, listPhrases, splitWords } from '../../words';
 import { findCurrency, type Currency } from '../cells/currency';
 import { getCellText, isBlankRow, listRowTexts, type Row, type Sheet } from '../workbook';
 import { getAmountColumn, type TableLayout } from './fields';
@@ -29,11 +29,6 @@ export function listTitleRows(sheet: Sheet, headerRowIndex: number): Row[] {
     .slice(-MAXIMUM_TITLE_ROW_COUNT);
 }
 
-function hasLabel(text: string, labels: readonly string[]): boolean {
-  const phrase = toPhrase(text);
-  return labels.some((label) => containsPhrase(phrase, label));
-}
-
 function listTitleTexts(row: Row): string[] {
   return listRowTexts(row).map((text) => text.slice(0, MAXIMUM_TITLE_LENGTH));
 }
@@ -41,7 +36,7 @@ function listTitleTexts(row: Row): string[] {
 /** The currency that follows a label such as «العملة», in the same cell or the next. */
 export function findLabelledCurrency(row: Row): Currency | null {
   const texts = listTitleTexts(row);
-  const labelIndex = texts.findIndex((text) => hasLabel(text, CURRENCY_LABELS));
+  const labelIndex = texts.findIndex((text) => hasAnyPhrase(text, CURRENCY_LABELS));
   if (labelIndex < 0) return null;
   return (
     texts
@@ -54,7 +49,7 @@ export function findLabelledCurrency(row: Row): Currency | null {
 /** The currency that a title mentions as the account's: «حساب جاري دولار», "Statement (JOD)". */
 export function findMentionedCurrency(row: Row): Currency | null {
   const text = listTitleTexts(row).join('|');
-  if (!findCurrency(text) || hasLabel(text, RATE_LABELS)) return null;
+  if (!findCurrency(text) || hasAnyPhrase(text, RATE_LABELS)) return null;
   const accountParts = text
     .split(/[|:()/–-]/)
     .filter((part) =>

@@ -1,9 +1,9 @@
 import { memoize } from '../../collections';
+import { forEachYielding, type Yielder } from '../../iteration';
 import type { Agorot } from '../../ledger/records';
 import { createAmountTokenizer, readAmount, type DecimalStyle } from '../cells/amounts';
 import { findDirectionMark, type Direction } from '../cells/direction';
 import type { ColumnMap } from '../layout/fields';
-import { visitInSlices, type Yielder } from '../slices';
 import { getCell, getCellText } from '../workbook';
 import type { Entry } from './collectEntries';
 import { isOutgoingText } from './rowWords';
@@ -44,7 +44,7 @@ async function readBalanceDirections(
 ): Promise<Map<Entry, Direction>> {
   const tokenizeAmount = createAmountTokenizer();
   const steps: BalanceStep[] = [];
-  await visitInSlices(entries, yielder, (entry) => {
+  await forEachYielding(entries, yielder, (entry) => {
     const balance = readAmount(tokenizeAmount(entry.row[balanceColumn]), style);
     const amount = readAmount(entry.amount, style);
     if (typeof balance === 'number')
@@ -74,7 +74,7 @@ export async function createDirectionReader(
   const readMark: DirectionReader = ({ row }) =>
     findCachedDirection(getCellText(getCell(row, columnMap.direction)));
   let unsignedDebitCount = 0;
-  await visitInSlices(transactions, yielder, (entry) => {
+  await forEachYielding(transactions, yielder, (entry) => {
     if (readMark(entry) === 'debit' && !isNegative(entry)) unsignedDebitCount += 1;
   });
   const readMarkOrSign: DirectionReader = (entry) => readMark(entry) ?? (hasSign(entry) ? 'credit' : null);

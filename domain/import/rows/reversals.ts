@@ -1,9 +1,9 @@
 import { groupBy } from '../../collections';
+import { forEachYielding, type Yielder } from '../../iteration';
 import { normalizeName } from '../../names/normalizeName';
 import { containsPhrase, toPhrase } from '../../words';
 import { normalizeReference, readReference } from '../cells/texts';
 import type { ColumnMap } from '../layout/fields';
-import { visitInSlices, type Yielder } from '../slices';
 import { getCell } from '../workbook';
 import type { Entry } from './collectEntries';
 import { isNegative } from './directions';
@@ -29,7 +29,7 @@ async function listReversals(
     skippedRows.filter(({ reason }) => reason === 'debit').map((row) => [row.rowNumber, row]),
   );
   const reversals: Reversal[] = [];
-  await visitInSlices(entries, yielder, (entry) => {
+  await forEachYielding(entries, yielder, (entry) => {
     const debit = debits.get(entry.rowNumber);
     if (debit && ((columnMap.credit !== undefined && isNegative(entry)) || isReversalText(entry.name))) {
       reversals.push({ ...debit, reference: readReference(getCell(entry.row, columnMap.reference)) });

@@ -1,5 +1,5 @@
 import type { PaymentMethod } from '../../ledger/records';
-import { containsPhrase, listPhrases, splitWords, toPhrase } from '../../words';
+import { hasAnyPhrase, listPhrases, splitWords, toPhrase } from '../../words';
 import { isMonthWord } from '../cells/dates';
 
 const SUMMARY_WORDS = new Set(
@@ -50,11 +50,6 @@ export function isSummaryText(normalizedText: string): boolean {
 export function isFooterText(text: string): boolean {
   const phrase = toPhrase(text);
   return phrase === '' || FOOTER_TEXT.test(phrase);
-}
-
-function hasAnyPhrase(text: string, phrases: readonly string[]): boolean {
-  const phrase = toPhrase(text);
-  return phrases.some((part) => containsPhrase(phrase, part));
 }
 
 const CANCELLED_WORDS = listPhrases(

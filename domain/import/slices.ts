@@ -1,1 +1,0 @@
-export { forEachYielding as visitInSlices, type Yielder } from '../iteration';
