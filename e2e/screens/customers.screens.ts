@@ -89,6 +89,9 @@ test('customer', async ({ phone }) => {
   await phone.tap('سجّل دفعة');
   await captureScreen(phone, 'customer-payment');
   await phone.tap('إغلاق');
+  await phone.tap('خيارات الزبون');
+  await captureScreen(phone, 'customer-menu');
+  await phone.tap('إغلاق');
   await phone.tap('تعديل الاسم والرقم');
   await captureScreen(phone, 'customer-edit');
   await phone.tap('إغلاق');

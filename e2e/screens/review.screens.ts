@@ -76,7 +76,7 @@ async function captureTab(phone: Phone, tabName: string, screenName: string) {
 
 async function runMatching(phone: Phone) {
   await phone.tap('طابِق');
-  await expect(phone.getText('نتائج المطابقة')).toBeVisible({ timeout: 200_000 });
+  await expect(phone.getButton('طابِق من جديد')).toBeVisible({ timeout: 200_000 });
 }
 
 test('a usual month', async ({ phone }) => {
@@ -85,7 +85,15 @@ test('a usual month', async ({ phone }) => {
   await captureScreen(phone, 'review-reconcile');
   await runMatching(phone);
   await captureScreen(phone, 'review-suggested');
+  await phone.tap(/^أكّد الاقتراحات/);
+  await captureScreen(phone, 'review-confirmed');
   await captureTab(phone, 'مطابَقة', 'review-matched');
+  await phone
+    .getButton(/^حوالة /)
+    .first()
+    .click();
+  await captureScreen(phone, 'review-matched-sheet');
+  await phone.tap('إغلاق');
   await captureTab(phone, 'فواتير معلّقة', 'review-unmatched-sales');
   await phone.getButton('تصنيف').first().click();
   await captureScreen(phone, 'review-classify');
@@ -105,7 +113,7 @@ test('edge cases', async ({ phone }) => {
   await phone.tap('طابِق');
   await phone.page.getByRole('radio', { name: 'فترة محددة' }).click();
   await captureScreen(phone, 'review-reconcile-range');
-  await phone.tap(/^عرض نتائج/);
+  await phone.tap(/^نتائج المطابقة/);
   await captureScreen(phone, 'review-edge-suggested');
   await phone.tap('راجعها (1)');
   await captureScreen(phone, 'review-conflicts');
@@ -137,6 +145,6 @@ test('the largest month', async ({ phone }) => {
   await phone.tap('طابِق');
   await expect(phone.page.getByRole('progressbar')).toBeVisible();
   await phone.page.screenshot({ path: 'screenshots/review-progress.390.light.png' });
-  await expect(phone.getText('نتائج المطابقة')).toBeVisible({ timeout: 200_000 });
+  await expect(phone.getButton('طابِق من جديد')).toBeVisible({ timeout: 200_000 });
   await captureScreen(phone, 'review-many-rows');
 });

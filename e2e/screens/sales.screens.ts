@@ -85,6 +85,8 @@ test('long names, large amounts and settlements', async ({ phone }) => {
     },
   });
   await captureScreen(phone, 'home-large');
+  await phone.getButton(/اسم المتجر/).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'home-end');
   await phone.openTab('المبيعات');
   await captureScreen(phone, 'sales-large');
   await phone.tap(/1042/);
