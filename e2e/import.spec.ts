@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { buildTextFile, buildWorkbookFile } from '@/dev/testing/importFiles';
 import { loadSheetJs } from '@/services/spreadsheet/loadSheetJs';
 

@@ -104,7 +104,7 @@ test.describe('two suggestions', () => {
     await expect(getTile(phone, 'مطابَقة 2')).toBeVisible();
     await phone.page.reload();
     await phone.tap('طابِق');
-    await phone.tap(/^عرض نتائج/);
+    await phone.tap(/^نتائج المطابقة/);
     await expect(getTile(phone, 'مطابَقة 2')).toBeVisible();
   });
 

@@ -1,4 +1,5 @@
 import { expect, test } from './support/phone';
+import { saveSale } from './support/saleSteps';
 
 test.beforeEach(async ({ phone }) => {
   await phone.open();
@@ -29,4 +30,15 @@ test('leaving an edited template asks first', async ({ phone }) => {
   await phone.tap('رجوع');
   await phone.tap('أكمل التعديل');
   await expect(phone.getField('الرسالة')).toHaveValue('نص آخر');
+});
+
+test('Home asks for the business name until it is set', async ({ phone }) => {
+  await phone.tap('رجوع');
+  await saveSale(phone, '150', 'محمد');
+  await phone.openTab('الرئيسية');
+  await phone.tap(/اسم المتجر/);
+  await phone.getField('اسم المتجر').fill('متجر الياسمين');
+  await phone.tap('حفظ');
+  await expect(phone.page.getByRole('heading', { name: 'متجر الياسمين' })).toBeVisible();
+  await expect(phone.getButton(/اسم المتجر/)).toHaveCount(0);
 });

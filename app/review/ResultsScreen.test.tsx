@@ -152,6 +152,14 @@ describe('unmatched sales', () => {
   });
 });
 
+test('the unmatched sales lead to the reminders', async () => {
+  const debtor = buildCustomer();
+  const route = { name: 'Results', params: { period, tab: 'unmatchedSales' } };
+  await renderApp({ records: { customers: [debtor], sales: [buildSale(debtor)] }, route });
+  fireEvent.press(await screen.findByRole('button', { name: 'ذكّر من لم يدفع' }));
+  expect(await screen.findByText('المتبقي على المحدَّدين')).toBeOnTheScreen();
+});
+
 describe('unmatched lines', () => {
   it('a period with nothing matched yet starts its run with one tap', async () => {
     await renderApp({ records: { bankLines }, route: { name: 'Results', params: { period } } });

@@ -60,6 +60,28 @@ export function ResultsScreen({
   // Home opens Results for a statement that was never matched, too.
   const isRunDue = !isAfterRun && state.hasOnlyUnmatchedLines;
 
+  function renderNextStepButton(): ReactNode {
+    if (isRunDue) {
+      return (
+        <Button
+          label={t('common.actions.reconcile')}
+          icon="git-compare-outline"
+          onPress={() => openReconcile(true)}
+        />
+      );
+    }
+    if (listName !== 'unmatchedSales' || results.unmatchedSales.length === 0) return null;
+    return (
+      <Button
+        label={t('review.results.remindDebtors')}
+        icon="logo-whatsapp"
+        variant="tinted"
+        tone="success"
+        onPress={() => navigation.navigate('Reminders')}
+      />
+    );
+  }
+
   return (
     <Screen
       title={t('review.results.title')}
@@ -94,16 +116,7 @@ export function ResultsScreen({
           )}
         </>
       }
-      footer={
-        renderBulkButton(state, actions) ??
-        (isRunDue && (
-          <Button
-            label={t('common.actions.reconcile')}
-            icon="git-compare-outline"
-            onPress={() => openReconcile(true)}
-          />
-        ))
-      }
+      footer={renderBulkButton(state, actions) ?? renderNextStepButton()}
     >
       {state.isPrepared ? (
         <ResultsList

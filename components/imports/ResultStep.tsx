@@ -87,7 +87,8 @@ export function ResultStep({
   );
   const [nextSheetIndex] = review.importableSheetIndexes;
 
-  const reconcileButton = period && (
+  // Transfers can pay the sales of earlier months, but sales cannot be matched without a statement.
+  const reconcileButton = period && (canReconcile || flow.kind === 'Bank') && (
     <Button
       variant={canReconcile ? 'filled' : 'outlined'}
       icon="git-compare-outline"

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
@@ -15,7 +15,6 @@ import type { ImportKind } from '@/domain/ledger/records';
 import { formatCount, isolateUserText } from '@/domain/text';
 import type { ImportReview } from '@/hooks/imports/importReview';
 
-import { describeSkippedRows } from './describeSkippedRows';
 import { KIND_ICONS } from './kindIcons';
 
 function formatBank({ bankCode, bankName }: BankIdentity): string | undefined {
@@ -69,7 +68,7 @@ interface ImportTilesProps {
 
 export function ImportTiles({ kind, summary, onShowSkipped }: ImportTilesProps): ReactNode {
   const { importedRows, importedTotal, skippedRows } = summary;
-  const skipCaption = useMemo(() => describeSkippedRows(skippedRows), [skippedRows]);
+  const hasSkipped = skippedRows.length > 0;
   return (
     <Row>
       <StatTile
@@ -84,8 +83,8 @@ export function ImportTiles({ kind, summary, onShowSkipped }: ImportTilesProps):
         tone="neutral"
         label={t('imports.review.skipped')}
         figure={formatCount(skippedRows.length)}
-        caption={skipCaption || t('imports.review.nothingSkipped')}
-        onPress={skippedRows.length > 0 ? onShowSkipped : undefined}
+        caption={t(hasSkipped ? 'imports.review.showReasons' : 'imports.review.nothingSkipped')}
+        onPress={hasSkipped ? onShowSkipped : undefined}
       />
     </Row>
   );

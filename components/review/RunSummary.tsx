@@ -7,7 +7,6 @@ import type { RunPreview } from '@/domain/review/runPreview';
 import { formatCount } from '@/domain/text';
 
 import { Button } from '../ui/Button';
-import { METHOD_ICONS } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Stack';
 import { StatTile } from '../ui/StatTile';
@@ -57,8 +56,8 @@ export function RunSummary({ preview }: { preview: RunPreview }): ReactNode {
     <>
       <Row>
         <StatTile
-          icon={METHOD_ICONS.Bank}
-          tone="success"
+          icon="help-circle-outline"
+          tone={unmatchedLineCount > 0 ? 'danger' : 'neutral'}
           label={t('common.unmatchedLines')}
           figure={formatCount(unmatchedLineCount)}
           caption={formatInlineAmount(unmatchedAmount)}

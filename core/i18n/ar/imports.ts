@@ -94,6 +94,7 @@ export const imports = {
   review: {
     newRows: { Bank: 'حوالات جديدة', Sales: 'فواتير جديدة' },
     skipped: 'لن تُستورد',
+    showReasons: 'اضغط لتعرف السبب',
     nothingSkipped: 'كل الصفوف سليمة',
     showSkipped: 'اعرض الصفوف',
     columns: 'الأعمدة',

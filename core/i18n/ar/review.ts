@@ -59,6 +59,7 @@ export const review = {
       unmatchedLines: 'راجع الحوالات المعلّقة',
       unmatchedSales: 'راجع الفواتير المعلّقة',
     },
+    remindDebtors: 'ذكّر من لم يدفع',
     showCustomers: 'من لم يدفع بعد؟',
     otherMonth: {
       zero: 'لا اقتراحات في %{month}',
