@@ -13,7 +13,12 @@ import { Badge } from '../ui/Badge';
 import { Row } from '../ui/Stack';
 
 /** Reasons that speak against the pair. */
-const DOUBT_REASONS: readonly MatchReason[] = ['different_name', 'ambiguous_payer', 'same_given_name'];
+const DOUBT_REASONS: readonly MatchReason[] = [
+  'different_name',
+  'ambiguous_payer',
+  'same_given_name',
+  'recorded_payment',
+];
 
 /** Reasons whose tag states the difference between the amounts. */
 const DIFFERENCE_REASONS: readonly MatchReason[] = ['within_tolerance', 'part_payment', 'overpayment'];

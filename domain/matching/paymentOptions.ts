@@ -49,7 +49,7 @@ function getNewestDayNumber(debts: readonly OpenDebt[]): number {
 }
 
 export function listPaymentReasons(
-  { amount, dayNumber }: Pick<Transfer, 'amount' | 'dayNumber'>,
+  { amount, dayNumber, isRecorded }: Pick<Transfer, 'amount' | 'dayNumber' | 'isRecorded'>,
   debts: readonly OpenDebt[],
   { amountTolerance, dateWindowDays }: MatchingSettings,
 ): PaymentReason[] {
@@ -63,6 +63,7 @@ export function listPaymentReasons(
   if (dayGap === 0) reasons.push('same_day');
   if (dayGap > dateWindowDays) reasons.push('late_payment');
   if (debts.some(({ sale }) => sale.method === 'Wallet')) reasons.push('wallet_sale');
+  if (isRecorded) reasons.push('recorded_payment');
   return reasons;
 }
 

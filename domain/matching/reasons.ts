@@ -31,7 +31,9 @@ export type PaymentReason =
   | 'same_day'
   /** The transfer came after the date window. */
   | 'late_payment'
-  | 'wallet_sale';
+  | 'wallet_sale'
+  /** The merchant recorded a Bank or Wallet payment of this amount for the customer around that day. */
+  | 'recorded_payment';
 
 /** The codes stored in `Match.reasons`. `ambiguous_payer` means that another customer fits as well. */
 export type MatchReason = PayerReason | PaymentReason | 'ambiguous_payer';
@@ -50,7 +52,8 @@ export function isStrongSuggestion({ state, reasons }: Pick<Match, 'state' | 're
     state === 'Suggested' &&
     reasons.some((reason) => IDENTIFYING_REASONS.includes(reason)) &&
     !reasons.includes('ambiguous_payer') &&
-    !reasons.includes('overpayment')
+    !reasons.includes('overpayment') &&
+    !reasons.includes('recorded_payment')
   );
 }
 

@@ -2,9 +2,10 @@ import { compareStrings, memoize } from '../collections';
 import type { Ledger } from '../ledger/ledger';
 import type { Agorot, BankLine } from '../ledger/records';
 import { getDayNumber, type OpenDebt } from './debtIndex';
-import { identifyPayer, markAmbiguous, type Identification } from './identifyPayer';
+import { identifyPayer, markAmbiguous, removeCertainty, type Identification } from './identifyPayer';
 import { getMatchCustomerId } from './matchCustomer';
 import { createPayerReader, type Payer } from './payer/payerReader';
+import { createRecordedPaymentTest } from './recordedPayments';
 
 /** A bank line with what the matcher knows about it. */
 export interface Transfer {
@@ -13,6 +14,8 @@ export interface Transfer {
   dayNumber: number;
   payer: Payer;
   identifications: readonly Identification[];
+  /** True if the merchant may have recorded this transfer by hand, as a payment. */
+  isRecorded: boolean;
   /** The sales that the merchant rejected for this line, and their customers. */
   rejectedSaleIds: readonly string[];
   rejectedCustomerIds: readonly string[];
@@ -41,6 +44,7 @@ export function compareLinesByDate(first: BankLine, second: BankLine): number {
 export function createTransferReader(ledger: Ledger): TransferReader {
   const readPayer = createPayerReader(ledger);
   const identifyCachedPayer = memoize((payer: Payer) => identifyPayer(ledger, payer));
+  const isRecordedPayment = createRecordedPaymentTest(ledger);
   return (line, learnedCustomerIds) => {
     const payer = readPayer(line);
     const identifications = learnedCustomerIds
@@ -54,12 +58,17 @@ export function createTransferReader(ledger: Ledger): TransferReader {
       const customerId = getMatchCustomerId(ledger, match);
       if (customerId) rejectedCustomerIds.push(customerId);
     }
+    const isRecorded = identifications.some(({ customerId }) => isRecordedPayment(line, customerId));
     return {
       line,
       amount: line.amount,
       dayNumber: getDayNumber(line.date),
       payer,
-      identifications: markRejectedCustomersAmbiguous(identifications, rejectedCustomerIds),
+      identifications: markRejectedCustomersAmbiguous(
+        isRecorded ? identifications.map(removeCertainty) : identifications,
+        rejectedCustomerIds,
+      ),
+      isRecorded,
       rejectedSaleIds,
       rejectedCustomerIds,
     };

@@ -48,6 +48,9 @@ const TITLES = new Set(
   ),
 );
 
+/** What follows one of these is someone else's name: «محمد من طرف المصري». */
+const RELATION_WORDS = new Set('طرف جار جاره صاحب صاحبه صديق صديقه قريب قريبه نسيب زوج عند'.split(' '));
+
 /** Drops a leading title, which banks and merchants add to only some names. */
 export function removeTitle(words: NameWord[]): NameWord[] {
   return words.length > 2 && TITLES.has(words[0]?.text ?? '') ? words.slice(1) : words;
@@ -104,7 +107,8 @@ function compareAfterGivenName(payer: NameWord[], given: NameWord, rest: NameWor
   }
 
   const middleRelation = compareMiddleNames(payer.slice(1, -1), rest.slice(0, familyIndex));
-  if (middleRelation === 'namesake') return { relation: 'family', sharedWords: [family] };
+  const isOthersFamily = rest.slice(0, familyIndex).some(({ text }) => RELATION_WORDS.has(text));
+  if (middleRelation === 'namesake' || isOthersFamily) return { relation: 'family', sharedWords: [family] };
   const sharedWords = [given, family];
   // Only labels, such as a town, follow a family name.
   const isFamilyName = familyIndex === rest.length - 1 || isFamilyShaped(family);

@@ -31,7 +31,8 @@ const LEADING_PARTICLE = /^(?:(?:ابو|عبد)?ال|ابو|(?:abou|ab[ou]|abe?d
 const SERVANT_PARTICLE = /^(?:عبد|abed)$/;
 const WORD_WITH_ARTICLE = /^(?:ال|ربه$|[ae]l$|[ae]l.{4})/;
 /** Words that form one name with the previous word, as in «نصر الله» and SALAH EDDIN. */
-const TRAILING_PARTICLE = /^(?:الله|الدين|allah|ullah|(?:[aeu][ld])?d(?:i|ee)ne?)$/;
+const TRAILING_PARTICLE =
+  /^(?:الله|الدين|الهدي|الاسلام|[ae]lh[ou]da|[ae]l[ei]slam|allah|ullah|(?:[aeu][ld])?d(?:i|ee)ne?)$/;
 /** «بن» and «بنت» stand between the parts of a name and add nothing to it. */
 const LINEAGE_WORD = /^(?:بن|بنت|bin|bint)$/;
 

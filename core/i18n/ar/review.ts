@@ -139,6 +139,7 @@ export const review = {
     part_payment: 'دفعة جزئية، يبقى %{amount}',
     overpayment: 'فائض %{amount}',
     same_day: 'اليوم نفسه',
+    recorded_payment: 'سجّلت دفعة بالمبلغ نفسه',
     wallet_sale: 'فاتورة محفظة',
     sum_of_sales: {
       zero: 'مجموع فواتير',

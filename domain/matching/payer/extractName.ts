@@ -1,3 +1,4 @@
+import { listBankSpellings } from '../../banks/recognizeBank';
 import { LIMITS } from '../../ledger/limits';
 import { compareNames, removeTitle, type CustomerName } from '../../names/compareNames';
 import type { NameIndex } from '../../names/nameIndex';
@@ -26,6 +27,9 @@ interface ExtractionModel {
   nameIndex: NameIndex;
   businessName: CustomerName;
 }
+
+/** The words of the banks' and wallets' names, without their article. */
+const BANK_NAME_WORDS = new Set(listBankSpellings([]).flatMap(({ phrase }) => phrase.split(' ')));
 
 interface Candidate extends Phrase {
   /** How many of its words some customer's name holds. */
@@ -78,6 +82,30 @@ function compareCandidates(first: Candidate, second: Candidate): number {
 function isPossiblePayer({ words, knownWordCount }: Candidate, best: Candidate): boolean {
   if (words.length < 2) return false;
   return !best.isIntroduced || (!best.isCustomerName && (knownWordCount > 0 || words.some(isFamilyShaped)));
+}
+
+/**
+ * True if `other` may be the payer, or the start of the payer's name, although the ledger hardly
+ * knows it. No given name has the article, and a memo comes after the payer.
+ */
+function isUnknownAlternative(
+  { words, introduction, knownWordCount }: Candidate,
+  precedesBest: boolean,
+): boolean {
+  const [firstWord] = words;
+  if (!firstWord || isFamilyShaped(firstWord) || BANK_NAME_WORDS.has(firstWord.text)) return false;
+  return introduction === 'origin' || (precedesBest && (knownWordCount > 0 || words.some(isFamilyShaped)));
+}
+
+function hasAlternative(best: Candidate, candidates: Candidate[], guesses: Candidate[]): boolean {
+  if (best.isIntroduced) return false;
+  const bestIndex = candidates.indexOf(best);
+  return candidates.some(
+    (other, index) =>
+      other !== best &&
+      ((guesses.includes(other) && other.knownWordCount > 0) ||
+        isUnknownAlternative(other, index < bestIndex)),
+  );
 }
 
 function toKey(tokens: readonly Token[]): string {
@@ -141,7 +169,7 @@ export function extractName(
   return {
     words: best.words,
     spelling: best.isCustomerName ? getSpelling(best) : guesses.map(getSpelling).join(' / '),
-    hasAlternative: !best.isIntroduced && guesses.some((other) => other !== best && other.knownWordCount > 0),
+    hasAlternative: hasAlternative(best, candidates, guesses),
     isLikelyName: best.introduction === 'origin' || best.knownWordCount > 0,
     keys: listKeys(best, guesses, phrases),
   };
