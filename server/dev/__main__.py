@@ -38,7 +38,7 @@ def main() -> None:
         return
 
     app = create_app(settings, LoggingCodeSender(settings.code_log_file))
-    # The browser preview has another origin, and NetInfo's probe adds its own headers.
+    # The browser preview has another origin.
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
     )

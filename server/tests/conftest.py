@@ -42,12 +42,12 @@ def create_http(settings, sender):
     """Return a factory of in-process clients, each with its own app, like a separate worker."""
     with ExitStack() as stack:
 
-        def create(code_sender=sender, address="192.0.2.1", **overrides):
+        def create_client(code_sender=sender, address="192.0.2.1", **overrides):
             app = create_app(settings.model_copy(update=overrides), code_sender)
             stack.callback(app.state.engine.dispose)
             return TestClient(app, client=(address, 50000))
 
-        yield create
+        yield create_client
 
 
 @pytest.fixture
@@ -57,10 +57,10 @@ def http(create_http):
 
 @pytest.fixture
 def create_phone(http, engine, settings):
-    def create(identity=EMAIL):
+    def create_client(identity=EMAIL):
         return SyncClient(http, create_account_token(engine, settings, identity))
 
-    return create
+    return create_client
 
 
 @pytest.fixture
@@ -77,3 +77,8 @@ def second_phone(create_phone):
 @pytest.fixture
 def factory():
     return RecordFactory(seed=1)
+
+
+@pytest.fixture
+def sale(factory):
+    return factory.create_record("sales")

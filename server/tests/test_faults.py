@@ -1,4 +1,4 @@
-"""The production server or PostgreSQL dies in the middle of a push."""
+"""The production server or PostgreSQL is killed during a push."""
 
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager

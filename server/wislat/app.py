@@ -12,6 +12,7 @@ from wislat.config import Settings
 from wislat.database import create_database_engine
 from wislat.error_handlers import add_error_handlers
 from wislat.jobs import create_scheduler
+from wislat.middleware import BodyLimitMiddleware, UnhandledErrorMiddleware
 from wislat.sync import router as sync
 
 
@@ -37,6 +38,8 @@ def create_api() -> FastAPI:
     for feature in (auth, sync, account, health):
         app.include_router(feature.router)
     add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(UnhandledErrorMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     return app
 

@@ -1,7 +1,6 @@
-"""Turns every failure into an `ErrorResponse`, and keeps request data out of the log."""
+"""Turns each expected exception into an `ErrorResponse`, and keeps request data out of the log."""
 
 import logging
-import traceback
 from collections.abc import Mapping
 
 from fastapi import FastAPI, Request
@@ -10,11 +9,8 @@ from fastapi.responses import Response
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
-from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from wislat.errors import STATUS_BY_CODE, ApiError, ErrorCode, ErrorResponse
-
-MAX_BODY_BYTES = 8 * 1024 * 1024
 
 CODE_BY_HTTP_STATUS = {
     404: ErrorCode.NOT_FOUND,
@@ -42,48 +38,7 @@ def create_error_response(error: ApiError, headers: Mapping[str, str] | None = N
     return response
 
 
-class BodyLimitMiddleware:
-    """Limits the body to `MAX_BODY_BYTES`. FastAPI's own limit responds without an error code."""
-
-    def __init__(self, app: ASGIApp) -> None:
-        self.app = app
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        byte_count = 0
-
-        async def receive_within_limit() -> Message:
-            nonlocal byte_count
-            message = await receive()
-            byte_count += len(message.get("body", b""))
-            if byte_count > MAX_BODY_BYTES:
-                raise HTTPException(413, f"The request body exceeds {MAX_BODY_BYTES} bytes.")
-            return message
-
-        await self.app(scope, receive_within_limit, send)
-
-
-class UnhandledErrorMiddleware:
-    """Logs an exception's type and stack. Its message is omitted because it can quote a row."""
-
-    def __init__(self, app: ASGIApp) -> None:
-        self.app = app
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        try:
-            await self.app(scope, receive, send)
-        except Exception as error:
-            if scope["type"] != "http":
-                raise
-            stack = "".join(traceback.format_tb(error.__traceback__))
-            logger.error("Unhandled %s in %s\n%s", type(error).__name__, scope["path"], stack)
-            response = create_error_response(ApiError(ErrorCode.INTERNAL_ERROR, "Internal error."))
-            await response(scope, receive, send)
-
-
 def add_error_handlers(app: FastAPI) -> None:
-    app.add_middleware(BodyLimitMiddleware)
-    app.add_middleware(UnhandledErrorMiddleware)
-
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> Response:
         return create_error_response(error)

@@ -55,13 +55,13 @@ def tls_context(tmp_path, monkeypatch):
 def start_smtp_server(inbox):
     with ExitStack() as stack:
 
-        def start(**options):
+        def start_server(**options):
             controller = Controller(inbox, hostname="127.0.0.1", port=find_free_port(), **options)
             controller.start()
             stack.callback(controller.stop)
             return controller.port
 
-        yield start
+        yield start_server
 
 
 @pytest.fixture
@@ -73,11 +73,11 @@ def starttls_port(start_smtp_server, tls_context):
 
 @pytest.fixture
 def create_smtp_http(create_http, settings):
-    def create(port, **overrides):
+    def create_client(port, **overrides):
         values = {"smtp_host": "127.0.0.1", "smtp_port": port, "smtp_from": "codes@example.com"}
         return create_http(SmtpCodeSender(settings.model_copy(update=values | overrides)))
 
-    return create
+    return create_client
 
 
 def test_code_arrives_over_starttls(create_smtp_http, starttls_port, inbox):

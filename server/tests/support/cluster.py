@@ -32,20 +32,22 @@ class Cluster:
             self.owner = {"user": user.pw_uid, "group": user.pw_gid, "extra_groups": []}
 
     def initialize(self):
-        self._run("initdb", "--username=postgres", "--auth=trust", "--locale=C", "--no-sync")
+        self._run_program(
+            "initdb", "--username=postgres", "--auth=trust", "--locale=C", "--no-sync"
+        )
 
     def start(self):
         options = f"-h 127.0.0.1 -p {self.port} -k {self.directory}"
-        self._run("pg_ctl", "start", "--log=postgres.log", f"--options={options}")
+        self._run_program("pg_ctl", "start", "--log=postgres.log", f"--options={options}")
 
     def stop(self):
         """Stop without a checkpoint, as a crash does."""
-        self._run("pg_ctl", "stop", "--mode=immediate")
+        self._run_program("pg_ctl", "stop", "--mode=immediate")
 
     def is_running(self):
         return (self.directory / "data" / "postmaster.pid").exists()
 
-    def _run(self, program, *arguments):
+    def _run_program(self, program, *arguments):
         command = [find_postgres_program(program), "--pgdata=data", *arguments]
         subprocess.run(command, cwd=self.directory, check=True, **self.owner)
 

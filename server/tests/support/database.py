@@ -13,7 +13,8 @@ def advance_time(engine, duration):
         for table in metadata.sorted_tables:
             columns = [column for column in table.c if isinstance(column.type, DateTime)]
             if columns:
-                connection.execute(table.update().values({c: c - duration for c in columns}))
+                values = {column: column - duration for column in columns}
+                connection.execute(table.update().values(values))
 
 
 def dump_rows(engine):

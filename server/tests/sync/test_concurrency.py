@@ -58,7 +58,8 @@ def test_concurrent_phones_converge(create_phone, factory):
         list(executor.map(run_phone, phones, replicas, batches_by_phone))
 
     batches = [batch for phone_batches in batches_by_phone for batch in phone_batches]
-    edits = sorted((s for b in batches for s in b["sales"]), key=lambda sale: sale["updatedAt"])
+    edits = [sale for batch in batches for sale in batch["sales"]]
+    edits.sort(key=lambda sale: sale["updatedAt"])
     expected = {
         "sales": {sale["id"]: sale for sale in edits}.values(),
         "customers": [customer for batch in batches for customer in batch["customers"]],

@@ -1,17 +1,10 @@
 from itertools import permutations
 
-import pytest
-
 from dev.sample_records import BASE_TIMESTAMP
 from tests.support.api import get_statuses
 from wislat.clock import get_server_time
 
 YEAR_MS = 365 * 86_400_000
-
-
-@pytest.fixture
-def sale(factory):
-    return factory.create_record("sales")
 
 
 def create_version(record, elapsed_ms, **changes):

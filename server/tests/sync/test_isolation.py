@@ -16,7 +16,7 @@ def ledger(phone, factory):
     return ledger
 
 
-def change_all(ledger, **changes):
+def change_records(ledger, **changes):
     return {table: [record | changes for record in records] for table, records in ledger.items()}
 
 
@@ -27,12 +27,12 @@ def test_pull_returns_only_the_merchants_records(ledger, other_merchant, create_
 
 
 def test_same_id_does_not_change_another_merchants_record(ledger, other_merchant, second_phone):
-    other_merchant.push_batch(**change_all(ledger, edited=True, deleted=True))
+    other_merchant.push_batch(**change_records(ledger, edited=True, deleted=True))
     assert sort_records(second_phone.pull_all()) == sort_records(ledger)
 
 
 def test_same_id_does_not_reveal_another_merchants_record(ledger, other_merchant):
-    response = other_merchant.push_batch(**change_all(ledger, updatedAt=0))
+    response = other_merchant.push_batch(**change_records(ledger, updatedAt=0))
     assert (set(get_statuses(response)), response["records"]) == ({"accepted"}, {})
 
 

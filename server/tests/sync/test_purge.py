@@ -1,16 +1,9 @@
 from datetime import timedelta
 
-import pytest
-
 from tests.support.api import TABLE_NAMES
 from tests.support.database import advance_time
 from wislat.jobs import run_job
 from wislat.sync.purge import purge_deleted_records
-
-
-@pytest.fixture
-def sale(factory):
-    return factory.create_record("sales")
 
 
 def purge_after(engine, days):

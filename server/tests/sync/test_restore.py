@@ -17,14 +17,14 @@ def restore_backup(settings, create_http, tmp_path):
     dump_path = tmp_path / "wislat.dump"
     with ExitStack() as stack:
 
-        def restore():
+        def restore_database():
             url = stack.enter_context(create_temporary_database())
             pg_dump, pg_restore = map(find_postgres_program, ("pg_dump", "pg_restore"))
             subprocess.run([pg_dump, "-Fc", "-f", dump_path, settings.database_url], check=True)
             subprocess.run([pg_restore, "--clean", "-d", url, dump_path], check=True)
             return create_http(database_url=url)
 
-        yield restore
+        yield restore_database
 
 
 def test_cursor_from_before_the_backup_stays_valid(phone, factory, restore_backup):

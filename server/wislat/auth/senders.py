@@ -37,14 +37,14 @@ class SmtpCodeSender:
     def send_code(self, identity: Identity, code: str) -> None:
         settings = self._settings
         message = self._build_message(self._get_recipient(identity), code)
-        with self._connect() as smtp:
+        with self._open_connection() as smtp:
             if settings.smtp_security == "starttls":
                 smtp.starttls(context=self._tls_context)
             if settings.smtp_username is not None:
                 smtp.login(settings.smtp_username, settings.smtp_password.get_secret_value())
             smtp.send_message(message)
 
-    def _connect(self) -> smtplib.SMTP:
+    def _open_connection(self) -> smtplib.SMTP:
         port, timeout = self._settings.smtp_port, self._settings.smtp_timeout_seconds
         if self._settings.smtp_security == "tls":
             return smtplib.SMTP_SSL(self._host, port, timeout=timeout, context=self._tls_context)

@@ -12,7 +12,7 @@ from wislat.errors import ApiError, ErrorCode
 from wislat.sync.tables import checkpoints
 
 # Position, checkpoint version and checkpoint nonce. 15 hexadecimal digits fit a BIGINT.
-CURSOR_FORMAT = re.compile(r"([0-9a-f]{1,15})\.([0-9a-f]{1,15})\.([0-9a-f]{1,15})")
+CURSOR_PATTERN = re.compile(r"([0-9a-f]{1,15})\.([0-9a-f]{1,15})\.([0-9a-f]{1,15})")
 NONCE_BITS = 60
 INITIAL_CHECKPOINT = (0, 0)
 
@@ -25,7 +25,7 @@ def resolve_position(connection: Connection, account: Account, cursor: str | Non
     """Return the position of `cursor`, or raise if this database did not issue it to `account`."""
     if cursor is None:
         return 0
-    if match := CURSOR_FORMAT.fullmatch(cursor):
+    if match := CURSOR_PATTERN.fullmatch(cursor):
         position, version, nonce = (int(part, 16) for part in match.groups())
         if position <= version and has_checkpoint(connection, account, version, nonce):
             return position

@@ -27,7 +27,7 @@ def pull_page(engine: Engine, claims: TokenClaims, since: str | None, limit: int
         page_end = changes[limit - 1][0] if has_more else account.version
         changed_names = {entity_name for _, entity_name in changes[:limit]}
         records = {
-            entity.name: repository.load_by_versions(
+            entity.name: repository.load_records_by_versions(
                 connection, entity, account.id, position, page_end
             )
             for entity in ENTITIES

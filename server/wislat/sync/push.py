@@ -39,7 +39,7 @@ def push_batch(engine: Engine, claims: TokenClaims, request: PushRequest) -> Pus
             changes = compare_records(connection, account, entity, records)
             if changes.records_to_save:
                 repository.save_records(
-                    connection, entity, account.id, changes.records_to_save, after=version
+                    connection, entity, account.id, changes.records_to_save, after_version=version
                 )
                 version += len(changes.records_to_save)
             results += changes.results
@@ -78,7 +78,8 @@ def compare_records(
 ) -> TableChanges:
     ids = [record.id for record in records if isinstance(record, Record)]
     stored_by_id = {
-        record.id: record for record in repository.load_by_ids(connection, entity, account.id, ids)
+        record.id: record
+        for record in repository.load_records_by_ids(connection, entity, account.id, ids)
     }
     server_time = get_server_time()
     changes = TableChanges()

@@ -39,26 +39,35 @@ AGOROT_PER_SHEKEL = 100
 AnySelect = Select[*tuple[Any, ...]]
 
 
-def load_by_ids(
+def load_records_by_ids(
     connection: Connection, entity: Entity, merchant_id: UUID, ids: Sequence[str]
 ) -> list[Record]:
     parameters = {"merchant_id": merchant_id, "ids": to_json(ids).decode()}
     return build_records(entity, connection.execute(build_id_query(entity), parameters))
 
 
-def load_by_versions(
-    connection: Connection, entity: Entity, merchant_id: UUID, after: int, through: int
+def load_records_by_versions(
+    connection: Connection, entity: Entity, merchant_id: UUID, after_version: int, last_version: int
 ) -> list[Record]:
     query = filter_by_versions(build_select(entity), entity.table)
-    parameters = {"merchant_id": merchant_id, "after": after, "through": through}
+    parameters = {
+        "merchant_id": merchant_id,
+        "after_version": after_version,
+        "last_version": last_version,
+    }
     return build_records(entity, connection.execute(query, parameters))
 
 
 def list_changes(
-    connection: Connection, merchant_id: UUID, after: int, through: int, limit: int
+    connection: Connection, merchant_id: UUID, after_version: int, last_version: int, limit: int
 ) -> list[tuple[int, str]]:
     """Return the version and entity name of the first `limit` records in a version range."""
-    parameters = {"merchant_id": merchant_id, "after": after, "through": through, "limit": limit}
+    parameters = {
+        "merchant_id": merchant_id,
+        "after_version": after_version,
+        "last_version": last_version,
+        "limit": limit,
+    }
     rows = connection.execute(build_changes_query(), parameters)
     return [(version, entity_name) for version, entity_name in rows]
 
@@ -68,11 +77,12 @@ def save_records(
     entity: Entity,
     merchant_id: UUID,
     records: Sequence[Record],
-    after: int,
+    after_version: int,
 ) -> None:
-    """Insert or replace `records` in one statement, with the versions that follow `after`."""
+    """Insert or replace `records` in one statement, with versions above `after_version`."""
     rows = [
-        vars(record) | {"version": version} for version, record in enumerate(records, after + 1)
+        vars(record) | {"version": version}
+        for version, record in enumerate(records, after_version + 1)
     ]
     connection.execute(
         build_upsert(entity), {"owner_id": merchant_id, "rows": to_json(rows).decode()}
@@ -119,7 +129,10 @@ def build_id_query(entity: Entity) -> Executable:
 def filter_by_versions(query: AnySelect, table: Table) -> AnySelect:
     return (
         query.where(table.c.merchant_id == bindparam("merchant_id"))
-        .where(table.c.version > bindparam("after"), table.c.version <= bindparam("through"))
+        .where(
+            table.c.version > bindparam("after_version"),
+            table.c.version <= bindparam("last_version"),
+        )
         .order_by(table.c.version)
     )
 
