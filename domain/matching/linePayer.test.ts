@@ -118,6 +118,26 @@ describe('wording that the statement teaches', () => {
     expect(readNames(names.map((name) => `اشعار لحظي ${name}`))).toEqual(names);
   });
 
+  it.each([
+    ['', 'a given name', (name) => `دعاء ${name}`],
+    ['اشعار لحظي ', 'a given name', (name) => `دعاء ${name}`],
+    ['', 'a family name', (name) => `${name.split(' ')[0]} خليل حلس`],
+  ])('after %p does not include %s that a few payers share and no customer has', (wording, _, buildName) => {
+    const relatives = CUSTOMERS.slice(0, 4).map(({ name }) => buildName(name));
+    const others = PAYERS.flatMap((first) =>
+      CUSTOMERS.map(({ name }) => `${first.split(' ')[0]} عمر ${name}`),
+    );
+    const descriptions = [...relatives, ...others].map((name) => wording + name);
+    expect(readNames(descriptions).slice(0, 4)).toEqual(relatives);
+  });
+
+  it('does not include such a given name when wording follows the payer', () => {
+    const relatives = CUSTOMERS.slice(0, 4).map(({ name }) => `دعاء ${name.replace(' ', ' عمر ')}`);
+    const others = PAYERS.flatMap((first) => CUSTOMERS.map(({ name }) => `${first.split(' ')[0]} ${name}`));
+    const descriptions = [...relatives, ...others].map((name) => `اشعار لحظي ${name} سند`);
+    expect(readNames(descriptions).slice(0, 4)).toEqual(relatives);
+  });
+
   it('does not include the given name of two sons in a two-line statement', () => {
     const names = ['زيد أحمد سعيد خليل', 'زيد باسل جميل الخطيب'];
 
@@ -153,6 +173,16 @@ describe('wording that the statement teaches', () => {
 });
 
 describe('aliases', () => {
+  it.each([
+    'تحويل من محفظة بال باي',
+    'حوالة واردة من البنك الإسلامي الفلسطيني',
+    'Transfer from Arab Islamic Bank',
+    'حوالة واردة عبر نظام براق',
+    'NOT PROVIDED',
+  ])('are not learned from %p, which every payer shares', (description) => {
+    expect(readPayers([description])[0].key).toBeNull();
+  });
+
   it.each(['اشعار لحظي {payer}', 'سامي عادل ماهر يوسف | {payer}'])(
     'are still found once %s is known to be wording',
     (template) => {

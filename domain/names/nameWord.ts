@@ -48,7 +48,7 @@ export const getNameWord = memoize((text: string): NameWord => {
 
 /** Given names that only look as if they had the article or «ابو». */
 const FAMILY_SHAPED_GIVEN_NAME =
-  /^(?:الياس|الهام|الحسن|الحسين|العبد|ابوبكر|[ae]labe?d|el[iy]as|elham|ab[ou]+bak.?r)$/;
+  /^(?:الياس|الهام|الاء|الين|الفت|الحسن|الحسين|العبد|ابوبكر|[ae]labe?d|el[iy]as|elham|ab[ou]+bak.?r)$/;
 
 /** True for a word with the article or «ابو», which a father's or grandfather's name does not have. */
 export function isFamilyShaped({ prefix, hasArticle, text }: NameWord): boolean {

@@ -4,6 +4,7 @@ import { compareNames, removeTitle, type CustomerName } from '../../names/compar
 import type { NameIndex } from '../../names/nameIndex';
 import { isFamilyShaped, type NameWord } from '../../names/nameWord';
 import type { Token } from '../../names/tokenize';
+import { listPhrases, toPhrase } from '../../words';
 import type { Description, Phrase } from './description';
 import { removeWording, type Wording } from './wording';
 
@@ -30,6 +31,13 @@ interface ExtractionModel {
 
 /** The words of the banks' and wallets' names, without their article. */
 const BANK_NAME_WORDS = new Set(listBankSpellings([]).flatMap(({ phrase }) => phrase.split(' ')));
+/** Words that stand where a description has no payer. Some are names too, so only a whole phrase counts. */
+const CHANNEL_WORDS = new Set(
+  listPhrases(
+    'اي|براق|نظام|شركة|تسوية|نقاط|البيع|وكيل|معتمد|ويسترن|يونيون|غير|معروف|متوفر|لا|يوجد|' +
+      'settlement|batch|system|agent|western|union|not|provided|available|unknown',
+  ),
+);
 
 interface Candidate extends Phrase {
   /** How many of its words some customer's name holds. */
@@ -152,6 +160,12 @@ function listKeys(best: Phrase, guesses: Phrase[], allPhrases: Phrase[]): string
   return keys.length > 1 ? [...new Set(keys)] : keys;
 }
 
+/** True for a bank, a wallet or a payment system, whose text the transfers of all payers share. */
+function isChannel({ words, isCustomerName }: Candidate): boolean {
+  const isChannelWord = (phrase: string): boolean => BANK_NAME_WORDS.has(phrase) || CHANNEL_WORDS.has(phrase);
+  return !isCustomerName && words.every(({ text }) => isChannelWord(toPhrase(text)));
+}
+
 /** Null if the description names no payer. */
 export function extractName(
   { phrases, mentionsCash }: Description,
@@ -163,7 +177,8 @@ export function extractName(
       .map((phrase) => createCandidate(phrase, model.nameIndex)),
   );
   const [best] = candidates.length > 1 ? [...candidates].sort(compareCandidates) : candidates;
-  if (!best || (mentionsCash && best.introduction !== 'origin' && best.knownWordCount < 2)) return null;
+  if (!best || candidates.every(isChannel)) return null;
+  if (mentionsCash && best.introduction !== 'origin' && best.knownWordCount < 2) return null;
 
   const guesses = candidates.filter((other) => other === best || isPossiblePayer(other, best));
   return {

@@ -6,10 +6,11 @@ import type { Phrase } from './description';
 
 /**
  * - `plain`: wording that holds no name.
+ * - `rare`: the same, but its last word may be a name that no customer has, so a short phrase keeps it.
  * - `name`: a name that is not the payer's. A relative's name may end alike, so a short phrase keeps it.
  * - `frequentName`: the same, but so often seen beside a payer that a short phrase loses it too.
  */
-type SequenceKind = 'none' | 'plain' | 'name' | 'frequentName';
+type SequenceKind = 'none' | 'plain' | 'rare' | 'name' | 'frequentName';
 
 /** Word sequences that a statement repeats around different payers, as a tree read from one end of a phrase. */
 interface SequenceTree {
@@ -102,9 +103,10 @@ class LayerLearner {
 
     const whole = groups.get(undefined) ?? [];
     const partial = this.listVariedContinuations(occurrences, sequence.length);
+    const share = occurrences.length / parentCount;
     const kind = this.takesNames
-      ? this.classifyNames(whole, partial, sequence, occurrences.length / parentCount)
-      : this.classifyPlainWords([...whole, ...partial], sequence);
+      ? this.classifyNames(whole, partial, sequence, share)
+      : this.classifyPlainWords([...whole, ...partial], sequence, share);
     return { kind, children };
   }
 
@@ -122,7 +124,7 @@ class LayerLearner {
     );
   }
 
-  private classifyPlainWords(occurrences: Occurrence[], sequence: NameWord[]): SequenceKind {
+  private classifyPlainWords(occurrences: Occurrence[], sequence: NameWord[], share: number): SequenceKind {
     // One word of a phrase that has the usual length of a name may be a name that no customer has.
     const outsideNames = occurrences.filter(
       ({ words }) => sequence.length > 1 || !NAME_LENGTHS.includes(words.length),
@@ -130,7 +132,8 @@ class LayerLearner {
     const isWording =
       this.isShared(outsideNames, sequence, MINIMUM_SHARE) ||
       this.isShared(occurrences, sequence, MINIMUM_INNER_SHARE);
-    return isWording ? 'plain' : 'none';
+    if (!isWording) return 'none';
+    return share >= MINIMUM_INNER_SHARE ? 'plain' : 'rare';
   }
 
   private classifyNames(
@@ -190,22 +193,34 @@ function learnLayer(
   return { leading: learner.buildTree(forward, [], 0), trailing: learner.buildTree(backward, [], 0) };
 }
 
-function isRemovable(kind: SequenceKind, { words }: Phrase, length: number): boolean {
+/** `otherLength` words are wording at the other end. */
+function isRemovable(
+  kind: SequenceKind,
+  words: readonly NameWord[],
+  length: number,
+  otherLength: number,
+): boolean {
   if (kind === 'none' || kind === 'plain') return kind === 'plain';
   if (length === words.length) return true;
+  // Without her given name, a daughter's name is her father's.
+  if (kind === 'rare') return words.length - length - otherLength >= FULL_NAME_LENGTH;
   return leavesName(words, length) && (kind === 'frequentName' || words.length > FULL_NAME_LENGTH);
 }
 
-/** The number of words at the start, or at the end, of `phrase` that are wording. */
-function measureWording(tree: SequenceTree, phrase: Phrase, isFromEnd: boolean): number {
-  const { words } = phrase;
+/** The number of words at the start, or at the end, of `words` that are wording. */
+function measureWording(
+  tree: SequenceTree,
+  words: readonly NameWord[],
+  isFromEnd: boolean,
+  otherLength: number,
+): number {
   let wordingLength = 0;
   let node: SequenceTree | undefined = tree;
   for (let length = 1; length <= words.length; length += 1) {
     const word = words[isFromEnd ? words.length - length : length - 1];
     node = word && node.children.get(word);
     if (!node) break;
-    if (isRemovable(node.kind, phrase, length)) wordingLength = length;
+    if (isRemovable(node.kind, words, length, otherLength)) wordingLength = length;
   }
   return wordingLength;
 }
@@ -213,8 +228,10 @@ function measureWording(tree: SequenceTree, phrase: Phrase, isFromEnd: boolean):
 function removeLayer(phrases: Phrase[], { leading, trailing }: WordingLayer): Phrase[] {
   const remainingPhrases: Phrase[] = [];
   for (const phrase of phrases) {
-    const start = measureWording(leading, phrase, false);
-    const end = phrase.words.length - measureWording(trailing, phrase, true);
+    const { words } = phrase;
+    const trailingLength = measureWording(trailing, words, true, measureWording(leading, words, false, 0));
+    const start = measureWording(leading, words, false, trailingLength);
+    const end = words.length - trailingLength;
     if (end - start === phrase.words.length) remainingPhrases.push(phrase);
     else if (start < end) {
       remainingPhrases.push({
