@@ -30,12 +30,11 @@ function writeCellSheets(sheets: readonly CellSheet[]): Uint8Array {
   workbook.Workbook = { Views: [{ RTL: true }] };
   for (const { name, rows, columnWidths = [] } of sheets) {
     const columnCount = rows.reduce((count, row) => Math.max(count, row.length), 1);
-    const lastCell = { r: Math.max(0, rows.length - 1), c: columnCount - 1 };
+
     // SheetJS skips the `undefined` cells of a dense sheet, although its type omits them.
-    const worksheet: WorkSheet = {
-      '!data': rows as CellObject[][],
-      '!ref': utils.encode_range({ r: 0, c: 0 }, lastCell),
-    };
+    const worksheet: WorkSheet = { '!data': rows as CellObject[][] };
+    if (rows.length > 0)
+      worksheet['!ref'] = utils.encode_range({ r: 0, c: 0 }, { r: rows.length - 1, c: columnCount - 1 });
     if (columnWidths.length > 0) worksheet['!cols'] = columnWidths.map((width) => ({ wch: width }));
     utils.book_append_sheet(workbook, worksheet, name);
   }
@@ -50,7 +49,7 @@ export function writeWorkbook(sheets: readonly OutputSheet[]): Uint8Array {
   );
 }
 
-/** Converts `sheets` in slices. The returned function is `writeWorkbook`'s one blocking SheetJS call. */
+/** Converts `sheets` without blocking the thread. The returned function is `writeWorkbook`'s one blocking SheetJS call. */
 export async function prepareWorkbook(
   sheets: readonly OutputSheet[],
   context: Yielder,
