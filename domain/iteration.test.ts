@@ -1,6 +1,6 @@
 import { createTestContext } from '@/dev/testing/testStore';
 
-import { sortYielding } from './iteration';
+import { forEachYielding, sortYielding } from './iteration';
 
 describe('sortYielding', () => {
   it('sorts a list that needs merging as the native sort does', async () => {
@@ -8,5 +8,24 @@ describe('sortYielding', () => {
     const compare = (first, second) => first.value - second.value;
 
     expect(await sortYielding(items, compare, createTestContext())).toEqual([...items].sort(compare));
+  });
+});
+
+describe('forEachYielding', () => {
+  test('visits each item with its index, across batches', async () => {
+    const items = Array.from({ length: 100 }, (_, index) => `item ${index}`);
+    const visits = [];
+
+    await forEachYielding(items, createTestContext(), (item, index) => visits.push([index, item]));
+
+    expect(visits).toEqual([...items.entries()]);
+  });
+
+  test('yields the thread before each batch', async () => {
+    const yieldThread = jest.fn(async () => {});
+
+    await forEachYielding(Array(33).fill(0), { yieldThread }, () => {});
+
+    expect(yieldThread).toHaveBeenCalledTimes(2);
   });
 });

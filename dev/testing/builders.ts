@@ -3,10 +3,11 @@ import { hash } from 'node:crypto';
 import { createMetadata } from '@/domain/ledger/changes';
 import { deriveMatchId } from '@/domain/ledger/ids';
 import { applyChanges, createLedger, type ChangeSet, type Ledger } from '@/domain/ledger/ledger';
+import { updateSettings, type MerchantSettings } from '@/domain/ledger/merchant';
 import type { BankLine, Customer, Match, PayerAlias, Payment, Sale } from '@/domain/ledger/records';
 import { normalizeName } from '@/domain/names/normalizeName';
 
-import { createTestId } from './testStore';
+import { createTestContext, createTestId } from './testStore';
 
 export function buildCustomer(name = 'أحمد خليل', overrides: Partial<Customer> = {}): Customer {
   return {
@@ -101,6 +102,10 @@ export function buildSuggestedMatch(sale: Sale, line: BankLine, overrides: Parti
     reasons: ['latin_spelling', 'same_amount'],
     ...overrides,
   });
+}
+
+export function buildSettings(settings: Partial<MerchantSettings>): ChangeSet {
+  return updateSettings(createLedger(), settings, createTestContext());
 }
 
 export function buildLedger(...changeSets: ChangeSet[]): Ledger {

@@ -1,7 +1,7 @@
 import { parseProposedTable, type ParseChoices } from '@/dev/cli/parseFile';
 import type { ParsedTable } from '@/domain/import/parseTable';
 import { planImport, type ImportSummary } from '@/domain/import/plan/planImport';
-import type { ImportResult } from '@/domain/import/refusals';
+import type { ImportResult, Refusal } from '@/domain/import/refusals';
 import { createLedger } from '@/domain/ledger/ledger';
 import type { ImportKind } from '@/domain/ledger/records';
 import type { PickedFile } from '@/services/adapters/types';
@@ -29,6 +29,11 @@ export function tryParseBytes(
   choices: Partial<ParseChoices> = {},
 ): Promise<ImportResult<ParsedTable>> {
   return parseProposedTable(toPickedFile(bytes), kind, { ledger: createLedger(), ...choices });
+}
+
+export async function readRefusal(bytes: Uint8Array): Promise<Refusal | null> {
+  const result = await tryParseBytes(bytes);
+  return result.ok ? null : result.error;
 }
 
 /** Throws if the file is refused. */

@@ -13,13 +13,13 @@ import { runMatching } from '@/domain/matching/runMatching';
 import { formatAmountInput } from '@/domain/money';
 import { linkBankLines, unlinkMatches } from '@/domain/review/linkActions';
 import { confirmSuggestions } from '@/domain/review/suggestionActions';
-import { getPendingSuggestions } from '@/domain/review/suggestions';
 import { recordCustomerPayment, removePayment } from '@/domain/sales/payments';
 import { cancelSale, classifySale, deleteSale, restoreSale } from '@/domain/sales/saleActions';
 import { createSaleFormValues, toSaleFormValues, validateSaleForm } from '@/domain/sales/saleForm';
 import { createSale, editSale } from '@/domain/sales/saveSale';
 
 import { buildBankLine, buildSale } from './builders';
+import { listPendingSuggestions } from './reviewSteps';
 import { TEST_TODAY } from './testStore';
 
 /** One of the merchant's actions, with the random values that it chooses its input from. */
@@ -88,8 +88,7 @@ const ACTIONS: Record<string, StepAction> = {
     bankLines: [buildBankLine(`حوالة من ${pickItem(NAMES, otherIndex)}`, { amount, date })],
   }),
   match: (ledger, _, context) => runMatching(ledger, PERIOD, context),
-  confirm: (ledger, _, context) =>
-    confirmSuggestions(ledger, [...getPendingSuggestions(ledger).values()], context),
+  confirm: (ledger, _, context) => confirmSuggestions(ledger, listPendingSuggestions(ledger), context),
   link: withItem(
     (ledger) => ledger.bankLines.list(),
     (ledger, line, { otherIndex }, context) => {

@@ -1,9 +1,9 @@
 import { buildMatch, buildPayment } from '@/dev/testing/builders';
 import { buildTextFile, importBytes } from '@/dev/testing/importFiles';
+import { linkLine } from '@/dev/testing/reviewSteps';
 import { openTestStore } from '@/dev/testing/testStore';
 
 import { markDeleted } from '../ledger/changes';
-import { linkBankLines } from '../review/linkActions';
 import { getUndoImpact, listImportBatches, undoImport } from './history';
 
 const STATEMENT = buildTextFile('التاريخ,البيان,دائن', '04/03/2026,حوالة من سامر حمدان,100');
@@ -30,7 +30,7 @@ function settleSales() {
   }));
 }
 
-test('says what undoing a batch would release', async () => {
+test('counts what undoing a batch would release', async () => {
   await settleSales();
   expect(getUndoImpact(ledger, salesBatch)).toEqual({
     recordCount: 2,
@@ -53,9 +53,8 @@ test('undoing a sales sheet removes its sales with their matches and payments', 
   expect([ledger.sales, ledger.matches, ledger.payments].flatMap((table) => table.list())).toEqual([]);
 });
 
-test('undoing a statement forgets the payers that only its matches taught', async () => {
-  const link = { bankLineId: ledger.bankLines.list()[0].id, saleIds: [ledger.sales.list()[0].id] };
-  await store.commit((currentLedger, context) => linkBankLines(currentLedger, [link], context));
+test('undoing a statement removes the aliases that only its matches support', async () => {
+  await linkLine(store, ledger.bankLines.list()[0], ledger.sales.list()[0]);
   expect(ledger.payerAliases.list()).toHaveLength(1);
   await undoBatch(bankBatch);
   expect(ledger.payerAliases.list()).toEqual([]);
@@ -68,7 +67,7 @@ test('importing the file again restores an undone batch, but not a row deleted b
   expect(ledger.sales.list().map(({ amount }) => amount)).toEqual([10_000]);
 });
 
-test('a restored sale can be deleted for good', async () => {
+test('a restored sale can be deleted permanently', async () => {
   await undoBatch(salesBatch);
   await importBytes(store, SALES, 'Sales');
   await store.commit(() => ({ sales: ledger.sales.list().map(markDeleted) }));

@@ -7,11 +7,11 @@ import { listMissingFields } from './layout/fields';
 import { getSheet, proposeSheetLayout } from './layout/findTable';
 import { listHeaderLabels } from './layout/header';
 import { matchHeader } from './layout/headerWords';
-import { sampleDataRows } from './layout/proposeColumns';
+import { sampleColumns } from './layout/samples';
 import type { ImportSummary } from './plan/planImport';
 import { isRoutineSkip, type SkippedRow, type SkipReason } from './rows/parsedRows';
 import type { ImportSettings, ImportSource } from './settings';
-import { isBlankCell, type Cell } from './workbook';
+import type { Cell } from './workbook';
 
 export const PREVIEW_ROW_COUNT = 20;
 
@@ -51,17 +51,9 @@ export function describeColumns(
   settings: ImportSettings,
 ): ColumnDescription[] {
   const sheet = getSheet(workbook, settings.sheetIndex);
-  const labels = listHeaderLabels(sheet, settings.headerRowIndex, kind);
-  const rows = sampleDataRows(sheet, settings.headerRowIndex);
-  const columnCount = Math.max(labels.length, ...rows.map((row) => row.length));
-  return Array.from({ length: columnCount }, (_, index) => ({
-    index,
-    label: labels[index] ?? '',
-    samples: rows
-      .map((row) => row[index])
-      .filter((cell) => !isBlankCell(cell))
-      .slice(0, 2),
-  })).filter(({ label, samples }) => label !== '' || samples.length > 0);
+  return sampleColumns(sheet, settings.headerRowIndex, kind)
+    .map(({ index, label, cells }) => ({ index, label, samples: cells.slice(0, 2) }))
+    .filter(({ label, samples }) => label !== '' || samples.length > 0);
 }
 
 export function getOtherKind(kind: ImportKind): ImportKind {

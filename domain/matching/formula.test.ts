@@ -6,19 +6,14 @@ import {
   buildPayerAlias,
   buildPayment,
   buildSale,
+  buildSettings,
 } from '@/dev/testing/builders';
 import { applyMatching, listMatchesAfterRun } from '@/dev/testing/matchingScenario';
-import { createTestContext } from '@/dev/testing/testStore';
 
 import { getSaleStatus } from '../ledger/balances';
-import { updateSettings } from '../ledger/merchant';
 import { isStrongSuggestion } from './reasons';
 
 const ahmad = buildCustomer('أحمد خليل', { phone: '+970599000001' });
-
-function buildSettings(settings) {
-  return updateSettings(buildLedger(), settings, createTestContext());
-}
 
 /** One sale of the first customer, and one transfer of its amount on the same day. */
 function matchPayer(description, customers, otherRecords = {}) {
@@ -72,7 +67,7 @@ describe('a certain payer', () => {
   });
 });
 
-describe('an uncertain payer is not confirmed', () => {
+describe('an uncertain payer', () => {
   it.each([
     ['a similar given name', 'حوالة من محمود خليل', ['محمد خليل']],
     ['a similar given name in Latin letters', 'MAHMOUD KHALIL', ['محمد خليل']],
@@ -91,7 +86,7 @@ describe('an uncertain payer is not confirmed', () => {
     ['the merchant, named like a customer', 'حوالة من باسل الخطيب إلى محمد خليل', ['محمد خليل']],
     ['one of two names in an unknown layout', 'محمد خليل | باسل الخطيب', ['محمد خليل', 'رامي الخطيب']],
     ['a Latin given name', 'SAMI YOUSEF', ['سامي']],
-  ])('nor offered as strong: %s', async (_, description, names) => {
+  ])('is neither confirmed nor a strong suggestion: %s', async (_, description, names) => {
     const matches = await matchPayer(
       description,
       names.map((name) => buildCustomer(name)),
@@ -103,14 +98,14 @@ describe('an uncertain payer is not confirmed', () => {
   it.each([
     ['latin_spelling', 'AHMAD SAID HASAN KHALIL', 84],
     ['similar_name', 'أحمد سعيد حسن خليفل', expect.any(Number)],
-  ])('but is a strong suggestion for %s', async (reason, description, score) => {
+  ])('is a strong suggestion for %s', async (reason, description, score) => {
     const [match] = await matchPayer(description, [ahmad]);
 
     expect(match).toMatchObject({ score, reasons: [reason, 'same_amount', 'same_day'] });
     expect(isStrongSuggestion(match)).toBe(true);
   });
 
-  it('when two customers share its alias', async () => {
+  it('is only suggested when two customers share its alias', async () => {
     const heba = buildCustomer('هبة منصور');
     const payerAliases = [ahmad, heba].map((customer) => buildPayerAlias(customer, 'sami yousef'));
 
@@ -121,7 +116,7 @@ describe('an uncertain payer is not confirmed', () => {
     ]);
   });
 
-  it('when its alias belongs to one customer and its name to another', async () => {
+  it('is only suggested when its alias belongs to one customer and its name to another', async () => {
     const payerAliases = [buildPayerAlias(ahmad, 'هبه منصور')];
 
     const matches = await matchPayer('هبة منصور', [ahmad, buildCustomer('هبة منصور')], { payerAliases });

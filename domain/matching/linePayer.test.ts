@@ -1,9 +1,8 @@
 import * as fc from 'fast-check';
 
-import { buildBankLine, buildCustomer, buildLedger } from '@/dev/testing/builders';
-import { createTestContext, createTestId } from '@/dev/testing/testStore';
+import { buildBankLine, buildCustomer, buildLedger, buildPayerAlias } from '@/dev/testing/builders';
+import { createTestContext } from '@/dev/testing/testStore';
 
-import { createMetadata } from '../ledger/changes';
 import { applyChanges } from '../ledger/ledger';
 import { LIMITS } from '../ledger/limits';
 import { updateSettings } from '../ledger/merchant';
@@ -95,7 +94,7 @@ describe('the payer of a one-line statement', () => {
   it('has a storable key if normalization expands the text', () => {
     const { key } = readPayers([`من ${'ﷺ'.repeat(200)} ${'ﷺ'.repeat(200)}`])[0];
 
-    expect(key?.length ?? 0).toBeLessThanOrEqual(LIMITS.normalizedTextLength);
+    expect(key).toHaveLength(LIMITS.normalizedTextLength);
   });
 });
 
@@ -189,7 +188,7 @@ describe('aliases', () => {
       const [firstText, ...otherTexts] = PAYERS.map((payer) => template.replace('{payer}', payer));
       const { ledger, bankLines } = buildStatement([firstText]);
       const { key } = getLinePayer(ledger, bankLines[0]);
-      const alias = { ...createMetadata(createTestId()), customerId: CUSTOMERS[0].id, normalizedPayer: key };
+      const alias = buildPayerAlias(CUSTOMERS[0], key);
 
       applyChanges(ledger, {
         payerAliases: [alias],

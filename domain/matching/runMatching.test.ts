@@ -10,6 +10,7 @@ import {
   buildPayerAlias,
   buildPayment,
   buildSale,
+  buildSettings,
 } from '@/dev/testing/builders';
 import { measureAccuracy } from '@/dev/testing/matchingAccuracy';
 import { applyMatching } from '@/dev/testing/matchingScenario';
@@ -19,7 +20,6 @@ import { compareStrings, sumBy } from '../collections';
 import { addDays, getMonthPeriod } from '../dates';
 import { mapChanges } from '../ledger/changes';
 import { applyChanges } from '../ledger/ledger';
-import { updateSettings } from '../ledger/merchant';
 import { runMatching } from './runMatching';
 
 const MARCH = getMonthPeriod('2026-03');
@@ -140,7 +140,7 @@ const recordSets = fc
     }),
   })
   .map((input) => {
-    const pick = (items, index) => items[index % items.length];
+    const pickItem = (items, index) => items[index % items.length];
     const customers = CUSTOMER_NAMES.map((name, index) =>
       buildCustomer(name, { phone: `+97059900000${index}` }),
     );
@@ -149,19 +149,22 @@ const recordSets = fc
     );
     const bankLines = input.lines.map(({ text, ...fields }) => buildBankLine(text, fields));
     return {
-      ...updateSettings(buildLedger(), input.settings, createTestContext()),
+      ...buildSettings(input.settings),
       customers,
       sales,
       bankLines,
       payments: [buildPayment(sales[0], { amount: 5000 })],
       matches: input.rejections.map(([saleIndex, lineIndex]) =>
-        buildMatch(pick(sales, saleIndex), pick(bankLines, lineIndex), {
+        buildMatch(pickItem(sales, saleIndex), pickItem(bankLines, lineIndex), {
           state: 'Rejected',
           allocatedAmount: 0,
         }),
       ),
       payerAliases: input.aliases.map(([customerIndex, keyIndex]) =>
-        buildPayerAlias(pick(customers, customerIndex), pick(['sami yousef', 'heba mansour'], keyIndex)),
+        buildPayerAlias(
+          pickItem(customers, customerIndex),
+          pickItem(['sami yousef', 'heba mansour'], keyIndex),
+        ),
       ),
     };
   });

@@ -58,7 +58,7 @@ describe('suggestForPayer', () => {
     ).toEqual([]);
   });
 
-  it('leaves other payers’ lines alone', async () => {
+  it('suggests nothing for another payer’s line', async () => {
     const records = { sales: [buildSale(ahmad)], bankLines: [buildBankLine('حوالة من هبة منصور')] };
 
     expect(await suggestAfterConfirmation(records)).toEqual([]);

@@ -10,7 +10,7 @@ const AHMAD = 'حوالة من أحمد سعيد حسن خليل';
 const BROTHER = 'حوالة من رامي سعيد حسن خليل';
 const STRANGER = 'حوالة من باسل جميل رائد الخطيب';
 
-function suggest(sales, bankLines, otherRecords = {}) {
+function listSuggestedMatches(sales, bankLines, otherRecords = {}) {
   return listMatchesAfterRun({ customers: [ahmad, heba], sales, bankLines }, otherRecords);
 }
 
@@ -22,7 +22,7 @@ describe('the suggestion pass', () => {
     ['a Wallet sale', { method: 'Wallet' }, AHMAD, ['same_name', 'same_amount', 'wallet_sale']],
     ['a relative', {}, BROTHER, ['same_family', 'same_amount']],
   ])('suggests %s, with a score from 60 to 84', async (_, saleFields, description, reasons) => {
-    const [match] = await suggest([buildSale(ahmad, saleFields)], [buildBankLine(description)]);
+    const [match] = await listSuggestedMatches([buildSale(ahmad, saleFields)], [buildBankLine(description)]);
 
     expect(match).toMatchObject({ state: 'Suggested', reasons });
     expect(match.score).toBeGreaterThanOrEqual(60);
@@ -32,7 +32,9 @@ describe('the suggestion pass', () => {
   it('suggests a customer saved under a given name for a Latin payer', async () => {
     const sami = buildCustomer('سامي');
 
-    const matches = await suggest([buildSale(sami)], [buildBankLine('SAMI YOUSEF')], { customers: [sami] });
+    const matches = await listSuggestedMatches([buildSale(sami)], [buildBankLine('SAMI YOUSEF')], {
+      customers: [sami],
+    });
 
     expect(matches).toMatchObject([{ state: 'Suggested', reasons: ['same_given_name', 'same_amount'] }]);
   });
@@ -40,7 +42,7 @@ describe('the suggestion pass', () => {
   it('finds the sales that add up to the transfer', async () => {
     const sales = [3500, 4200, 6500].map((amount) => buildSale(ahmad, { amount }));
 
-    const matches = await suggest(sales, [buildBankLine(AHMAD)]);
+    const matches = await listSuggestedMatches(sales, [buildBankLine(AHMAD)]);
 
     expect(matches.map((match) => match.saleId).sort()).toEqual([sales[0].id, sales[2].id].sort());
   });
@@ -48,7 +50,7 @@ describe('the suggestion pass', () => {
   it('finds a transfer that clears the whole account', async () => {
     const sales = Array.from({ length: 12 }, (_, index) => buildSale(ahmad, { amount: 1100 + index * 100 }));
 
-    const matches = await suggest(sales, [
+    const matches = await listSuggestedMatches(sales, [
       buildBankLine(AHMAD, { amount: sumBy(sales, (sale) => sale.amount) }),
     ]);
 
@@ -62,25 +64,30 @@ describe('the suggestion pass', () => {
     ];
     const lines = [buildBankLine(AHMAD), buildBankLine(AHMAD, { amount: 7350, date: '2026-03-15' })];
 
-    expect(await suggest(sales, lines)).toMatchObject([{ saleId: sales[0].id }, { saleId: sales[0].id }]);
+    expect(await listSuggestedMatches(sales, lines)).toMatchObject([
+      { saleId: sales[0].id },
+      { saleId: sales[0].id },
+    ]);
   });
 
   it('does not count an overpayment as strong', async () => {
-    const [match] = await suggest([buildSale(ahmad, { amount: 7000 })], [buildBankLine(AHMAD)]);
+    const [match] = await listSuggestedMatches([buildSale(ahmad, { amount: 7000 })], [buildBankLine(AHMAD)]);
 
     expect(isStrongSuggestion(match)).toBe(false);
   });
 
   it('scores the customer’s own name above a relative’s', async () => {
     const sales = [buildSale(ahmad, { method: 'Wallet' })];
-    const [ownMatch] = await suggest(sales, [buildBankLine(AHMAD)]);
-    const [relativeMatch] = await suggest(sales, [buildBankLine(BROTHER)]);
+    const [ownMatch] = await listSuggestedMatches(sales, [buildBankLine(AHMAD)]);
+    const [relativeMatch] = await listSuggestedMatches(sales, [buildBankLine(BROTHER)]);
 
     expect(ownMatch.score).toBeGreaterThan(relativeMatch.score);
   });
 
   it('does not suggest a sale made long after the transfer', async () => {
-    expect(await suggest([buildSale(ahmad, { date: '2026-03-25' })], [buildBankLine(AHMAD)])).toEqual([]);
+    expect(
+      await listSuggestedMatches([buildSale(ahmad, { date: '2026-03-25' })], [buildBankLine(AHMAD)]),
+    ).toEqual([]);
   });
 
   it('does not repeat a rejected guess with the customer’s next sale', async () => {
@@ -88,17 +95,19 @@ describe('the suggestion pass', () => {
     const line = buildBankLine(BROTHER);
     const rejection = buildMatch(sales[0], line, { state: 'Rejected', allocatedAmount: 0 });
 
-    expect(await suggest(sales, [line], { matches: [rejection] })).toEqual([]);
+    expect(await listSuggestedMatches(sales, [line], { matches: [rejection] })).toEqual([]);
   });
 });
 
 describe('a payer with an unrelated name', () => {
   it('is not suggested for a round amount', async () => {
-    expect(await suggest([buildSale(ahmad)], [buildBankLine(STRANGER, { date: '2026-03-03' })])).toEqual([]);
+    expect(
+      await listSuggestedMatches([buildSale(ahmad)], [buildBankLine(STRANGER, { date: '2026-03-03' })]),
+    ).toEqual([]);
   });
 
   it('is suggested for an amount that is rare', async () => {
-    const matches = await suggest(
+    const matches = await listSuggestedMatches(
       [buildSale(ahmad, { amount: 23_750 })],
       [buildBankLine(STRANGER, { amount: 23_750 })],
     );
@@ -110,7 +119,10 @@ describe('a payer with an unrelated name', () => {
     const rareFields = { amount: 23_750, date: '2026-03-20' };
     const sales = [buildSale(ahmad), buildSale(heba), buildSale(ahmad, rareFields)];
 
-    const matches = await suggest(sales, [buildBankLine(STRANGER), buildBankLine(STRANGER, rareFields)]);
+    const matches = await listSuggestedMatches(sales, [
+      buildBankLine(STRANGER),
+      buildBankLine(STRANGER, rareFields),
+    ]);
 
     expect(matches).toMatchObject([{ saleId: sales[0].id }, { saleId: sales[2].id }]);
   });

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { compareWords } from './compareWords';
 import { tokenize } from './tokenize';
 
-function compare(first, second) {
+function compareFirstWords(first, second) {
   return compareWords(tokenize(first)[0].word, tokenize(second)[0].word);
 }
 
@@ -15,8 +15,8 @@ describe('compareWords', () => {
     ['داوود', 'داود'],
     ['رنا', 'رنة'],
     ['AL-MASRI', 'Elmasri'],
-  ])('takes %s and %s for one spelling', (first, second) => {
-    expect(compare(first, second)).toBe('same');
+  ])('rates %s and %s as same', (first, second) => {
+    expect(compareFirstWords(first, second)).toBe('same');
   });
 
   it.each([
@@ -43,8 +43,8 @@ describe('compareWords', () => {
     ['Amr', 'عمرو'],
     ['Yacine', 'ياسين'],
     ['MOHAMMED', 'Muhammad'],
-  ])('hears %s as %s', (first, second) => {
-    expect(compare(first, second)).toBe('sound');
+  ])('rates %s and %s as sound', (first, second) => {
+    expect(compareFirstWords(first, second)).toBe('sound');
   });
 
   it.each([
@@ -59,8 +59,8 @@ describe('compareWords', () => {
     ['SAMER', 'سمير'],
     ['AHMAD', 'حمد'],
     ['النابلسي', 'النابلي'],
-  ])('keeps %s only near %s', (first, second) => {
-    expect(compare(first, second)).toBe('near');
+  ])('rates %s and %s as near', (first, second) => {
+    expect(compareFirstWords(first, second)).toBe('near');
   });
 
   it.each([
@@ -68,8 +68,8 @@ describe('compareWords', () => {
     ['KHALIL', 'منصور'],
     ['ABU SALEM', 'سالم'],
     ['علي', 'علا'],
-  ])('finds nothing between %s and %s', (first, second) => {
-    expect(compare(first, second)).toBe('none');
+  ])('rates %s and %s as none', (first, second) => {
+    expect(compareFirstWords(first, second)).toBe('none');
   });
 
   it('gives the same answer in both directions', () => {
@@ -79,7 +79,7 @@ describe('compareWords', () => {
     );
     fc.assert(
       fc.property(words, words, (first, second) => {
-        expect(compare(first, second)).toBe(compare(second, first));
+        expect(compareFirstWords(first, second)).toBe(compareFirstWords(second, first));
       }),
     );
   });

@@ -104,7 +104,7 @@ describe('listQueueItems', () => {
     expect(listStatuses(remindAhmad(buildDebts(), 100))).toEqual(['reminded', 'waiting']);
   });
 
-  test('a reminder before the start does not', () => {
+  test('a reminder before the start leaves the item waiting', () => {
     expect(listStatuses(remindAhmad(buildDebts(), 99))).toEqual(['waiting', 'waiting']);
   });
 

@@ -1,8 +1,5 @@
-import { buildBankLine, buildCustomer, buildLedger, buildSale } from '@/dev/testing/builders';
-import { createTestContext } from '@/dev/testing/testStore';
+import { buildBankLine, buildCustomer, buildLedger, buildSale, buildSettings } from '@/dev/testing/builders';
 
-import { createLedger } from '../ledger/ledger';
-import { updateSettings } from '../ledger/merchant';
 import { previewLink } from './linkSelection';
 
 const customer = buildCustomer();
@@ -10,8 +7,7 @@ const sales = [buildSale(customer, { date: '2026-03-01' }), buildSale(customer)]
 const saleIds = sales.map(({ id }) => id);
 
 function buildLedgerWithLines(bankLines) {
-  const settings = updateSettings(createLedger(), { amountTolerance: 100 }, createTestContext());
-  return buildLedger({ customers: [customer], sales, bankLines }, settings);
+  return buildLedger({ customers: [customer], sales, bankLines }, buildSettings({ amountTolerance: 100 }));
 }
 
 describe('previewLink', () => {

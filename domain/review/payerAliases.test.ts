@@ -1,9 +1,10 @@
 import { buildBankLine, buildCustomer, buildSale, buildSuggestedMatch } from '@/dev/testing/builders';
+import { linkLine } from '@/dev/testing/reviewSteps';
 import { openSeededStore } from '@/dev/testing/testStore';
 
 import { mergeChanges } from '../ledger/changes';
 import { releaseSaleMatches } from '../ledger/release';
-import { linkBankLines, unlinkBankLines } from './linkActions';
+import { unlinkBankLines } from './linkActions';
 import { removePayerAlias, removeUnsupportedAliases } from './payerAliases';
 import { getPendingSuggestions } from './suggestions';
 
@@ -15,11 +16,6 @@ const cashDeposit = buildBankLine('إيداع نقدي', { amount: 3_000 });
 
 function openStore() {
   return openSeededStore({ customers: [customer, otherCustomer], sales, bankLines: [...lines, cashDeposit] });
-}
-
-function linkLine(store, line, sale) {
-  const links = [{ bankLineId: line.id, saleIds: [sale.id] }];
-  return store.commit((ledger, context) => linkBankLines(ledger, links, context));
 }
 
 function unlinkLine(store, line) {

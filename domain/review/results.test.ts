@@ -4,13 +4,12 @@ import {
   buildLedger,
   buildMatch,
   buildSale,
+  buildSettings,
   buildSuggestedMatch,
 } from '@/dev/testing/builders';
-import { createTestContext } from '@/dev/testing/testStore';
 
 import { getMonthPeriod } from '../dates';
 import { applyChanges } from '../ledger/ledger';
-import { updateSettings } from '../ledger/merchant';
 import { ignoreBankLines, restoreBankLine } from './ignoreActions';
 import { countSuggestionsInOtherMonths, getResults } from './results';
 import { searchResults } from './reviewSearch';
@@ -65,8 +64,7 @@ describe('getResults', () => {
     [199, [matchedLine]],
     [200, []],
   ])('lists a leftover of 200 agorot only beyond the tolerance of %i', (amountTolerance, expected) => {
-    const ledger = buildMonth();
-    applyChanges(ledger, updateSettings(ledger, { amountTolerance }, createTestContext()));
+    const ledger = buildMonth(buildSettings({ amountTolerance }));
     expect(getResults(ledger, MARCH).leftoverLines).toEqual(expected);
   });
 
@@ -100,21 +98,21 @@ describe('ignoring a line', () => {
 
 describe('searchResults', () => {
   const ledger = buildMonth();
-  const search = (query) => searchResults(ledger, getResults(ledger, MARCH), query);
+  const searchMonth = (query) => searchResults(ledger, getResults(ledger, MARCH), query);
 
   it.each(['احمد', 'mona', 'darwish mona'])('finds a match by either side: %s', (query) => {
-    expect(search(query)).toMatchObject({ matched: [matchedLine], suggested: [] });
+    expect(searchMonth(query)).toMatchObject({ matched: [matchedLine], suggested: [] });
   });
 
   it.each(['15', '١٥٠', '150.5', '150.50', 'a-1042', '0599000001'])('finds a sale by %s', (query) => {
-    expect(search(query).unmatchedSales).toEqual([openSale]);
+    expect(searchMonth(query).unmatchedSales).toEqual([openSale]);
   });
 
   it("does not look for a short number in a description's account numbers", () => {
-    expect(search('150').unmatchedLines).toEqual([]);
+    expect(searchMonth('150').unmatchedLines).toEqual([]);
   });
 
   it('finds a line by a phone number in its description', () => {
-    expect(search('0599150').unmatchedLines).toEqual([unmatchedLine]);
+    expect(searchMonth('0599150').unmatchedLines).toEqual([unmatchedLine]);
   });
 });

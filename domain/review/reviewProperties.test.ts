@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { buildBankLine, buildCustomer, buildSale } from '@/dev/testing/builders';
+import { listPendingSuggestions } from '@/dev/testing/reviewSteps';
 import { openSeededStore } from '@/dev/testing/testStore';
 
 import { getMonthPeriod } from '../dates';
@@ -13,7 +14,6 @@ import { ignoreBankLines, restoreBankLine } from './ignoreActions';
 import { linkBankLines, unlinkBankLines } from './linkActions';
 import { getResults } from './results';
 import { confirmSuggestions, rejectSuggestion } from './suggestionActions';
-import { getPendingSuggestions } from './suggestions';
 
 const MARCH = getMonthPeriod('2026-03');
 const ROW_COUNT = 6;
@@ -22,10 +22,8 @@ const PAYERS = ['SAMI YOUSEF', 'لينا عمر حسن', 'خالد صالح', '�
 
 const amountArbitrary = fc.constantFrom(5_000, 9_900, 10_000, 10_000, 15_000, 20_000);
 const dateArbitrary = fc.constantFrom('2026-03-03', '2026-03-04', '2026-03-06', '2026-03-20');
-const listOf = (arbitrary) => fc.array(arbitrary, { minLength: ROW_COUNT, maxLength: ROW_COUNT });
+const generateRows = (arbitrary) => fc.array(arbitrary, { minLength: ROW_COUNT, maxLength: ROW_COUNT });
 const indexesArbitrary = fc.uniqueArray(fc.nat(ROW_COUNT - 1), { minLength: 1, maxLength: 3 });
-
-const listPending = (ledger) => [...getPendingSuggestions(ledger).values()];
 
 const ACTIONS = {
   link: (ledger, lineIds, saleIds, context) =>
@@ -35,11 +33,11 @@ const ACTIONS = {
       context,
     ),
   confirmOne: (ledger, _lineIds, _saleIds, context) =>
-    confirmSuggestions(ledger, listPending(ledger).slice(-1), context),
+    confirmSuggestions(ledger, listPendingSuggestions(ledger).slice(-1), context),
   confirmAll: (ledger, _lineIds, _saleIds, context) =>
-    confirmSuggestions(ledger, listPending(ledger), context),
+    confirmSuggestions(ledger, listPendingSuggestions(ledger), context),
   reject: (ledger, _lineIds, _saleIds, context) => {
-    const [suggestion] = listPending(ledger);
+    const [suggestion] = listPendingSuggestions(ledger);
     return suggestion ? rejectSuggestion(ledger, suggestion, context) : {};
   },
   unlink: (ledger, lineIds, _saleIds, context) => unlinkBankLines(ledger, lineIds, context),
@@ -53,8 +51,8 @@ const ACTIONS = {
 
 const scenarioArbitrary = fc.record({
   amountTolerance: fc.constantFrom(0, 100),
-  sales: listOf(fc.tuple(fc.constantFrom(...customers), amountArbitrary, dateArbitrary)),
-  lines: listOf(fc.tuple(fc.constantFrom(...PAYERS), amountArbitrary, dateArbitrary)),
+  sales: generateRows(fc.tuple(fc.constantFrom(...customers), amountArbitrary, dateArbitrary)),
+  lines: generateRows(fc.tuple(fc.constantFrom(...PAYERS), amountArbitrary, dateArbitrary)),
   steps: fc.array(fc.tuple(fc.constantFrom(...Object.keys(ACTIONS)), indexesArbitrary, indexesArbitrary), {
     minLength: 4,
     maxLength: 14,
@@ -87,7 +85,7 @@ function captureState(ledger) {
       .list()
       .map((line) => [getBankLineStatus(ledger, line), getUnallocatedAmount(ledger, line.id)]),
     aliasIds: ledger.payerAliases.list().map(({ id }) => id),
-    suggestedMatchIds: listPending(ledger)
+    suggestedMatchIds: listPendingSuggestions(ledger)
       .flatMap(({ matches }) => matches.map(({ id }) => id))
       .sort(),
   };

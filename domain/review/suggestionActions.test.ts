@@ -5,6 +5,7 @@ import {
   buildSale,
   buildSuggestedMatch,
 } from '@/dev/testing/builders';
+import { listPendingSuggestions } from '@/dev/testing/reviewSteps';
 import { openSeededStore } from '@/dev/testing/testStore';
 
 import { getMonthPeriod } from '../dates';
@@ -27,9 +28,7 @@ const base = {
   matches: [match],
 };
 
-const listPending = (ledger) => [...getPendingSuggestions(ledger).values()];
-
-function confirmShown(store, shown = listPending(store.ledger)) {
+function confirmShown(store, shown = listPendingSuggestions(store.ledger)) {
   return store.commit((ledger, context) => confirmSuggestions(ledger, shown, context));
 }
 
@@ -65,7 +64,7 @@ describe('confirmSuggestions', () => {
 
   it('confirms nothing when the suggestion changed after it was shown', async () => {
     const store = await openSeededStore(base);
-    const shown = listPending(store.ledger);
+    const shown = listPendingSuggestions(store.ledger);
     await store.commit(() => ({ matches: [buildSuggestedMatch(otherSale, line, { createdAt: 1 })] }));
     expect((await confirmShown(store, shown)).changes).toEqual({});
   });
@@ -92,7 +91,7 @@ describe('selectStrongSuggestions', () => {
   it('leaves out a suggestion that rests on the family name alone', () => {
     const weakMatch = buildSuggestedMatch(otherSale, otherLine, { reasons: ['same_family', 'same_amount'] });
     const ledger = buildLedger({ ...base, matches: [match, weakMatch] });
-    expect(selectStrongSuggestions(ledger, listPending(ledger))).toMatchObject([{ line }]);
+    expect(selectStrongSuggestions(ledger, listPendingSuggestions(ledger))).toMatchObject([{ line }]);
   });
 });
 

@@ -8,7 +8,7 @@ import { recordCustomerPayment, recordSalePayment, removePayment } from './payme
 const customer = buildCustomer();
 const olderSale = buildSale(customer, { date: '2026-02-01' });
 const newerSale = buildSale(customer, { date: '2026-03-01' });
-const createLedger = () => buildLedger({ customers: [customer], sales: [newerSale, olderSale] });
+const buildUnpaidLedger = () => buildLedger({ customers: [customer], sales: [newerSale, olderSale] });
 
 function payCustomer(ledger, amount) {
   const input = { customerId: customer.id, amount, method: 'Cash' };
@@ -19,7 +19,7 @@ function payCustomer(ledger, amount) {
 
 describe('recordCustomerPayment', () => {
   test('pays the oldest sale first', () => {
-    expect(payCustomer(createLedger(), 13_000)).toMatchObject([
+    expect(payCustomer(buildUnpaidLedger(), 13_000)).toMatchObject([
       { saleId: olderSale.id, amount: 10_000, date: TEST_TODAY },
       { saleId: newerSale.id, amount: 3000, date: TEST_TODAY },
     ]);
@@ -27,13 +27,13 @@ describe('recordCustomerPayment', () => {
 
   test('pays only what a transfer left of a sale', () => {
     const line = buildBankLine(undefined, { amount: 6000 });
-    const ledger = createLedger();
+    const ledger = buildUnpaidLedger();
     applyChanges(ledger, { bankLines: [line], matches: [buildMatch(olderSale, line)] });
     expect(payCustomer(ledger, 5000).map(({ amount }) => amount)).toEqual([4000, 1000]);
   });
 
   test('skips a cancelled sale', () => {
-    const ledger = createLedger();
+    const ledger = buildUnpaidLedger();
     applyChanges(ledger, { sales: [{ ...olderSale, cancelled: true }] });
     expect(payCustomer(ledger, 100)).toMatchObject([{ saleId: newerSale.id }]);
   });
@@ -41,13 +41,13 @@ describe('recordCustomerPayment', () => {
   test('pays the sales of a merged customer', () => {
     const duplicate = buildCustomer('احمد', { mergedIntoId: customer.id });
     const oldestSale = buildSale(duplicate, { date: '2026-01-01' });
-    const ledger = createLedger();
+    const ledger = buildUnpaidLedger();
     applyChanges(ledger, { customers: [duplicate], sales: [oldestSale] });
     expect(payCustomer(ledger, 100)).toMatchObject([{ saleId: oldestSale.id }]);
   });
 
   test.each([0, -100, 0.5, 20_001])('throws for the amount %d', (amount) => {
-    expect(() => payCustomer(createLedger(), amount)).toThrow(RangeError);
+    expect(() => payCustomer(buildUnpaidLedger(), amount)).toThrow(RangeError);
   });
 });
 
@@ -55,19 +55,21 @@ describe('recordSalePayment', () => {
   const input = { saleId: newerSale.id, method: 'Wallet' };
 
   test('pays the given sale although an older one is Open', () => {
-    const ledger = createLedger();
+    const ledger = buildUnpaidLedger();
     applyChanges(ledger, recordSalePayment(ledger, { ...input, amount: 2500 }, createTestContext()));
     expect([olderSale, newerSale].map(({ id }) => getRemainingAmount(ledger, id))).toEqual([10_000, 7500]);
   });
 
   test('throws for more than the remaining amount', () => {
     const excessInput = { ...input, amount: 10_001 };
-    expect(() => recordSalePayment(createLedger(), excessInput, createTestContext())).toThrow(RangeError);
+    expect(() => recordSalePayment(buildUnpaidLedger(), excessInput, createTestContext())).toThrow(
+      RangeError,
+    );
   });
 });
 
 test('removePayment removes the payments of one action and no others', () => {
-  const ledger = createLedger();
+  const ledger = buildUnpaidLedger();
   payCustomer(ledger, 1000);
   const [payment] = payCustomer(ledger, 15_000);
   applyChanges(ledger, removePayment(ledger, payment.id));

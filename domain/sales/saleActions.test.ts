@@ -18,7 +18,7 @@ const sale = buildSale(customer);
 const line = buildBankLine(undefined, { amount: 6000 });
 
 /** ₪60 of the ₪100 sale is paid by transfer and ₪10 in cash. */
-function createLedger() {
+function buildPartPaidLedger() {
   return buildLedger({
     customers: [customer],
     sales: [sale],
@@ -32,7 +32,7 @@ describe.each([
   ['cancelSale', cancelSale],
   ['deleteSale', deleteSale],
 ])('%s', (_, action) => {
-  function runAction(ledger = createLedger()) {
+  function runAction(ledger = buildPartPaidLedger()) {
     applyChanges(ledger, action(ledger, sale.id));
     return ledger;
   }
@@ -65,26 +65,28 @@ describe.each([
 });
 
 test('restoreSale reopens a cancelled sale for its whole amount', () => {
-  const ledger = createLedger();
+  const ledger = buildPartPaidLedger();
   applyChanges(ledger, cancelSale(ledger, sale.id));
   applyChanges(ledger, restoreSale(ledger, sale.id));
   expect(getRemainingAmount(ledger, sale.id)).toBe(10_000);
 });
 
 describe('classifySale', () => {
-  function classify(isReceived) {
+  function classifyAsWallet(isReceived) {
     return classifySale(
-      createLedger(),
+      buildPartPaidLedger(),
       { saleId: sale.id, method: 'Wallet', isReceived },
       createTestContext(),
     );
   }
 
   test('only changes the method when the money was not received', () => {
-    expect(classify(false)).toEqual({ sales: [{ ...sale, method: 'Wallet' }], payments: [] });
+    expect(classifyAsWallet(false)).toEqual({ sales: [{ ...sale, method: 'Wallet' }], payments: [] });
   });
 
   test('records the remaining amount when the money was received', () => {
-    expect(classify(true).payments).toMatchObject([{ amount: 3000, method: 'Wallet', date: sale.date }]);
+    expect(classifyAsWallet(true).payments).toMatchObject([
+      { amount: 3000, method: 'Wallet', date: sale.date },
+    ]);
   });
 });

@@ -3,13 +3,13 @@ import { TEST_TODAY } from '@/dev/testing/testStore';
 
 import { createSaleFormValues, toSaleFormValues, validateSaleForm } from './saleForm';
 
-function validate(overrides, customers = []) {
+function validateValues(overrides, customers = []) {
   const values = { ...createSaleFormValues(TEST_TODAY), amount: '150', name: 'أحمد خليل', ...overrides };
   return validateSaleForm(buildLedger({ customers }), values);
 }
 
 test('an amount and a name make a Bank sale dated today', () => {
-  expect(validate({}).input).toEqual({
+  expect(validateValues({}).input).toEqual({
     customer: { kind: 'new', name: 'أحمد خليل', phone: null },
     amount: 15_000,
     date: TEST_TODAY,
@@ -30,12 +30,12 @@ test.each([
   ['reference', '1'.repeat(101), 'too_long'],
   ['note', 'م'.repeat(501), 'too_long'],
 ])('an invalid %s gives an error and no input (case %#)', (field, value, error) => {
-  const { input, errors } = validate({ [field]: value });
+  const { input, errors } = validateValues({ [field]: value });
   expect({ input, errors }).toEqual({ input: null, errors: { [field]: error } });
 });
 
 test('a Bank sale is never paid now', () => {
-  expect(validate({ isPaidNow: true, method: 'Bank' }).input.isPaidNow).toBe(false);
+  expect(validateValues({ isPaidNow: true, method: 'Bank' }).input.isPaidNow).toBe(false);
 });
 
 describe('a typed name that is in the ledger', () => {
@@ -44,15 +44,18 @@ describe('a typed name that is in the ledger', () => {
   const withOtherPhone = buildCustomer('احمد خليل', { phone: '+970599000002' });
 
   test('means that customer in any spelling', () => {
-    expect(validate({}, [withPhone]).customer).toMatchObject({ kind: 'existing', customerId: withPhone.id });
+    expect(validateValues({}, [withPhone]).customer).toMatchObject({
+      kind: 'existing',
+      customerId: withPhone.id,
+    });
   });
 
   test('means a new customer when the phones differ', () => {
-    expect(validate({ phone: '0599000002' }, [withPhone]).customer).toMatchObject({ kind: 'new' });
+    expect(validateValues({ phone: '0599000002' }, [withPhone]).customer).toMatchObject({ kind: 'new' });
   });
 
   test('passes on a typed phone when the customer has none', () => {
-    expect(validate({ phone: '0599000002' }, [withoutPhone]).customer).toEqual({
+    expect(validateValues({ phone: '0599000002' }, [withoutPhone]).customer).toEqual({
       kind: 'existing',
       customerId: withoutPhone.id,
       phone: '+970599000002',
@@ -60,20 +63,24 @@ describe('a typed name that is in the ledger', () => {
   });
 
   test('needs a different phone when the merchant asked for a new customer', () => {
-    expect(validate({ isNewCustomer: true }, [withPhone]).errors).toEqual({ phone: 'not_distinct' });
+    expect(validateValues({ isNewCustomer: true }, [withPhone]).errors).toEqual({ phone: 'not_distinct' });
   });
 
   test('cannot make a new customer while its owner has no phone', () => {
-    const { errors } = validate({ isNewCustomer: true, phone: '0599000002' }, [withoutPhone]);
+    const { errors } = validateValues({ isNewCustomer: true, phone: '0599000002' }, [withoutPhone]);
     expect(errors).toEqual({ name: 'duplicate' });
   });
 
   test('is ambiguous when two customers have it', () => {
-    expect(validate({}, [withPhone, withOtherPhone]).errors.name).toBe('ambiguous');
+    expect(validateValues({}, [withPhone, withOtherPhone]).errors.name).toBe('ambiguous');
   });
 
   test('means the namesake who has the typed phone', () => {
-    const { customer } = validate({ phone: '+972599000002' }, [withoutPhone, withPhone, withOtherPhone]);
+    const { customer } = validateValues({ phone: '+972599000002' }, [
+      withoutPhone,
+      withPhone,
+      withOtherPhone,
+    ]);
     expect(customer).toEqual({ kind: 'existing', customerId: withOtherPhone.id, phone: null });
   });
 });

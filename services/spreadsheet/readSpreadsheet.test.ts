@@ -1,56 +1,38 @@
 import * as fc from 'fast-check';
-import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, zipSync } from 'fflate';
+import { unzipSync, Zip, ZipDeflate } from 'fflate';
 
 import {
   buildTextFile,
   buildWorkbookFile,
   describeTable,
   parseBytes,
-  tryParseBytes,
+  readRefusal,
 } from '@/dev/testing/importFiles';
+import { editSheetXml, EXPECTED_ROWS, HEADER, ROWS, writeStatement } from '@/dev/testing/sampleStatement';
 
 import { loadSheetJs } from './loadSheetJs';
-import { readSpreadsheet } from './readSpreadsheet';
 
-const { CFB, utils, write } = loadSheetJs();
-const HEADER = ['التاريخ', 'البيان', 'دائن'];
-const ROWS = [HEADER, [46_115, 'منى عودة', 200], [46_133.99, 'Rami Saleh', 1250.5]];
-const EXPECTED_ROWS = ['2026-04-03 20000 منى عودة', '2026-04-21 125050 Rami Saleh'];
+const { CFB, utils } = loadSheetJs();
 const CSV = 'التاريخ,البيان,دائن\n03/04/2026,منى عودة,200\n21/04/2026,Rami Saleh,"1,250.50"\n';
-const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 
 async function readRows(bytes, choices = {}) {
   return describeTable(await parseBytes(bytes, 'Bank', choices)).rows;
 }
 
-async function readRefusal(bytes) {
-  return (await tryParseBytes(bytes)).error;
-}
-
-function writeAs(bookType, { rows = ROWS, sheetFields = {}, workbookFields = {} } = {}) {
-  const sheet = Object.assign(utils.aoa_to_sheet(rows), sheetFields);
-  for (const address of ['A2', 'A3']) if (sheet[address]) sheet[address].z = 'dd/mm/yyyy';
-  const workbook = Object.assign(utils.book_new(sheet, 'Sheet1'), workbookFields);
-  return new Uint8Array(write(workbook, { type: 'buffer', bookType, compression: true }));
-}
-
-function editSheetXml(edit) {
-  const parts = unzipSync(buildWorkbookFile(ROWS));
-  return zipSync({ ...parts, [SHEET_PATH]: strToU8(edit(strFromU8(parts[SHEET_PATH]))) });
-}
-
 describe('workbooks', () => {
   test.each(['xlsx', 'xlsm', 'xlsb', 'biff8', 'xlml', 'ods'])('reads the %s format', async (bookType) => {
-    expect(await readRows(writeAs(bookType))).toEqual(EXPECTED_ROWS);
+    expect(await readRows(writeStatement(bookType))).toEqual(EXPECTED_ROWS);
   });
 
   test('reads an .xls file that is too long for mini sectors', async () => {
     const rows = [...ROWS, ...Array(3_000).fill(ROWS[1])];
-    expect(await readRows(writeAs('biff8', { rows }))).toHaveLength(3_002);
+    expect(await readRows(writeStatement('biff8', { rows }))).toHaveLength(3_002);
   });
 
   test("reads a formula's stored result from .xls records, even if its expression is damaged", async () => {
-    const stream = Buffer.from(CFB.find(CFB.read(writeAs('biff8'), { type: 'array' }), 'Workbook').content);
+    const stream = Buffer.from(
+      CFB.find(CFB.read(writeStatement('biff8'), { type: 'array' }), 'Workbook').content,
+    );
     const numberOffset = stream.indexOf(Buffer.from('03020e0001000200', 'hex'));
     const formula = Buffer.concat([
       Buffer.from('06001900', 'hex'),
@@ -68,7 +50,7 @@ describe('workbooks', () => {
   test('reads a workbook whose dates count from 1904', async () => {
     const rows = ROWS.map(([date, ...cells], index) => [index === 0 ? date : date - 1_462, ...cells]);
     const workbookFields = { Workbook: { WBProps: { date1904: true } } };
-    expect(await readRows(writeAs('xlsx', { rows, workbookFields }))).toEqual(EXPECTED_ROWS);
+    expect(await readRows(writeStatement('xlsx', { rows, workbookFields }))).toEqual(EXPECTED_ROWS);
   });
 
   test('reads a date that is stored in ISO form', async () => {
@@ -95,7 +77,7 @@ describe('workbooks', () => {
   test('applies a merged date to each of its rows, and a merged amount to one', async () => {
     const rows = [HEADER, [46_115, 'منى', 200], [null, 'عودة'], [null, 'رامي', 50]];
     const sheetFields = { '!merges': ['A2:A4', 'C2:C3'].map(utils.decode_range) };
-    expect(await readRows(writeAs('xlsx', { rows, sheetFields }))).toEqual([
+    expect(await readRows(writeStatement('xlsx', { rows, sheetFields }))).toEqual([
       EXPECTED_ROWS[0],
       '2026-04-03 5000 رامي',
     ]);
@@ -179,144 +161,4 @@ describe('web pages', () => {
   test('refuses a page that was cut off inside its table', async () => {
     expect(await readRefusal(buildTextFile(page.slice(0, page.indexOf('250.50'))))).toBe('unreadable_file');
   });
-});
-
-describe('refusals', () => {
-  function buildEncryptedWorkbook() {
-    const container = CFB.utils.cfb_new();
-    for (const name of ['/EncryptionInfo', '/EncryptedPackage'])
-      CFB.utils.cfb_add(container, name, Buffer.alloc(64));
-    return new Uint8Array(CFB.write(container, { type: 'buffer' }));
-  }
-
-  function buildLongStatement(rowCount) {
-    return buildTextFile(
-      'كشف حساب',
-      HEADER.join(),
-      ...Array(rowCount).fill('03/04/2026,Mona,5'),
-      ',المجموع,5',
-    );
-  }
-
-  test.each([
-    ['no bytes', 'empty_file', () => new Uint8Array()],
-    ['blank lines', 'empty_file', () => buildTextFile('\ufeff', ' ', ',,')],
-    ['a blank sheet', 'empty_file', () => buildWorkbookFile([])],
-    ['a header alone', 'empty_file', () => buildWorkbookFile([HEADER])],
-    ['a PDF', 'unsupported_pdf', () => buildTextFile('%PDF-1.7')],
-    ['a picture', 'unreadable_file', () => Buffer.from('89504e470d0a1a0a0000000d', 'hex')],
-    ['a Word document', 'unreadable_file', () => zipSync({ 'word/document.xml': strToU8('<w/>') })],
-    [
-      'a web page without a table',
-      'unreadable_file',
-      () => buildTextFile('<html><p>Session expired</p></html>'),
-    ],
-    [
-      'a sheet that refers to a missing text',
-      'unreadable_file',
-      () => editSheetXml((xml) => xml.replace('t="s"><v>0', 't="s"><v>99')),
-    ],
-    [
-      'a row beyond the last that Excel has',
-      'unreadable_file',
-      () => editSheetXml((xml) => xml.replace('r="C3"', 'r="C2000000000"')),
-    ],
-    ['an encrypted workbook', 'password_protected', buildEncryptedWorkbook],
-    [
-      'encrypted .xls records',
-      'password_protected',
-      () => Buffer.from('09080400000605002f0002000100', 'hex'),
-    ],
-    ['20,001 rows', 'too_many_rows', () => buildLongStatement(20_001)],
-    [
-      'a sheet of 30,000 rows',
-      'too_many_rows',
-      () =>
-        editSheetXml((xml) =>
-          xml.replace('</sheetData>', `${'<row><c><v>1</v></c></row>'.repeat(30_000)}$&`),
-        ),
-    ],
-  ])('refuses %s with %s', async (_, expected, buildFile) => {
-    expect(await readRefusal(buildFile())).toBe(expected);
-  });
-
-  test('accepts 20,000 rows with a title and a total', async () => {
-    expect((await parseBytes(buildLongStatement(20_000))).rows).toHaveLength(20_000);
-  });
-
-  test('refuses a file over 5 MB without reading it', async () => {
-    const file = { size: 5 * 1024 * 1024 + 1, readBytes: jest.fn() };
-    expect(await readSpreadsheet(file, 'utf-8', { yieldThread: async () => {} })).toEqual({
-      ok: false,
-      error: 'file_too_large',
-    });
-    expect(file.readBytes).not.toHaveBeenCalled();
-  });
-
-  test.each([
-    ['declares', 60 * 1024 * 1024, 'workbook_too_large'],
-    ['conceals', 1000, 'unreadable_file'],
-  ])('refuses a workbook that %s an inflated size beyond the limit', async (_, declaredSize, expected) => {
-    const bytes = Buffer.from(editSheetXml((xml) => xml + ' '.repeat(1_000_000)));
-    bytes.writeUInt32LE(declaredSize, bytes.lastIndexOf(SHEET_PATH) - 22);
-    expect(await readRefusal(bytes)).toBe(expected);
-  });
-});
-
-describe('damage', () => {
-  const damage = fc.array(fc.record({ position: fc.nat(), value: fc.nat(255) }), {
-    minLength: 1,
-    maxLength: 4,
-  });
-
-  function applyDamage(bytes, changes) {
-    const damagedBytes = bytes.slice();
-    for (const { position, value } of changes) damagedBytes[position % bytes.length] = value;
-    return damagedBytes;
-  }
-
-  async function expectSameRowsOrRefusal(bytes) {
-    const result = await tryParseBytes(bytes);
-    if (result.ok) expect(describeTable(result.value).rows).toEqual(EXPECTED_ROWS);
-    else expect(result.error).toMatch(/^[a-z_]+$/);
-  }
-
-  test('an .xlsx file with changed bytes gives the same rows or a refusal', async () => {
-    const bytes = writeAs('xlsx');
-    await fc.assert(
-      fc.asyncProperty(damage, (changes) => expectSameRowsOrRefusal(applyDamage(bytes, changes))),
-      { seed: 1, numRuns: 300 },
-    );
-  });
-
-  test('refuses an .xls file whose sector chain is a cycle', async () => {
-    const bytes = Buffer.from(writeAs('biff8'));
-    const [directorySector, tableSector] = [bytes.readInt32LE(48), bytes.readInt32LE(76)];
-    bytes.writeInt32LE(directorySector, 512 * (tableSector + 1) + 4 * directorySector);
-    expect(await readRefusal(bytes)).toBe('unreadable_file');
-  });
-
-  test.each(['xlsx', 'biff8', 'xlml'])(
-    'a cut-off %s file gives the same rows or a refusal',
-    async (bookType) => {
-      const bytes = writeAs(bookType);
-      await fc.assert(
-        fc.asyncProperty(fc.nat(bytes.length), (length) => expectSameRowsOrRefusal(bytes.slice(0, length))),
-        { seed: 1, numRuns: 100 },
-      );
-    },
-  );
-
-  test.each(['biff8', 'xlml', 'html', 'csv'])(
-    'a %s file with changed bytes gives rows or a refusal',
-    async (bookType) => {
-      const bytes = writeAs(bookType);
-      await fc.assert(
-        fc.asyncProperty(damage, async (changes) => {
-          expect(await tryParseBytes(applyDamage(bytes, changes))).toHaveProperty('ok');
-        }),
-        { seed: 1, numRuns: 200 },
-      );
-    },
-  );
 });

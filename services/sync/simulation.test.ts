@@ -30,9 +30,9 @@ const createEvents = (type, weight, fields = {}) => ({
 });
 
 const events = fc.oneof(
-  createEvents('act', 20, { step: steps }),
-  createEvents('act', 4, { step: steps.map((step) => ({ ...step, name: 'match' })) }),
-  createEvents('import', 4, {
+  createEvents('runAction', 20, { step: steps }),
+  createEvents('runAction', 4, { step: steps.map((step) => ({ ...step, name: 'match' })) }),
+  createEvents('importFile', 4, {
     kind: fc.constantFrom('Sales', 'Bank'),
     rowCount: fc.integer({ min: 2, max: 12 }),
   }),
@@ -40,7 +40,10 @@ const events = fc.oneof(
   createEvents('sync', 8),
   createEvents('loseRequest', 2, { requestIndex: fc.nat(1) }),
   createEvents('loseResponse', 3, { requestIndex: fc.nat(1) }),
-  createEvents('actDuringRequest', 4, { path: fc.constantFrom('/sync/push', '/sync/pull'), step: steps }),
+  createEvents('runActionDuringRequest', 4, {
+    path: fc.constantFrom('/sync/push', '/sync/pull'),
+    step: steps,
+  }),
   createEvents('killDuringSync', 2, { writeCount: fc.nat(6) }),
   createEvents('setClock', 2, { dayCount: fc.constantFrom(-400, -1, -0.01, 0, 0.0005, 0.01, 1, 400) }),
   createEvents('returnAfterPurge', 1),
@@ -73,7 +76,7 @@ class Simulation {
     }
   }
 
-  async act(phone, { step }) {
+  async runAction(phone, { step }) {
     const origin = getStepOrigin(step);
     await this.logWrites(phone, async () => {
       const commit = await phone.store.commit((ledger, context) => applyStep(ledger, step, context), origin);
@@ -81,7 +84,7 @@ class Simulation {
     });
   }
 
-  import(phone, { kind, rowCount }) {
+  importFile(phone, { kind, rowCount }) {
     return this.logWrites(phone, () => importBytes(phone.store, buildCsv(kind, rowCount), kind));
   }
 
@@ -115,8 +118,8 @@ class Simulation {
     return this.syncWithLoss(phone, requestIndex, true);
   }
 
-  async actDuringRequest(phone, event) {
-    phone.runDuringRequest(event.path, () => this.act(phone, event));
+  async runActionDuringRequest(phone, event) {
+    phone.runDuringRequest(event.path, () => this.runAction(phone, event));
     await phone.sync();
   }
 
@@ -139,7 +142,7 @@ class Simulation {
     this.restoreDatabase = this.server.createBackup();
   }
 
-  async play(event) {
+  async applyEvent(event) {
     const phone = this.phones[event.phoneIndex];
     jest.setSystemTime(Date.now() + 1000);
     await this[event.type](phone, event);
@@ -202,7 +205,7 @@ test(
       jest.setSystemTime(START_TIME);
       const simulation = new Simulation();
       await simulation.signIn();
-      for (const event of sequence) await simulation.play(event);
+      for (const event of sequence) await simulation.applyEvent(event);
       await syncPhones(...simulation.phones);
 
       const emptyPhone = await TestPhone.openSignedIn(simulation.server);

@@ -12,7 +12,7 @@ let stopService;
 
 const saveCustomer = () => phone.save({ customers: [buildCustomer()] });
 const countRequests = (path) => phone.requestPaths.filter((requestPath) => requestPath === path).length;
-const neverRespond = () => new Promise(() => {});
+const withholdResponse = () => new Promise(() => {});
 
 beforeEach(async () => {
   jest.useFakeTimers({ doNotFake: ['performance', 'nextTick', 'queueMicrotask'], advanceTimers: true });
@@ -49,7 +49,7 @@ describe('scheduling', () => {
   });
 
   it('starts no second run while one is in flight', async () => {
-    phone.interceptRequest = neverRespond;
+    phone.interceptRequest = withholdResponse;
     void phone.sync();
     await jest.advanceTimersByTimeAsync(1000);
     void phone.sync();
@@ -58,7 +58,7 @@ describe('scheduling', () => {
   });
 
   it('saves a change while a request hangs', async () => {
-    phone.interceptRequest = neverRespond;
+    phone.interceptRequest = withholdResponse;
     void phone.sync();
     await jest.advanceTimersByTimeAsync(1000);
     await saveCustomer();
@@ -87,8 +87,8 @@ describe('failures', () => {
     expect(phone.backupStatus).toBe('synced');
   });
 
-  it('gives up a request after 15 seconds and keeps its records Pending', async () => {
-    phone.interceptRequest = neverRespond;
+  it('times out a request after 15 seconds and keeps its records Pending', async () => {
+    phone.interceptRequest = withholdResponse;
     await saveCustomer();
     await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MILLISECONDS + 600);
     expect([phone.backupStatus, phone.ledger.pendingCount]).toEqual(['network', 1]);
@@ -96,7 +96,7 @@ describe('failures', () => {
 
   it('sends smaller batches over a connection too slow for full ones', async () => {
     phone.interceptRequest = async (request, send) =>
-      (await request.clone().text()).length > 10_000 ? neverRespond() : send();
+      (await request.clone().text()).length > 10_000 ? withholdResponse() : send();
     await phone.save({ customers: Array.from({ length: 300 }, () => buildCustomer()) });
     await jest.advanceTimersByTimeAsync(MINUTE);
     expect(phone.backupStatus).toBe('synced');
@@ -145,7 +145,7 @@ describe('a record that the server refuses', () => {
     await jest.advanceTimersByTimeAsync(1000);
   });
 
-  it('does not hold up the others', () => {
+  it('does not block the other records', () => {
     expect(phone.ledger.customers.list()).toMatchObject([{ syncState: 'Pending' }, { syncState: 'Synced' }]);
   });
 

@@ -5,7 +5,7 @@ import { MILLISECONDS_PER_DAY } from '@/domain/dates';
 import { getBankLineStatus, getSaleStatus } from '@/domain/ledger/balances';
 
 const customer = buildCustomer('سامي');
-const rename = (phone, name) => phone.save({ customers: [{ ...customer, name }] });
+const renameCustomer = (phone, name) => phone.save({ customers: [{ ...customer, name }] });
 const getName = (phone) => phone.ledger.customers.get(customer.id)?.name;
 const buildSales = (count) => Array.from({ length: count }, () => buildSale(customer));
 const advanceTime = (milliseconds) => jest.setSystemTime(Date.now() + milliseconds);
@@ -32,14 +32,14 @@ describe('batches and pages', () => {
     expect(otherPhone.getRecords()).toEqual(phone.getRecords());
   });
 
-  it('leaves the ledger revision alone when there is nothing new', async () => {
+  it('keeps the ledger revision when there is nothing new', async () => {
     const { revision } = phone.ledger;
     await phone.sync();
     expect(phone.ledger.revision).toBe(revision);
   });
 
   it('completes a push whose response was lost', async () => {
-    await rename(phone, 'رامي');
+    await renameCustomer(phone, 'رامي');
     phone.runDuringRequest('/sync/push', () => Promise.reject(new TypeError('Network request failed')));
     await phone.sync();
     expect(phone.ledger.pendingCount).toBe(1);
@@ -71,9 +71,9 @@ describe('batches and pages', () => {
 
 describe('conflicts', () => {
   it('keeps the later of two edits, whichever phone syncs first', async () => {
-    await rename(otherPhone, 'الأقدم');
+    await renameCustomer(otherPhone, 'الأقدم');
     advanceTime(1000);
-    await rename(phone, 'الأحدث');
+    await renameCustomer(phone, 'الأحدث');
     await syncPhones(phone, otherPhone);
     expect([getName(phone), getName(otherPhone)]).toEqual(['الأحدث', 'الأحدث']);
   });
@@ -118,26 +118,26 @@ describe('wrong clocks', () => {
   it("lets a slow phone's later edit win", async () => {
     phone.clockError = -365 * MILLISECONDS_PER_DAY;
     await phone.sync();
-    await rename(otherPhone, 'الأقدم');
+    await renameCustomer(otherPhone, 'الأقدم');
     advanceTime(1000);
-    await rename(phone, 'الأحدث');
+    await renameCustomer(phone, 'الأحدث');
     await syncPhones(otherPhone, phone);
     expect(getName(otherPhone)).toBe('الأحدث');
   });
 
   it('lets an edit win over the version that it replaces after the clock is set back', async () => {
     phone.clockError = -365 * MILLISECONDS_PER_DAY;
-    await rename(phone, 'رامي');
+    await renameCustomer(phone, 'رامي');
     await syncPhones(phone, otherPhone);
     expect(getName(otherPhone)).toBe('رامي');
   });
 
   it("does not let a fast phone's edit outrank later ones", async () => {
     phone.clockError = 365 * MILLISECONDS_PER_DAY;
-    await rename(phone, 'الأقدم');
+    await renameCustomer(phone, 'الأقدم');
     await phone.sync();
     advanceTime(1000);
-    await rename(otherPhone, 'الأحدث');
+    await renameCustomer(otherPhone, 'الأحدث');
     await syncPhones(otherPhone, phone);
     expect(getName(phone)).toBe('الأحدث');
   });
@@ -145,17 +145,17 @@ describe('wrong clocks', () => {
 
 describe('a change during a request', () => {
   it('stays Pending when the push of its earlier version is accepted', async () => {
-    await rename(phone, 'الأقدم');
-    phone.runDuringRequest('/sync/push', () => rename(phone, 'الأحدث'));
+    await renameCustomer(phone, 'الأقدم');
+    phone.runDuringRequest('/sync/push', () => renameCustomer(phone, 'الأحدث'));
     await phone.sync();
     expect(phone.ledger.customers.list()).toMatchObject([{ name: 'الأحدث', syncState: 'Pending' }]);
   });
 
   it('is not overwritten by an older pulled version', async () => {
-    await rename(otherPhone, 'الأقدم');
+    await renameCustomer(otherPhone, 'الأقدم');
     await otherPhone.sync();
     advanceTime(1000);
-    phone.runDuringRequest('/sync/pull', () => rename(phone, 'الأحدث'));
+    phone.runDuringRequest('/sync/pull', () => renameCustomer(phone, 'الأحدث'));
     await phone.sync();
     expect(phone.ledger.customers.list()).toMatchObject([{ name: 'الأحدث', syncState: 'Pending' }]);
   });
@@ -165,7 +165,7 @@ describe('a run in flight', () => {
   it.each(['/sync/push', '/sync/pull'])('writes nothing after a wipe during %s', async (path) => {
     await otherPhone.save({ sales: buildSales(1) });
     await otherPhone.sync();
-    await rename(phone, 'رامي');
+    await renameCustomer(phone, 'رامي');
     phone.runDuringRequest(path, () => phone.service.signOut());
     await phone.sync();
     const restartedPhone = await phone.restart();
@@ -189,7 +189,7 @@ describe('a run in flight', () => {
     const session = await phone.verifyIdentity('other@example.com');
     phone.runDuringRequest('/sync/pull', async () => {
       await phone.service.completeSignIn(session, 'replace');
-      await rename(phone, 'رامي');
+      await renameCustomer(phone, 'رامي');
     });
     await syncPhones(phone);
     expect(getName(phone)).toBe('رامي');

@@ -1,24 +1,18 @@
 import { MemoryServer } from '@/dev/server/memoryServer';
 import { buildBankLine, buildCustomer, buildSale } from '@/dev/testing/builders';
 import { buildTextFile, importBytes } from '@/dev/testing/importFiles';
+import { linkLine } from '@/dev/testing/reviewSteps';
 import { syncPhones, TestPhone } from '@/dev/testing/testPhone';
 import { getMonthPeriod } from '@/domain/dates';
 import { listImportBatches, undoImport } from '@/domain/import/history';
 import { getSaleStatus } from '@/domain/ledger/balances';
 import { runMatching } from '@/domain/matching/runMatching';
-import { linkBankLines } from '@/domain/review/linkActions';
 
 const SALES_FILE = buildTextFile('الاسم,المبلغ,التاريخ', 'منى عودة,100,03/03/2026');
 const BANK_FILE = buildTextFile('التاريخ,البيان,دائن', '04/03/2026,منى عودة,100');
 
 function listSaleStatuses({ ledger }) {
   return ledger.sales.list().map((sale) => getSaleStatus(ledger, sale));
-}
-
-function linkSale({ store }, line, sale) {
-  return store.commit((ledger, context) =>
-    linkBankLines(ledger, [{ bankLineId: line.id, saleIds: [sale.id] }], context),
-  );
 }
 
 async function importAndMatch({ store }) {
@@ -53,8 +47,8 @@ it("keeps a link that another phone's later link only suggests", async () => {
   const otherPhone = await TestPhone.openSignedIn(server);
   otherPhone.clockError = 1000;
 
-  await linkSale(phone, bankLines[0], sales[0]);
-  await linkSale(otherPhone, bankLines[1], sales[1]);
+  await linkLine(phone.store, bankLines[0], sales[0]);
+  await linkLine(otherPhone.store, bankLines[1], sales[1]);
   await syncPhones(phone, otherPhone);
 
   expect(listSaleStatuses(phone)).toEqual(['Paid', 'Paid']);

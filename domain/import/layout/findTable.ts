@@ -3,7 +3,8 @@ import { isDateCell } from '../cells/dates';
 import { isBlankRow, listRowTexts, type Cell, type Sheet, type Workbook } from '../workbook';
 import { FIELDS_BY_KIND, listMissingFields, type TableLayout } from './fields';
 import { countHeaderRoles, getHeaderSignature, hasDataCell, listHeaderLabels } from './header';
-import { proposeColumns, sampleDataRows } from './proposeColumns';
+import { proposeColumns } from './proposeColumns';
+import { sampleDataRows } from './samples';
 import { findTableCurrency } from './titles';
 
 /** How many rows of a sheet, not counting blank ones, can precede its header. */

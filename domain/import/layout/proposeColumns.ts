@@ -6,12 +6,11 @@ import { isDateCell } from '../cells/dates';
 import { findDirectionMark } from '../cells/direction';
 import { hasDigit } from '../cells/texts';
 import { findPaymentMethod } from '../rows/rowWords';
-import { getCellText, isBlankCell, type Cell, type Row, type Sheet } from '../workbook';
+import { getCellText, type Cell, type Sheet } from '../workbook';
 import { FIELDS_BY_KIND, getNameColumn, type ColumnMap, type ImportField } from './fields';
-import { listHeaderLabels } from './header';
 import { matchHeader, PRICE_RANK, type HeaderMatch } from './headerWords';
+import { sampleColumns, type ColumnSample } from './samples';
 
-const SAMPLE_ROW_COUNT = 40;
 const AMOUNT_FIELDS: readonly ImportField[] = ['credit', 'debit', 'amount', 'balance'];
 const TEXT_FIELDS: readonly ImportField[] = ['payerName', 'customerName'];
 /** «الاسم» outranks «كود الزبون». Among dates and phones, unknown words only decide a tie. */
@@ -23,25 +22,13 @@ const UNKNOWN_WORD_PENALTIES: Partial<Record<ImportField, number>> = {
 
 const LETTERS = /[a-z\u05d0-\u05ea\u0621-\u064a\ufb50-\ufefc]{2}/i;
 
-interface Column {
-  index: number;
-  label: string;
+interface Column extends ColumnSample {
   header: HeaderMatch | null;
-  /** The sampled cells that are not blank. */
-  cells: Cell[];
 }
 
 interface CellReaders {
   isDate: (cell: Cell) => boolean;
   tokenizeAmount: (cell: Cell) => AmountToken;
-}
-
-/** The first rows below the header that hold a date or a number. */
-export function sampleDataRows(sheet: Sheet, headerRowIndex: number): Row[] {
-  return sheet.rows
-    .slice(headerRowIndex + 1, headerRowIndex + 1 + 5 * SAMPLE_ROW_COUNT)
-    .filter((row) => hasDigit(row.join()))
-    .slice(0, SAMPLE_ROW_COUNT);
 }
 
 function getShare(cells: readonly Cell[], isOfType: (cell: Cell) => boolean): number {
@@ -170,14 +157,10 @@ export function proposeColumns(
   kind: ImportKind,
   isDate1904: boolean,
 ): ColumnMap {
-  const labels = listHeaderLabels(sheet, headerRowIndex, kind);
-  const rows = sampleDataRows(sheet, headerRowIndex);
-  const columnCount = Math.max(labels.length, ...rows.map((row) => row.length));
-  const columns = Array.from({ length: columnCount }, (_, index): Column => {
-    const label = labels[index] ?? '';
-    const cells = rows.map((row) => row[index]).filter((cell) => !isBlankCell(cell));
-    return { index, label, header: matchHeader(label, kind), cells };
-  });
+  const columns = sampleColumns(sheet, headerRowIndex, kind).map((column): Column => ({
+    ...column,
+    header: matchHeader(column.label, kind),
+  }));
   const readers: CellReaders = {
     isDate: (cell) => isDateCell(cell, isDate1904),
     tokenizeAmount: createAmountTokenizer(),
