@@ -24,6 +24,18 @@ export function groupBy<Key, Item>(items: Iterable<Item>, getKey: (item: Item) =
   return groups;
 }
 
+/** Binary search: the index of the first item that fails `isBefore`. The items that pass come first. */
+export function findPartitionIndex<Item>(items: readonly Item[], isBefore: (item: Item) => boolean): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (isBefore(items[middle] as Item)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /** Orders by code unit, which is the same on every phone, unlike `localeCompare`. */
 export function compareStrings(first: string, second: string): number {
   if (first === second) return 0;

@@ -1,4 +1,4 @@
-import { appendToGroup, memoize } from '../collections';
+import { appendToGroup, findPartitionIndex, memoize } from '../collections';
 import { toDayNumber } from '../dates';
 import { resolveCustomerId } from '../ledger/customerIdentity';
 import type { Ledger } from '../ledger/ledger';
@@ -24,18 +24,6 @@ export function createOpenDebt(ledger: Ledger, sale: Sale, remainingAmount: Agor
   return { sale, remainingAmount, customerId, dayNumber: getDayNumber(sale.date) };
 }
 
-/** The index of the first debt dated after `dayNumber`. */
-function findIndexAfter(debts: readonly OpenDebt[], dayNumber: number): number {
-  let low = 0;
-  let high = debts.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if ((debts[middle]?.dayNumber ?? Infinity) <= dayNumber) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
 const NO_DEBTS: OpenDebt[] = [];
 
 /** Groups of debts in date order. A lookup costs the same however large its group is. */
@@ -54,7 +42,7 @@ export class DebtIndex {
   listAround(key: string | number, dayNumber: number, count: number, laterCount = 1): OpenDebt[] {
     const debts = this.groups.get(key) ?? NO_DEBTS;
     const found: OpenDebt[] = [];
-    let laterIndex = findIndexAfter(debts, dayNumber);
+    let laterIndex = findPartitionIndex(debts, (debt) => debt.dayNumber <= dayNumber);
     for (let index = laterIndex - 1; index >= 0 && found.length < count; index -= 1) {
       const debt = debts[index];
       if (debt && debt.remainingAmount > 0) found.push(debt);

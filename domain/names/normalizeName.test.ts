@@ -64,3 +64,8 @@ describe('normalizeName', () => {
 test('foldText keeps noise words and compound spacing', () => {
   expect(foldText('حوالة  أبو سالم')).toBe('حواله ابو سالم');
 });
+
+test('normalizeName does not cut an emoji in half at the length limit', () => {
+  const name = 'م'.repeat(LIMITS.normalizedTextLength - 1);
+  expect(normalizeName(`${name}🌹`)).toBe(name);
+});

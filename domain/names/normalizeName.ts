@@ -1,5 +1,5 @@
 import { LIMITS } from '../ledger/limits';
-import { normalizeDigits, removeInvisibleMarks } from '../text';
+import { normalizeDigits, removeInvisibleMarks, truncateText } from '../text';
 
 const DIACRITICS_AND_TATWEEL = /[\u0610-\u061a\u064b-\u065f\u0670\u0640]/g;
 const LETTER_VARIANTS = /[أإآٱةىیکھ]/g;
@@ -34,9 +34,6 @@ export function foldText(text: string): string {
  * cover this output, so a change to it makes rows that were imported earlier look new.
  */
 export function normalizeName(name: string): string {
-  return foldText(name)
-    .replace(NOISE_WORDS, '')
-    .replace(COMPOUND_PREFIXES, '$1$2')
-    .trim()
-    .slice(0, LIMITS.normalizedTextLength);
+  const text = foldText(name).replace(NOISE_WORDS, '').replace(COMPOUND_PREFIXES, '$1$2').trim();
+  return truncateText(text, LIMITS.normalizedTextLength);
 }

@@ -1,7 +1,7 @@
-import { groupBy } from '../../collections';
+import { findPartitionIndex, groupBy } from '../../collections';
 import { forEachYielding, type Yielder } from '../../iteration';
 import { normalizeName } from '../../names/normalizeName';
-import { containsPhrase, toPhrase } from '../../words';
+import { containsPhrase } from '../../words';
 import { normalizeReference, readReference } from '../cells/texts';
 import type { ColumnMap } from '../layout/fields';
 import { getCell } from '../workbook';
@@ -12,7 +12,7 @@ import type { ReadRows } from './readEntries';
 import { isReversalText } from './rowWords';
 
 /** A bank reverses a transfer within days, so few equal amounts lie between the two. */
-const MAXIMUM_CANDIDATE_COUNT = 50;
+const MAXIMUM_CANDIDATE_COUNT = 100;
 
 interface Reversal extends SkippedRow {
   reference: string | null;
@@ -38,21 +38,24 @@ async function listReversals(
   return reversals;
 }
 
-/** The nearest of `transfers`, which have the reversal's amount, whose reference or description it repeats. */
-function findReversedTransfer(reversal: Reversal, transfers: readonly BankRow[]): BankRow | undefined {
-  const { date, reference, rowNumber } = reversal;
-  const phrase = toPhrase(normalizeName(reversal.name));
+/** The transfers around `rowNumber`, nearest first. `transfers` is in the order of the file. */
+function listNearestTransfers(transfers: readonly BankRow[], rowNumber: number): BankRow[] {
+  const index = findPartitionIndex(transfers, (row) => row.rowNumber < rowNumber);
   const getDistance = (row: BankRow): number => Math.abs(row.rowNumber - rowNumber);
-  const candidates = transfers
-    .filter((row) => date !== null && row.date <= date)
-    .sort((first, second) => getDistance(first) - getDistance(second))
-    .slice(0, MAXIMUM_CANDIDATE_COUNT);
+  return transfers
+    .slice(Math.max(0, index - MAXIMUM_CANDIDATE_COUNT), index + MAXIMUM_CANDIDATE_COUNT)
+    .sort((first, second) => getDistance(first) - getDistance(second));
+}
+
+/** The first of `transfers`, not dated after `reversal`, whose reference or description it repeats. */
+function findReversedTransfer(reversal: Reversal, transfers: readonly BankRow[]): BankRow | undefined {
+  const candidates = transfers.filter(({ date }) => reversal.date !== null && date <= reversal.date);
+  const reference = normalizeReference(reversal.reference);
+  const description = normalizeName(reversal.name);
   return (
+    candidates.find((row) => reference !== '' && normalizeReference(row.reference) === reference) ??
     candidates.find(
-      (row) => reference && normalizeReference(row.reference) === normalizeReference(reference),
-    ) ??
-    candidates.find(
-      (row) => row.normalizedName !== '' && containsPhrase(phrase, toPhrase(row.normalizedName)),
+      ({ normalizedName }) => normalizedName !== '' && containsPhrase(description, normalizedName),
     )
   );
 }
@@ -74,7 +77,7 @@ export async function skipReversedTransfers(
     const transfers = rowsByAmount.get(Math.abs(Number(reversal.amount))) ?? [];
     const row = findReversedTransfer(
       reversal,
-      transfers.filter((transfer) => !reversedRows.has(transfer)),
+      listNearestTransfers(transfers, reversal.rowNumber).filter((transfer) => !reversedRows.has(transfer)),
     );
     if (row) reversedRows.add(row);
   }
