@@ -21,6 +21,18 @@ describe('forEachYielding', () => {
     expect(visits).toEqual([...items.entries()]);
   });
 
+  test('visits an item that is appended during the iteration', async () => {
+    const items = ['first'];
+    const visits = [];
+
+    await forEachYielding(items, createTestContext(), (item) => {
+      visits.push(item);
+      if (item === 'first') items.push('appended');
+    });
+
+    expect(visits).toEqual(['first', 'appended']);
+  });
+
   test('yields the thread before each batch', async () => {
     const yieldThread = jest.fn(async () => {});
 

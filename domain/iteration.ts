@@ -7,17 +7,17 @@ const BATCH_SIZE = 32;
 /** This many records sort in about 10 ms. */
 const NATIVE_SORT_LENGTH = 2000;
 
-/** Calls `visit` for each item, and yields the thread before each batch. */
+/** Calls `visit` for each item, including those that it appends, and yields the thread before each batch. */
 export async function forEachYielding<Item>(
-  items: Iterable<Item>,
+  items: readonly Item[],
   yielder: Yielder,
   visit: (item: Item, index: number) => void,
 ): Promise<void> {
-  let index = 0;
-  for (const item of items) {
-    if (index % BATCH_SIZE === 0) await yielder.yieldThread();
-    visit(item, index);
-    index += 1;
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    await yielder.yieldThread();
+    for (let index = start; index < start + BATCH_SIZE && index < items.length; index += 1) {
+      visit(items[index] as Item, index);
+    }
   }
 }
 

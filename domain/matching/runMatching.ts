@@ -97,7 +97,7 @@ class MatchingRun {
   async suggestUnassignedTransfers(): Promise<void> {
     const { ledger, context, progress } = this;
     const search = new CandidateSearch(getCustomerDirectory(ledger).nameIndex);
-    await forEachYielding(this.debts.bySaleId.values(), context, (debt) => {
+    await forEachYielding([...this.debts.bySaleId.values()], context, (debt) => {
       if (debt.remainingAmount > 0) search.add(debt, getCustomerName(ledger, debt.customerId));
     });
     const transfers = this.assigner.listUnassigned(this.transfers);
