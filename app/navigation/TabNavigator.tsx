@@ -11,6 +11,7 @@ import { t } from '@/core/i18n/translate';
 import type { TabParamList } from '@/core/routes';
 import { useTheme } from '@/core/theme/ThemeProvider';
 import { TYPOGRAPHY } from '@/core/theme/tokens';
+import { useIdleCustomerLists } from '@/hooks/customers/useIdleCustomerLists';
 import { usePreloadedTabCount } from '@/hooks/usePreloadedTabCount';
 
 /** The default height clips this font's labels. */
@@ -39,6 +40,7 @@ function PreloadedTab({ isPreloaded, children }: { isPreloaded: boolean; childre
 export function TabNavigator(): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useIdleCustomerLists();
   const preloadedCount = usePreloadedTabCount(2);
   return (
     <Tab.Navigator

@@ -28,7 +28,7 @@ function listNames() {
   return screen.queryAllByText(/^(أحمد خليل|هبة منصور|سامي يوسف)$/).map(({ props }) => props.children);
 }
 
-async function swipeOpenSale(translationX) {
+async function swipeFirstRow(translationX) {
   await act(async () =>
     fireGestureHandler(getByGestureTestId('swipe-0'), [
       { state: State.BEGAN, translationX: 0 },
@@ -97,13 +97,21 @@ test('mounts only the first rows of a long month', async () => {
 
 test('a swipe opens the sale', async () => {
   await renderSales();
-  await swipeOpenSale(80);
+  await swipeFirstRow(80);
   expect(await screen.findByText('تعديل الفاتورة')).toBeOnTheScreen();
+});
+
+test('a swipe on a row that a filter reused opens the sale that it now shows', async () => {
+  await renderSales();
+  pressButton('مدفوعة 1');
+  await swipeFirstRow(80);
+  await screen.findByText('تعديل الفاتورة');
+  expect(screen.getByText('هبة منصور')).toBeOnTheScreen();
 });
 
 test('a short swipe opens nothing', async () => {
   await renderSales();
-  await swipeOpenSale(20);
+  await swipeFirstRow(20);
   expect(screen.queryByText('تعديل الفاتورة')).toBeNull();
 });
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, type ListRenderItemInfo } from 'react-native';
+import { StyleSheet, type ListRenderItem } from 'react-native';
 
 import { AmountText } from '@/components/ui/AmountText';
 import { AppText } from '@/components/ui/AppText';
@@ -79,21 +79,24 @@ export function SaleDayList({ days, scrollKey, emptyState }: SaleDayListProps): 
   const editSale = useCallback((saleId: string) => navigation.navigate('SaleForm', { saleId }), [navigation]);
   const items = useMemo(() => days.flatMap((day) => day.sales.map((sale) => ({ sale, day }))), [days]);
 
-  function renderItem({ item: { sale, day }, index }: ListRenderItemInfo<SaleListItem>): ReactElement {
-    const isFirst = sale === day.sales[0];
-    return (
-      <>
-        {isFirst && <DayHeader label={formatRelativeDate(day.date, today)} amount={day.amount} />}
-        <EditableSaleRow
-          {...getSummary(sale)}
-          index={index}
-          isFirst={isFirst}
-          isLast={sale === day.sales.at(-1)}
-          onEdit={editSale}
-        />
-      </>
-    );
-  }
+  const renderItem = useCallback<ListRenderItem<SaleListItem>>(
+    ({ item: { sale, day }, index }) => {
+      const isFirst = sale === day.sales[0];
+      return (
+        <>
+          {isFirst && <DayHeader label={formatRelativeDate(day.date, today)} amount={day.amount} />}
+          <EditableSaleRow
+            {...getSummary(sale)}
+            index={index}
+            isFirst={isFirst}
+            isLast={sale === day.sales.at(-1)}
+            onEdit={editSale}
+          />
+        </>
+      );
+    },
+    [editSale, getSummary, today],
+  );
 
   return (
     <RecyclingList

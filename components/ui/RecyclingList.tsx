@@ -1,5 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import {
+  memo,
   startTransition,
   useEffect,
   useLayoutEffect,
@@ -13,6 +14,8 @@ import { FlatList, type FlatListProps } from 'react-native';
 import { LIST_PROPS } from './Screen';
 
 const FIRST_SCREEN_ROW_COUNT = LIST_PROPS.initialNumToRender;
+/** With a stable `renderItem`, only cells whose items changed render again. FlatList's types lack the prop. */
+const MEMOIZED_CELLS: object = { strictMode: true };
 
 interface RecyclingListProps<Item> extends Pick<
   FlatListProps<Item>,
@@ -51,7 +54,11 @@ function useFirstScreenPriority<Item>(items: readonly Item[]): readonly Item[] {
  * A tab's list, for items that a keystroke replaces. Rows are keyed by index, so that new items update
  * the mounted rows.
  */
-export function RecyclingList<Item>({ items, scrollKey, ...props }: RecyclingListProps<Item>): ReactNode {
+export const RecyclingList = memo(function RecyclingList<Item>({
+  items,
+  scrollKey,
+  ...props
+}: RecyclingListProps<Item>): ReactNode {
   const listRef = useRef<FlatList<Item>>(null);
   const isScrolled = useRef(false);
   useScrollToTop(listRef);
@@ -65,6 +72,7 @@ export function RecyclingList<Item>({ items, scrollKey, ...props }: RecyclingLis
   return (
     <FlatList
       {...LIST_PROPS}
+      {...MEMOIZED_CELLS}
       {...props}
       ref={listRef}
       data={data}
@@ -74,4 +82,4 @@ export function RecyclingList<Item>({ items, scrollKey, ...props }: RecyclingLis
       }}
     />
   );
-}
+}) as <Item>(props: RecyclingListProps<Item>) => ReactNode;
