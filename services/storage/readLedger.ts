@@ -55,5 +55,8 @@ export async function readLedger(storage: KeyValueStorage, index: StorageIndex):
       }
     }
   }
+  // Home's first render reads these, and would build them in one block.
+  await ledger.sales.buildIndexes(yieldThread);
+  await ledger.bankLines.buildIndexes(yieldThread);
   return ledger;
 }
