@@ -54,3 +54,10 @@ export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) =>
     return value;
   };
 }
+
+export function createRecord<Key extends string, Value>(
+  keys: readonly Key[],
+  getValue: (key: Key) => Value,
+): Record<Key, Value> {
+  return Object.fromEntries(keys.map((key) => [key, getValue(key)])) as Record<Key, Value>;
+}

@@ -25,11 +25,11 @@ import { BackupNotice } from './BackupNotice';
 import { DeletionNotice } from './DeletionNotice';
 
 function formatLastSync(timestamp: Timestamp, today: CalendarDate): string {
-  const moment = new Date(timestamp);
-  const time = `${moment.getHours() % 12 || 12}:${String(moment.getMinutes()).padStart(2, '0')}`;
+  const dateTime = new Date(timestamp);
+  const time = `${dateTime.getHours() % 12 || 12}:${String(dateTime.getMinutes()).padStart(2, '0')}`;
   return t('account.card.lastSync', {
     date: formatRelativeDate(toCalendarDate(timestamp), today),
-    time: t(moment.getHours() < 12 ? 'account.card.morningTime' : 'account.card.eveningTime', { time }),
+    time: t(dateTime.getHours() < 12 ? 'account.card.morningTime' : 'account.card.eveningTime', { time }),
   });
 }
 

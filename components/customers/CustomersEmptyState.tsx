@@ -1,30 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { AddSalesButtons } from '@/components/sales/AddSalesButtons';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { t } from '@/core/i18n/translate';
 import type { CustomerFilter } from '@/domain/customers/customerSummaries';
 
 export function NoCustomers(): ReactNode {
-  const navigation = useNavigation();
   return (
     <EmptyState
       icon="people-outline"
       title={t('customers.empty.title')}
       message={t('customers.empty.message')}
     >
-      <Button
-        label={t('common.actions.newSale')}
-        icon="add"
-        onPress={() => navigation.navigate('SaleForm')}
-      />
-      <Button
-        label={t('common.actions.importSales')}
-        icon="document-attach-outline"
-        variant="outlined"
-        onPress={() => navigation.navigate('Import', { kind: 'Sales' })}
-      />
+      <AddSalesButtons />
     </EmptyState>
   );
 }

@@ -32,14 +32,14 @@ const SUPPORTING_FIELDS: readonly ImportField[] = [
   'reference',
 ];
 
-interface SettingRowProps {
+interface MappingRowProps {
   label: string;
   value: string;
   state: RowState;
   onPress: () => void;
 }
 
-function SettingRow({ label, value, state, onPress }: SettingRowProps): ReactNode {
+function MappingRow({ label, value, state, onPress }: MappingRowProps): ReactNode {
   return (
     <Touchable aria-label={`${label}: ${value}`} onPress={onPress} style={styles.row}>
       <Icon {...STATE_ICONS[state]} />
@@ -98,9 +98,9 @@ export function MappingCard({ review, onEdit }: MappingCardProps): ReactNode {
     const column =
       index === undefined
         ? undefined
-        : (columns.find((each) => each.index === index) ?? { index, label: '' });
+        : (columns.find((candidate) => candidate.index === index) ?? { index, label: '' });
     return (
-      <SettingRow
+      <MappingRow
         key={field}
         label={t(`imports.fields.${field}`)}
         value={
@@ -129,7 +129,7 @@ export function MappingCard({ review, onEdit }: MappingCardProps): ReactNode {
       {isExpanded && allFields.filter((field) => !mainFields.includes(field)).map(renderField)}
       {isExpanded &&
         listOptions(review).map(({ name, ...option }) => (
-          <SettingRow key={name} {...option} state="option" onPress={() => onEdit(name)} />
+          <MappingRow key={name} {...option} state="option" onPress={() => onEdit(name)} />
         ))}
     </RowGroup>
   );

@@ -94,7 +94,10 @@ function listRowNotices(plan: ImportPlan): (ReviewNotice | false)[] {
 function listCustomerNotices(plan: ImportPlan): (ReviewNotice | false)[] {
   const { kind, settings, warnings } = plan.table;
   const phoneCount = listCustomersGainingPhone(plan).length;
-  const warn = (key: 'invalidPhones' | 'unknownMethods', rowNumbers: number[]): ReviewNotice | false =>
+  const getRowNotice = (
+    key: 'invalidPhones' | 'unknownMethods',
+    rowNumbers: number[],
+  ): ReviewNotice | false =>
     rowNumbers.length > 0 && {
       tone: 'info',
       message: t(`imports.notices.${key}`, { rows: formatRowNumbers(rowNumbers) }),
@@ -102,8 +105,8 @@ function listCustomerNotices(plan: ImportPlan): (ReviewNotice | false)[] {
   return [
     kind === 'Sales' &&
       settings.columnMap.phone === undefined && { tone: 'info', message: t('imports.notices.noPhones') },
-    warn('invalidPhones', warnings.invalidPhoneRowNumbers),
-    warn('unknownMethods', warnings.unknownMethodRowNumbers),
+    getRowNotice('invalidPhones', warnings.invalidPhoneRowNumbers),
+    getRowNotice('unknownMethods', warnings.unknownMethodRowNumbers),
     phoneCount > 0 && { tone: 'success', message: t('imports.notices.addedPhones', { count: phoneCount }) },
   ];
 }

@@ -17,7 +17,7 @@ import { SPACING } from '@/core/theme/tokens';
 import type { CustomerSummary } from '@/domain/customers/customerSummaries';
 import type { QueueItem } from '@/domain/reminders/reminderQueue';
 import { formatCount } from '@/domain/text';
-import { useReminderMessage } from '@/hooks/reminders/reminderMessage';
+import { useReminderMessage } from '@/hooks/reminders/useReminderMessage';
 import { useSendReminder } from '@/hooks/reminders/useSendReminder';
 
 import { MessagePreview } from './MessagePreview';

@@ -19,7 +19,7 @@ import { SectionTitle } from '../ui/SectionTitle';
 import { Sheet } from '../ui/Sheet';
 import { Column, Row } from '../ui/Stack';
 import { listMatchedLineActions, listSuggestionActions, listUnmatchedLineActions } from './lineActions';
-import { formatRecordCaption } from './PartyRows';
+import { formatRecordCaption } from './recordTexts';
 import { ActionRow, type CardAction } from './ReviewCard';
 import type { ReviewHandlers } from './reviewHandlers';
 

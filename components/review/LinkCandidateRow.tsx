@@ -16,8 +16,8 @@ import { Badge } from '../ui/Badge';
 import { RowGroupItem } from '../ui/Card';
 import { Checkbox } from '../ui/Checkbox';
 import { ListRow } from '../ui/ListRow';
-import { formatRecordCaption, formatRecordLabel } from './PartyRows';
 import { TagRow } from './ReasonTags';
+import { formatRecordCaption, formatRecordLabel } from './recordTexts';
 
 /** The reasons that set a candidate apart. The others would appear on nearly every row. */
 const EVIDENCE_REASONS: readonly MatchReason[] = [

@@ -14,7 +14,7 @@ import { METHOD_ICONS } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Column, Row } from '../ui/Stack';
-import { formatRecordCaption } from './PartyRows';
+import { formatRecordCaption } from './recordTexts';
 
 /** The sale or bank line that a manual link starts from, and the prompt for the list below it. */
 export function LinkSourceCard({ item }: { item: LinkItem }): ReactNode {

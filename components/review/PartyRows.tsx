@@ -5,9 +5,7 @@ import { formatDate, joinCaption } from '@/core/i18n/format';
 import { t } from '@/core/i18n/translate';
 import { createStyles } from '@/core/theme/createStyles';
 import { RADII, SPACING, TOUCH_TARGET } from '@/core/theme/tokens';
-import { getBankName } from '@/domain/banks/banks';
-import type { Agorot, BankLine, CalendarDate, Sale } from '@/domain/ledger/records';
-import { formatAmount } from '@/domain/money';
+import type { Agorot, BankLine, Sale } from '@/domain/ledger/records';
 import { isolateUserText } from '@/domain/text';
 import { useCustomersLabel, usePartyName } from '@/hooks/review/usePartyNames';
 import { useToday } from '@/hooks/useToday';
@@ -17,16 +15,7 @@ import { AppText } from '../ui/AppText';
 import { DIRECTIONAL_ICONS, Icon, METHOD_ICONS } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
-
-/** What a screen reader says for a sale or a bank line. */
-export function formatRecordLabel(
-  kind: 'sale' | 'line',
-  name: string,
-  amount: Agorot,
-  caption: string,
-): string {
-  return t(`review.card.${kind}Label`, { name, amount: formatAmount(amount), caption });
-}
+import { formatRecordLabel } from './recordTexts';
 
 interface PartyRowProps {
   kind: 'sale' | 'line';
@@ -90,16 +79,6 @@ export function SalesRow({ sales, ...props }: RecordRowProps & { sales: readonly
 export function LineRow({ line, ...props }: RecordRowProps & { line: BankLine }): ReactNode {
   const today = useToday();
   return <PartyRow kind="line" name={usePartyName(line)} caption={formatDate(line.date, today)} {...props} />;
-}
-
-/** The date, the method or bank, and the reference. */
-export function formatRecordCaption(record: Sale | BankLine, today: CalendarDate): string {
-  const channel = 'method' in record ? t(`common.methods.${record.method}`) : getBankName(record);
-  return joinCaption(
-    formatDate(record.date, today),
-    channel && isolateUserText(channel),
-    record.reference && t('review.reference', { reference: isolateUserText(record.reference) }),
-  );
 }
 
 const useStyles = createStyles(({ colors }) => ({

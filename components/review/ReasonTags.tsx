@@ -12,8 +12,8 @@ import type { MatchReason } from '@/domain/matching/reasons';
 import { Badge } from '../ui/Badge';
 import { Row } from '../ui/Stack';
 
-/** Reasons that speak against the pair. */
-const DOUBT_REASONS: readonly MatchReason[] = [
+/** Reasons that indicate a wrong match. */
+const NEGATIVE_REASONS: readonly MatchReason[] = [
   'different_name',
   'ambiguous_payer',
   'same_given_name',
@@ -45,7 +45,7 @@ export function ReasonTags({ reasons, line, sales, differenceAmount }: ReasonTag
     .map((reason) => (
       <Badge
         key={reason}
-        tone={DOUBT_REASONS.includes(reason) ? 'danger' : 'info'}
+        tone={NEGATIVE_REASONS.includes(reason) ? 'danger' : 'info'}
         label={t(`review.reasons.${reason}`, {
           count: reason === 'late_payment' ? dayCount : sales.length,
           amount: formatInlineAmount(differenceAmount ?? 0),

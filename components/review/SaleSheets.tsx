@@ -15,7 +15,7 @@ import { useToday } from '@/hooks/useToday';
 
 import { METHOD_ICONS } from '../ui/Icon';
 import { OptionSheet, type SheetOption } from '../ui/OptionSheet';
-import { formatRecordCaption } from './PartyRows';
+import { formatRecordCaption } from './recordTexts';
 import type { ReviewHandlers } from './reviewHandlers';
 
 type SaleSheetProps = ReviewHandlers & { sale: Sale };

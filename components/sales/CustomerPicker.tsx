@@ -57,7 +57,7 @@ function CustomerOption({ customerId, isPicked, onPress }: CustomerOptionProps):
       [customerId],
     ),
   );
-  const name = customer?.name ?? t('sales.unknownCustomer');
+  const name = customer?.name ?? t('common.unknownCustomer');
   const caption = joinCaption(
     balance > 0 && t('sales.customer.owes', { amount: formatInlineAmount(balance) }),
     customer?.phone && isolateLeftToRight(formatPhone(customer.phone).replaceAll(' ', '\u00a0')),

@@ -28,7 +28,7 @@ export function SaleRow({
   customerName,
   status,
   remainingAmount,
-  title = customerName ?? t('sales.unknownCustomer'),
+  title = customerName ?? t('common.unknownCustomer'),
   onPress,
 }: SaleRowProps): ReactNode {
   const isPartlyPaid = status === 'Open' && remainingAmount < sale.amount;

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -9,26 +8,17 @@ import type { CalendarMonth } from '@/domain/ledger/records';
 import { findLatestResultMonth, type SaleFilter } from '@/domain/sales/saleList';
 import { useLedgerSelector } from '@/hooks/useLedgerSelector';
 
+import { AddSalesButtons } from './AddSalesButtons';
+
 /** For a month without sales. */
 export function NoSales(): ReactNode {
-  const navigation = useNavigation();
   return (
     <EmptyState
       icon="receipt-outline"
       title={t('sales.list.emptyTitle')}
       message={t('sales.list.emptyMessage')}
     >
-      <Button
-        label={t('common.actions.newSale')}
-        icon="add"
-        onPress={() => navigation.navigate('SaleForm')}
-      />
-      <Button
-        label={t('common.actions.importSales')}
-        icon="document-attach-outline"
-        variant="outlined"
-        onPress={() => navigation.navigate('Import', { kind: 'Sales' })}
-      />
+      <AddSalesButtons />
     </EmptyState>
   );
 }

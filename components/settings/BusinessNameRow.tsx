@@ -20,7 +20,7 @@ export function BusinessNameRow(): ReactNode {
       hint={t('settings.businessName.hint')}
       valueText={businessName ?? t('settings.businessName.missing')}
       initialText={displayedName}
-      parse={parseName}
+      parseValue={parseName}
       describeError={(error) => t(`settings.businessName.errors.${error}`)}
       onSave={(name) => saveSettings({ businessName: name })}
     />

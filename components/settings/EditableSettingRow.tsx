@@ -17,26 +17,26 @@ interface SettingEditorProps<Value, ErrorCode extends string> {
   hint: string;
   initialText: string;
   keyboardType?: KeyboardTypeOptions;
-  parse: (text: string) => Result<Value, ErrorCode>;
+  parseValue: (text: string) => Result<Value, ErrorCode>;
   describeError: (error: ErrorCode) => string;
   /** Resolves to whether the value was stored. */
   onSave: (value: Value) => Promise<boolean>;
 }
 
-function SettingSheet<Value, ErrorCode extends string>({
+function SettingEditor<Value, ErrorCode extends string>({
   title,
   fieldLabel,
   hint,
   initialText,
   keyboardType,
-  parse,
+  parseValue,
   describeError,
   onSave,
   onClose,
 }: SettingEditorProps<Value, ErrorCode> & { onClose: () => void }): ReactNode {
   const confirmDiscard = useConfirmDiscard();
   const [text, setText] = useState(initialText);
-  const result = parse(text);
+  const result = parseValue(text);
 
   async function saveValue(): Promise<void> {
     if (result.ok && (await onSave(result.value))) onClose();
@@ -85,7 +85,7 @@ export function EditableSettingRow<Value, ErrorCode extends string>({
         subtitle={valueText}
         onPress={() => setIsEditing(true)}
       />
-      {isEditing && <SettingSheet {...editorProps} onClose={() => setIsEditing(false)} />}
+      {isEditing && <SettingEditor {...editorProps} onClose={() => setIsEditing(false)} />}
     </>
   );
 }

@@ -36,7 +36,7 @@ export function MatchingSection(): ReactNode {
           }
           initialText={formatAmountInput(amountTolerance)}
           keyboardType="decimal-pad"
-          parse={parseTolerance}
+          parseValue={parseTolerance}
           describeError={(error) =>
             t(`common.amountErrors.${error}`, { maximum: formatInlineAmount(LIMITS.amountTolerance) })
           }
@@ -50,7 +50,7 @@ export function MatchingSection(): ReactNode {
           valueText={t('settings.dateWindow.days', { count: dateWindowDays })}
           initialText={String(dateWindowDays)}
           keyboardType="number-pad"
-          parse={parseDateWindow}
+          parseValue={parseDateWindow}
           describeError={() => t('settings.dateWindow.error', { maximum: LIMITS.dateWindowDays })}
           onSave={(dayCount) => saveSettings({ dateWindowDays: dayCount })}
         />

@@ -17,7 +17,6 @@ interface DateFieldProps {
   label: string;
   value: CalendarDate;
   onChange: (date: CalendarDate) => void;
-  minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
 }
 
@@ -26,7 +25,6 @@ export function DateField({
   label,
   value,
   onChange,
-  minimumDate = LIMITS.minimumDate,
   maximumDate = LIMITS.maximumDate,
 }: DateFieldProps): ReactNode {
   const { datePicker } = useAdapters();
@@ -53,7 +51,7 @@ export function DateField({
   const picker = draftDate && (
     <datePicker.Component
       value={draftDate}
-      minimumDate={minimumDate}
+      minimumDate={LIMITS.minimumDate}
       maximumDate={maximumDate}
       colorScheme={colorScheme}
       accentColor={colors.primary}

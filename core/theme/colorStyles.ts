@@ -1,3 +1,5 @@
+import { createRecord } from '@/domain/collections';
+
 import { createStyles } from './createStyles';
 import { getForegroundColor, type ForegroundColor, type Tone } from './tokens';
 
@@ -12,10 +14,3 @@ export const useForegroundStyles = createStyles((theme) =>
 export const useFillStyles = createStyles(({ tones }) =>
   createRecord(TONES, (tone) => ({ backgroundColor: tones[tone].fill })),
 );
-
-function createRecord<Key extends string, Value>(
-  keys: readonly Key[],
-  getValue: (key: Key) => Value,
-): Record<Key, Value> {
-  return Object.fromEntries(keys.map((key) => [key, getValue(key)])) as Record<Key, Value>;
-}

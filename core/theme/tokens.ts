@@ -14,16 +14,7 @@ interface ToneColors {
 export interface Theme {
   colorScheme: ColorScheme;
   colors: Record<
-    | 'primary'
-    | 'background'
-    | 'card'
-    | 'input'
-    | 'text'
-    | 'muted'
-    | 'border'
-    | 'onPrimary'
-    | 'scrim'
-    | 'shadow',
+    'primary' | 'background' | 'card' | 'text' | 'muted' | 'border' | 'onPrimary' | 'scrim' | 'shadow',
     string
   >;
   tones: Record<Tone, ToneColors>;
@@ -36,7 +27,6 @@ export const THEMES: Record<ColorScheme, Theme> = {
       primary: '#2563eb',
       background: '#f5f7fb',
       card: '#ffffff',
-      input: '#f8fafc',
       text: '#111827',
       muted: '#566479',
       border: '#dbe3ee',
@@ -58,7 +48,6 @@ export const THEMES: Record<ColorScheme, Theme> = {
       primary: '#60a5fa',
       background: '#18202c',
       card: '#222b38',
-      input: '#1b2431',
       text: '#e5e7eb',
       muted: '#a8b4c7',
       border: '#334155',
@@ -76,7 +65,7 @@ export const THEMES: Record<ColorScheme, Theme> = {
   },
 };
 
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADII = { badge: 6, input: 10, card: 12, chip: 18, sheet: 20 } as const;
 export const TOUCH_TARGET = 44;
 export const CONTROL_HEIGHT = 48;

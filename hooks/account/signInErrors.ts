@@ -4,7 +4,7 @@ import { StorageError } from '@/services/storage/storageError';
 
 const MINUTES_PER_HOUR = 60;
 
-function formatWait(seconds: number): string {
+function formatDuration(seconds: number): string {
   const minuteCount = Math.ceil(seconds / 60);
   return minuteCount <= MINUTES_PER_HOUR
     ? t('account.signIn.minutes', { count: minuteCount })
@@ -23,7 +23,9 @@ export function describeSignInError(error: unknown): string {
     case 'delivery_failed':
       return t(`account.signIn.errors.${error.code}`);
     case 'rate_limited':
-      return t('account.signIn.errors.rate_limited', { duration: formatWait(error.retryAfterSeconds ?? 0) });
+      return t('account.signIn.errors.rate_limited', {
+        duration: formatDuration(error.retryAfterSeconds ?? 0),
+      });
     case 'network':
     case 'timeout':
       return t('account.signIn.errors.network');

@@ -7,7 +7,7 @@ import { isRecentlyReminded, prepareReminder, recordReminder } from '@/domain/re
 import { useCommit } from '@/hooks/useCommit';
 import { openWhatsAppChat } from '@/services/whatsApp';
 
-import { buildReminderMessage } from './reminderMessage';
+import { buildReminderMessage } from './useReminderMessage';
 import { useCopyMessage } from './useCopyMessage';
 
 /** Opens WhatsApp with the balance as it is at that moment, and then records the reminder. */

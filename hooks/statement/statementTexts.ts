@@ -1,6 +1,7 @@
 import { formatDate, joinCaption } from '@/core/i18n/format';
 import { t } from '@/core/i18n/translate';
 import { getBankName } from '@/domain/banks/banks';
+import { forEachYielding } from '@/domain/iteration';
 import type { Agorot, CalendarDate, Customer } from '@/domain/ledger/records';
 import { formatAmount, formatDecimal } from '@/domain/money';
 import { formatPhone } from '@/domain/phones';
@@ -16,7 +17,6 @@ interface StatementInput {
   today: CalendarDate;
 }
 
-const ROWS_PER_YIELD = 100;
 const EMPTY_ROW: StatementRow = { date: '', description: '', debit: '', credit: '', balance: '' };
 
 /** The customer reads this text, so it never has a sale's note or a bank line's description. */
@@ -47,7 +47,6 @@ function formatNumericDate(date: CalendarDate): string {
 }
 
 async function buildRows({ startDate, openingBalance, entries }: Statement): Promise<StatementRow[]> {
-  const yieldThread = createThreadYielder();
   const rows: StatementRow[] = [];
   if (startDate) {
     const description = t('statement.entries.opening');
@@ -58,7 +57,7 @@ async function buildRows({ startDate, openingBalance, entries }: Statement): Pro
       balance: formatDecimal(openingBalance),
     });
   }
-  for (const entry of entries) {
+  await forEachYielding(entries, { yieldThread: createThreadYielder() }, (entry) => {
     rows.push({
       date: formatNumericDate(entry.date),
       description: describeEntry(entry),
@@ -66,8 +65,7 @@ async function buildRows({ startDate, openingBalance, entries }: Statement): Pro
       credit: formatEntryAmount(entry.credit),
       balance: formatDecimal(entry.balance),
     });
-    if (rows.length % ROWS_PER_YIELD === 0) await yieldThread();
-  }
+  });
   return rows;
 }
 

@@ -1,14 +1,11 @@
 import * as struct from 'superstruct';
 
+import { createRecord } from '@/domain/collections';
 import { TABLE_NAMES, type TableName } from '@/domain/ledger/records';
 
 export const FORMAT_VERSION = 1;
 export const LEDGER_KEY_PREFIX = 'wislat/ledger/';
 export const INDEX_KEY = `${LEDGER_KEY_PREFIX}index`;
-
-function mapTableNames<Value>(createValue: () => Value): Record<TableName, Value> {
-  return Object.fromEntries(TABLE_NAMES.map((name) => [name, createValue()])) as Record<TableName, Value>;
-}
 
 const syncMetadataSchema = struct.object({
   /** The account that this phone's data belongs to, or null before sign-in. */
@@ -28,7 +25,7 @@ export const storageIndexSchema = struct.object({
   /** Increases with every write. A shard's key holds the generation that wrote it. */
   generation: struct.number(),
   /** Per table: the generation of each shard. */
-  shards: struct.object(mapTableNames(() => struct.array(struct.number()))),
+  shards: struct.object(createRecord(TABLE_NAMES, () => struct.array(struct.number()))),
   sync: syncMetadataSchema,
 });
 
@@ -40,7 +37,7 @@ export function createEmptyIndex(generation: number): StorageIndex {
   return {
     formatVersion: FORMAT_VERSION,
     generation,
-    shards: mapTableNames(() => []),
+    shards: createRecord(TABLE_NAMES, () => []),
     sync: { account: null, hasSkippedSignIn: false, cursor: null, lastSyncedAt: null, clockOffset: 0 },
   };
 }

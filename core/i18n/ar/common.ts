@@ -7,7 +7,6 @@ export const common = {
   close: 'إغلاق',
   back: 'رجوع',
   done: 'تم',
-  delete: 'حذف',
   edit: 'تعديل',
   undo: 'تراجع',
   undone: 'تم التراجع',

@@ -1,7 +1,6 @@
 import { common } from './common';
 
 export const sales = {
-  unknownCustomer: common.unknownCustomer,
   remaining: 'بقي %{amount}',
   ageBands: { withinWeek: 'حتى أسبوع', withinMonth: 'حتى شهر', older: 'أكثر من شهر' },
   list: {
