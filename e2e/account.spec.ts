@@ -24,7 +24,8 @@ async function deleteData(phone: Phone) {
 async function trackMerchantTables(server: RealServer, identity: string, customerName: string) {
   const accountRow = (await server.dumpRows()).find(
     (row) => row.startsWith('accounts ') && row.includes(identity),
-  )!;
+  );
+  if (!accountRow) throw new Error(`No row of accounts contains ${identity}`);
   const values = [JSON.parse(accountRow.slice('accounts '.length)).id, identity, customerName];
   return async () => {
     const rows = (await server.dumpRows()).filter((row) => values.some((value) => row.includes(value)));

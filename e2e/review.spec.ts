@@ -17,10 +17,10 @@ async function importAndReconcile(phone: Phone, saleRows: FileRow[], bankRows: F
   await pickImportFile(phone, 'Bank', buildWorkbookFile([['البيان', 'دائن', 'التاريخ'], ...bankRows]));
   await confirmImport(phone);
   await phone.tap('تم');
-  await reconcile(phone);
+  await runReconciliation(phone);
 }
 
-async function reconcile(phone: Phone) {
+async function runReconciliation(phone: Phone) {
   await phone.tap('طابِق');
   await expect(phone.getText('قارن حوالات البنك بفواتيرك')).toBeVisible();
   await phone.tap('طابِق');
@@ -89,7 +89,7 @@ test.describe('two suggestions', () => {
     await phone.open({
       records: { customers, sales, bankLines: [buildBankLine('SAMI YOUSEF'), buildBankLine('LINA HASAN')] },
     });
-    await reconcile(phone);
+    await runReconciliation(phone);
   });
 
   test('a double tap confirms only one', async ({ phone }) => {

@@ -44,7 +44,8 @@ for (const distance of [120, -120]) {
   test(`a swipe of ${distance} points opens the sale for editing`, async ({ phone }) => {
     await phone.open({ records });
     await phone.openTab('المبيعات');
-    const box = (await phone.getButton(/أحمد خليل/).boundingBox())!;
+    const box = await phone.getButton(/أحمد خليل/).boundingBox();
+    if (!box) throw new Error('The sale row has no bounding box');
     const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
     const session = await phone.page.context().newCDPSession(phone.page);
     await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });

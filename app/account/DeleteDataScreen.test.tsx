@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/dev/testing/accountSteps';
 import { buildCustomer } from '@/dev/testing/builders';
 import { renderApp } from '@/dev/testing/renderApp';
+import { pressButton } from '@/dev/testing/screenSteps';
 
 const DELETE_LABEL = 'احذف بياناتي نهائيًا';
 

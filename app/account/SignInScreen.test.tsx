@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { MemoryServer } from '@/dev/server/memoryServer';
-import { enterSentCode, getPhoneAdapters, pressButton, requestEmailCode } from '@/dev/testing/accountSteps';
+import { enterSentCode, getPhoneAdapters, requestEmailCode } from '@/dev/testing/accountSteps';
 import { buildCustomer } from '@/dev/testing/builders';
 import { renderApp } from '@/dev/testing/renderApp';
+import { pressButton } from '@/dev/testing/screenSteps';
 import { TEST_IDENTITY, TestPhone } from '@/dev/testing/testPhone';
 
 const SYNCED_BADGE = 'النسخ الاحتياطي: محفوظ';

@@ -1,13 +1,17 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildBankLine, buildCustomer, buildMatch, buildPayment, buildSale } from '@/dev/testing/builders';
+import {
+  buildBankLine,
+  buildCustomer,
+  buildMatch,
+  buildPayerAlias,
+  buildPayment,
+  buildSale,
+} from '@/dev/testing/builders';
 import { renderApp } from '@/dev/testing/renderApp';
-import { createTestId } from '@/dev/testing/testStore';
+import { pressButton, typeText } from '@/dev/testing/screenSteps';
 import { getCustomerBalance } from '@/domain/ledger/balances';
-import { createMetadata, mergeChanges } from '@/domain/ledger/changes';
-
-// A list schedules its next rows on a timer, which must not fire outside `act`.
-jest.useFakeTimers();
+import { mergeChanges } from '@/domain/ledger/changes';
 
 const REMIND_BUTTON = 'ذكّره على واتساب';
 
@@ -24,14 +28,6 @@ async function openAhmad(changes = {}, adapters = {}) {
   });
   await screen.findByRole('button', { name: /^فترة الكشف/ });
   return app;
-}
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
-
-function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 describe('a transfer', () => {
@@ -200,7 +196,7 @@ describe('details', () => {
   });
 
   test('a known payer can be removed', async () => {
-    const alias = { ...createMetadata(createTestId()), customerId: ahmad.id, normalizedPayer: 'محمود خليل' };
+    const alias = buildPayerAlias(ahmad, 'محمود خليل');
     const { readStoredLedger } = await openAhmad({ payerAliases: [alias] });
     await pressButton('خيارات الزبون');
     await pressButton(/الدافعون المعروفون/);

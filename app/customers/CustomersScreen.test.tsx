@@ -3,9 +3,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCustomer, buildPayment, buildSale } from '@/dev/testing/builders';
 import { renderApp } from '@/dev/testing/renderApp';
 
-// A list schedules its next rows on a timer, which must not fire outside `act`.
-jest.useFakeTimers();
-
 const route = { name: 'Tabs', params: { screen: 'Customers' } };
 const customers = ['أحمد خليل', 'خالد عمر', 'لينا حسن'].map((name) => buildCustomer(name));
 const [ahmad, khaled, lina] = customers;
@@ -20,7 +17,7 @@ function listNames() {
   return screen.queryAllByText(/^(أحمد خليل|خالد عمر|لينا حسن)$/).map(({ props }) => props.children);
 }
 
-function search(query) {
+function searchCustomers(query) {
   fireEvent.changeText(screen.getByPlaceholderText('ابحث بالاسم أو الرقم'), query);
 }
 
@@ -42,14 +39,14 @@ test('the paid filter lists those with no balance', async () => {
 
 test('a search also finds a customer who has paid', async () => {
   await renderApp({ records, route });
-  search('لينا');
+  searchCustomers('لينا');
   expect(listNames()).toEqual(['لينا حسن']);
 });
 
 test('a search that a chosen filter hides offers the other results', async () => {
   await renderApp({ records, route });
   fireEvent.press(screen.getByRole('button', { name: 'دفعوا 1' }));
-  search('احمد');
+  searchCustomers('احمد');
   fireEvent.press(screen.getByRole('button', { name: 'اعرض كل النتائج (1)' }));
   expect(listNames()).toEqual(['أحمد خليل']);
 });

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MemoryStorage } from '@/dev/standIns/memoryStorage';
 import { buildCustomer, buildSale } from '@/dev/testing/builders';
 import { buildTextFile, toPickedFile } from '@/dev/testing/importFiles';
 import { renderApp } from '@/dev/testing/renderApp';
+import { pressButton } from '@/dev/testing/screenSteps';
 import { writeWorkbook } from '@/services/spreadsheet/writeWorkbook';
 
 const HEADER = 'التاريخ,البيان,مدين,دائن';
@@ -14,15 +15,15 @@ const STATEMENT = buildTextFile(
   '05/03/2026,عمولة,5,',
 );
 const SALES = buildTextFile('الاسم,المبلغ,التاريخ', 'أحمد خليل,100,03/03/2026');
-const WAIT = { timeout: 20_000 };
+const WAIT_OPTIONS = { timeout: 20_000 };
 
 function findText(text) {
-  return screen.findByText(text, {}, WAIT);
+  return screen.findByText(text, {}, WAIT_OPTIONS);
 }
 
-async function press(name) {
-  const button = await screen.findByRole('button', { name, disabled: false }, WAIT);
-  await act(async () => fireEvent.press(button));
+async function pressEnabledButton(name) {
+  await screen.findByRole('button', { name, disabled: false }, WAIT_OPTIONS);
+  await pressButton(name);
 }
 
 async function pickFile(kind, bytes, { records, adapters } = {}) {
@@ -32,12 +33,12 @@ async function pickFile(kind, bytes, { records, adapters } = {}) {
     route: { name: 'Import', params: { kind } },
     adapters: { filePicker: { pickSpreadsheet: async () => file }, ...adapters },
   });
-  await press(/^اختر/);
+  await pressEnabledButton(/^اختر/);
   return { ...app, file };
 }
 
 async function confirmImport(label) {
-  await press(label);
+  await pressEnabledButton(label);
   await findText(/^استوردنا/);
 }
 
@@ -60,7 +61,7 @@ test('the result counts the rows and lists the skipped one with its reason', asy
 test('the result offers the sales sheet next when there are no sales', async () => {
   await pickFile('Bank', STATEMENT);
   await confirmImport('استورد حوالة واحدة');
-  await press('استورد ملف المبيعات');
+  await pressEnabledButton('استورد ملف المبيعات');
   expect(await findText('اختر ملف المبيعات')).toBeOnTheScreen();
 });
 
@@ -74,23 +75,23 @@ test('a file cannot be imported until its missing column is chosen', async () =>
   const { readStoredLedger } = await pickFile('Bank', buildTextFile('04/03/2026,منى عودة,200,900'));
   await findText('حدّد الأعمدة الناقصة');
   expect(screen.getByRole('button', { name: 'استورد' })).toBeDisabled();
-  await press('المبلغ الوارد: اختر العمود');
-  await press(/العمود C/);
+  await pressEnabledButton('المبلغ الوارد: اختر العمود');
+  await pressEnabledButton(/العمود C/);
   await confirmImport('استورد حوالة واحدة');
   expect((await readStoredLedger()).bankLines.list()).toMatchObject([{ amount: 20_000 }]);
 });
 
 test('the chosen bank is stored with the lines', async () => {
   const { readStoredLedger } = await pickFile('Bank', STATEMENT);
-  await press('تغيير البنك');
-  await press('جوال باي');
+  await pressEnabledButton('تغيير البنك');
+  await pressEnabledButton('جوال باي');
   await confirmImport('استورد حوالة واحدة');
   expect((await readStoredLedger()).bankLines.list()).toMatchObject([{ bankCode: 'JawwalPay' }]);
 });
 
 test('a sales sheet picked as a statement is read as sales after one tap', async () => {
   await pickFile('Bank', SALES);
-  await press('اقرأه كملف مبيعات');
+  await pressEnabledButton('اقرأه كملف مبيعات');
   expect(await findText('استورد فاتورة واحدة')).toBeOnTheScreen();
 });
 
@@ -98,16 +99,16 @@ test('a probable duplicate is imported once it is ticked', async () => {
   const customer = buildCustomer('أحمد خليل');
   const records = { customers: [customer], sales: [buildSale(customer)] };
   const { readStoredLedger } = await pickFile('Sales', SALES, { records });
-  await press('اختر ما يُستورد منها');
+  await pressEnabledButton('اختر ما يُستورد منها');
   fireEvent.press(await screen.findByRole('checkbox'));
-  await press('تم');
+  await pressEnabledButton('تم');
   await confirmImport('استورد فاتورة واحدة');
   expect((await readStoredLedger()).sales.list()).toHaveLength(2);
 });
 
 test('rows without a date take the date above them after one tap', async () => {
   await pickFile('Bank', buildTextFile(HEADER, '04/03/2026,منى,,200', ',رامي,,50'));
-  await press('نعم، خذ تاريخ الصف السابق');
+  await pressEnabledButton('نعم، خذ تاريخ الصف السابق');
   expect(await findText('استورد حوالتين')).toBeOnTheScreen();
 });
 
@@ -121,7 +122,7 @@ test("the result offers the workbook's next sheet", async () => {
   }));
   const { readStoredLedger } = await pickFile('Sales', writeWorkbook(sheets));
   await confirmImport('استورد فاتورة واحدة');
-  await press(/آذار.* أيضًا/);
+  await pressEnabledButton(/آذار.* أيضًا/);
   await confirmImport('استورد فاتورة واحدة');
   expect((await readStoredLedger()).sales.list()).toHaveLength(2);
 });
@@ -131,7 +132,7 @@ test('a failed write is reported and leaves the review open', async () => {
   await pickFile('Bank', STATEMENT, { adapters: { storage } });
   await findText('بنك القدس');
   storage.writeLimit = 0;
-  await press('استورد حوالة واحدة');
+  await pressEnabledButton('استورد حوالة واحدة');
   await findText(/لم يُحفظ التغيير/);
   expect(
     await screen.findByRole('button', { name: 'استورد حوالة واحدة', disabled: false }),

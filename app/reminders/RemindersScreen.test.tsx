@@ -1,13 +1,11 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { MemoryStorage } from '@/dev/standIns/memoryStorage';
 import { buildBankLine, buildCustomer, buildMatch, buildPayment, buildSale } from '@/dev/testing/builders';
 import { renderApp } from '@/dev/testing/renderApp';
+import { pressButton } from '@/dev/testing/screenSteps';
 import { mergeChanges } from '@/domain/ledger/changes';
 import { readReminderQueue, writeReminderQueue } from '@/services/reminderQueueStorage';
-
-// A list schedules its next rows on a timer, which must not fire outside `act`.
-jest.useFakeTimers();
 
 const ahmad = buildCustomer('أحمد', { phone: '+970599000001' });
 const lina = buildCustomer('لينا', { phone: '+970599000002' });
@@ -23,10 +21,6 @@ async function resumeQueue(changes = {}) {
   const storage = new MemoryStorage();
   await writeReminderQueue(storage, { customerIds: [ahmad.id, lina.id], skippedIds: [], startedAt: 0 });
   return openReminders(changes, { storage });
-}
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 function listOpenedUrls({ linkOpener }) {

@@ -4,9 +4,6 @@ import { buildBankLine, buildCustomer, buildSale, buildSuggestedMatch } from '@/
 import { renderApp } from '@/dev/testing/renderApp';
 import { getCustomerBalance } from '@/domain/ledger/balances';
 
-// Lists render on timers, which must fire inside act().
-jest.useFakeTimers();
-
 const sami = buildCustomer('سامي يوسف');
 const lina = buildCustomer('لينا حسن');
 const samiSale = buildSale(sami, { amount: 25_000 });

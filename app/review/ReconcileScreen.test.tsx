@@ -4,9 +4,6 @@ import { MemoryStorage } from '@/dev/standIns/memoryStorage';
 import { buildBankLine, buildCustomer, buildSale } from '@/dev/testing/builders';
 import { renderApp } from '@/dev/testing/renderApp';
 
-// Lists render on timers, which must fire inside act().
-jest.useFakeTimers();
-
 const route = { name: 'Reconcile' };
 const customer = buildCustomer();
 

@@ -14,9 +14,6 @@ import { getMonthPeriod } from '@/domain/dates';
 import { getSaleStatus } from '@/domain/ledger/balances';
 import { mergeChanges } from '@/domain/ledger/changes';
 
-// The lists and the cards' exit run on timers, which must fire inside act().
-jest.useFakeTimers();
-
 const period = getMonthPeriod('2026-03');
 const customers = ['سامي يوسف', 'رامي صالح', 'أحمد خليل', 'هبة منصور'].map((name) => buildCustomer(name));
 const [strongSale, weakSale, paidSale, openSale] = customers.map((customer) => buildSale(customer));

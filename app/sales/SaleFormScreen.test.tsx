@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBankLine, buildCustomer, buildMatch, buildPayment, buildSale } from '@/dev/testing/builders';
 import { renderApp } from '@/dev/testing/renderApp';
+import { pressButton } from '@/dev/testing/screenSteps';
 import { getRemainingAmount } from '@/domain/ledger/balances';
 
 const customer = buildCustomer('أحمد خليل', { phone: '+970599000001' });
@@ -20,12 +21,7 @@ const getField = (label) => screen.getByLabelText(label);
 const typeText = (label, text) => fireEvent.changeText(getField(label), text);
 const getSaveButton = () => screen.getByRole('button', { name: 'حفظ' });
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-async function save() {
+async function saveSale() {
   fireEvent.press(getSaveButton());
   await screen.findByText('تم حفظ الفاتورة');
 }
@@ -54,7 +50,7 @@ describe('a new sale', () => {
     typeText('المبلغ', '150');
     typeText('الزبون', 'خلي');
     await pressButton(/أحمد خليل/);
-    await save();
+    await saveSale();
     expect((await readStoredLedger()).sales.listBy('customerId', customer.id)).toHaveLength(2);
   });
 
@@ -71,7 +67,7 @@ describe('a new sale', () => {
     await pressButton(/زبون جديد باسم/);
     expect(getSaveButton()).toBeDisabled();
     typeText('رقم الجوال', '0599000002');
-    await save();
+    await saveSale();
     expect((await readStoredLedger()).customers.list()).toHaveLength(2);
   });
 
@@ -80,7 +76,7 @@ describe('a new sale', () => {
     typeText('المبلغ', '150');
     fireEvent.press(screen.getByRole('radio', { name: 'نقدي' }));
     fireEvent.press(screen.getByRole('switch', { name: 'دفع الآن' }));
-    await save();
+    await saveSale();
     expect((await readStoredLedger()).payments.list()).toMatchObject([{ amount: 15_000, method: 'Cash' }]);
   });
 
@@ -90,7 +86,7 @@ describe('a new sale', () => {
     typeText('الزبون', 'ليلى');
     await pressButton(/التاريخ/);
     fireEvent.changeText(screen.getByTestId('date-picker'), '2026-01-15');
-    await save();
+    await saveSale();
     expect(await screen.findByRole('button', { name: /ليلى/ })).toBeOnTheScreen();
     expect(screen.getByText('كانون الثاني (1) 2026')).toBeOnTheScreen();
   });
@@ -102,7 +98,7 @@ describe('a new sale', () => {
     });
     await pressButton('بيع جديد');
     typeText('المبلغ', '150');
-    await save();
+    await saveSale();
     expect(await screen.findByRole('button', { name: 'ذكّره على واتساب' })).toBeOnTheScreen();
   });
 
@@ -110,7 +106,7 @@ describe('a new sale', () => {
     const { readStoredLedger } = await renderForm({ customerId: customer.id });
     typeText('المبلغ', '150');
     fireEvent.press(getSaveButton());
-    await save();
+    await saveSale();
     expect((await readStoredLedger()).sales.list()).toHaveLength(2);
   });
 
@@ -155,7 +151,7 @@ describe('a stored sale', () => {
   test('saves a note without a question', async () => {
     const { readStoredLedger } = await renderForm(params, matchedRecords);
     typeText('ملاحظة', 'توصيل');
-    await save();
+    await saveSale();
     expect((await readStoredLedger()).sales.get(sale.id).note).toBe('توصيل');
   });
 

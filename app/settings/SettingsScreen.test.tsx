@@ -3,16 +3,13 @@ import { read } from 'xlsx';
 
 import { buildCustomer, buildPayment, buildSale } from '@/dev/testing/builders';
 import { renderApp } from '@/dev/testing/renderApp';
+import { pressButton } from '@/dev/testing/screenSteps';
 import { getSettings } from '@/domain/ledger/merchant';
 
 const route = { name: 'Settings' };
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 async function editSetting(rowName, fieldLabel, text) {
-  pressButton(rowName);
+  await pressButton(rowName);
   fireEvent.changeText((await screen.findAllByLabelText(fieldLabel)).at(-1), text);
 }
 
@@ -23,7 +20,7 @@ test.each([
 ])('%s is stored', async (rowName, fieldLabel, text, expectedSettings) => {
   const { readStoredLedger } = await renderApp({ route });
   await editSetting(rowName, fieldLabel, text);
-  pressButton('حفظ');
+  await pressButton('حفظ');
   await screen.findByText('تم الحفظ');
   expect(getSettings(await readStoredLedger())).toMatchObject(expectedSettings);
 });
@@ -38,7 +35,7 @@ test('a failed write is reported, and the typed text stays', async () => {
   const { adapters } = await renderApp({ route });
   adapters.storage.writeLimit = 0;
   await editSetting(/اسم المتجر/, 'اسم المتجر', 'بقالة النور');
-  pressButton('حفظ');
+  await pressButton('حفظ');
   await screen.findByText(/لم يُحفظ التغيير/);
   expect(screen.getByDisplayValue('بقالة النور')).toBeOnTheScreen();
 });
@@ -54,13 +51,13 @@ test('a placeholder is inserted at the cursor', async () => {
   const field = screen.getByLabelText('الرسالة');
   fireEvent.changeText(field, 'عليك .');
   fireEvent(field, 'selectionChange', { nativeEvent: { selection: { start: 5, end: 5 } } });
-  pressButton('المتبقي عليه');
+  await pressButton('المتبقي عليه');
   expect(field).toHaveDisplayValue('عليك {amount}.');
 });
 
 test('support opens the chat of the configured number', async () => {
   const { adapters } = await renderApp({ route });
-  pressButton(/تواصل مع الدعم/);
+  await pressButton(/تواصل مع الدعم/);
   await waitFor(() =>
     expect(adapters.linkOpener.openUrl).toHaveBeenCalledWith(
       expect.stringContaining('https://wa.me/970590000000?'),
@@ -75,7 +72,7 @@ describe('the export', () => {
 
   async function exportSheets() {
     const { adapters } = await renderApp({ route, records });
-    pressButton(/تصدير إلى إكسل/);
+    await pressButton(/تصدير إلى إكسل/);
     await waitFor(() => expect(adapters.fileSharer.shareWorkbook).toHaveBeenCalled());
     return read(adapters.fileSharer.shareWorkbook.mock.calls[0][0].bytes).Sheets;
   }

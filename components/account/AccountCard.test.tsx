@@ -2,9 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { MemoryServer } from '@/dev/server/memoryServer';
-import { enterSentCode, getPhoneAdapters, pressButton } from '@/dev/testing/accountSteps';
+import { enterSentCode, getPhoneAdapters } from '@/dev/testing/accountSteps';
 import { buildCustomer } from '@/dev/testing/builders';
 import { renderApp } from '@/dev/testing/renderApp';
+import { pressButton } from '@/dev/testing/screenSteps';
 import { TestPhone } from '@/dev/testing/testPhone';
 
 const SYNCED_TITLE = 'كل بياناتك محفوظة';

@@ -3,16 +3,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { MemoryServer } from '@/dev/server/memoryServer';
 import type { Adapters } from '@/services/adapters/types';
 
+import { pressButton } from './screenSteps';
 import { TEST_IDENTITY, type TestPhone } from './testPhone';
 
 /** Adapters with which the rendered app continues from `phone`'s storage, keychain and network. */
 export function getPhoneAdapters(phone: TestPhone): Partial<Adapters> {
   const { storage, tokenStore, fetch, connectivity, clock } = phone.createAdapters();
   return { storage, tokenStore, fetch, connectivity, clock };
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 export async function requestEmailCode(identity = TEST_IDENTITY): Promise<void> {

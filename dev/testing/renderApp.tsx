@@ -1,5 +1,3 @@
-import { setTimeout as delay } from 'node:timers/promises';
-
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
@@ -48,7 +46,7 @@ export async function renderApp({
   const routes = route?.name === 'Tabs' ? [route] : [{ name: 'Tabs' }, ...(route ? [route] : [])];
   render(<App adapters={adapters} initialNavigationState={{ routes }} />);
   await waitFor(() => expect(screen.queryAllByRole('button').length).toBeGreaterThan(0), { timeout: 20_000 });
-  await act(() => delay(TAB_SETTLE_MILLISECONDS));
+  await act(() => jest.advanceTimersByTimeAsync(TAB_SETTLE_MILLISECONDS));
 
   return { adapters, readStoredLedger: async () => (await LedgerStore.open(adapters)).ledger };
 }

@@ -1,6 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { cleanupAsync } from '@testing-library/react-native/pure';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -26,7 +25,7 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
 // React Native installs these, and its preset does not. A test runs the callbacks if it needs idle time.
 Object.assign(globalThis, { requestIdleCallback: jest.fn(), cancelIdleCallback: jest.fn() });
 
-// The library's own hook waits a task before it unmounts, in which a list's timer can fire outside `act`.
-afterEach(cleanupAsync);
+// Lists and navigators set state from timers. The testing library advances fake timers inside `act`.
+jest.useFakeTimers();
 
 setUpTests();

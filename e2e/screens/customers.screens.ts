@@ -1,6 +1,13 @@
 import { generateShop } from '@/dev/demo/generateShop';
 import { buildShopRecords } from '@/dev/demo/shopRecords';
-import { buildBankLine, buildCustomer, buildMatch, buildPayment, buildSale } from '@/dev/testing/builders';
+import {
+  buildBankLine,
+  buildCustomer,
+  buildMatch,
+  buildPayerAlias,
+  buildPayment,
+  buildSale,
+} from '@/dev/testing/builders';
 import { createTestId } from '@/dev/testing/testStore';
 import { createMetadata } from '@/domain/ledger/changes';
 
@@ -45,9 +52,7 @@ function buildRecords() {
       buildMatch(suggestedSale, suggestedLine, { state: 'Suggested', score: 67 }),
     ],
     payments: [buildPayment(partPaidSale, { amount: 10_000, date: '2026-03-18' }), buildPayment(paidSale)],
-    payerAliases: [
-      { ...createMetadata(createTestId()), customerId: ahmad.id, normalizedPayer: 'محمود خليل' },
-    ],
+    payerAliases: [buildPayerAlias(ahmad, 'محمود خليل')],
     reminders: [
       {
         ...createMetadata(createTestId()),

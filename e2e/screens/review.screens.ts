@@ -49,23 +49,23 @@ function buildEdgeCases() {
   ] as const;
   const sumReasons = ['same_name', 'sum_of_sales', 'late_payment'];
   const matches = [
-    buildSuggestedMatch(sales[0]!, bankLines[0], {
+    buildSuggestedMatch(sales[0], bankLines[0], {
       score: 64,
       reasons: ['same_family', 'ambiguous_payer', 'same_amount'],
     }),
-    buildSuggestedMatch(sales[1]!, bankLines[1], { reasons: sumReasons }),
-    buildSuggestedMatch(sales[2]!, bankLines[1], { reasons: sumReasons }),
-    buildMatch(sales[3]!, bankLines[2], { matchedBy: 'Manual', score: 100 }),
-    buildMatch(sales[4]!, bankLines[3], { matchedBy: 'Manual', score: 100 }),
-    buildMatch(sales[5]!, bankLines[4]),
-    buildSuggestedMatch(sales[6]!, bankLines[5]),
+    buildSuggestedMatch(sales[1], bankLines[1], { reasons: sumReasons }),
+    buildSuggestedMatch(sales[2], bankLines[1], { reasons: sumReasons }),
+    buildMatch(sales[3], bankLines[2], { matchedBy: 'Manual', score: 100 }),
+    buildMatch(sales[4], bankLines[3], { matchedBy: 'Manual', score: 100 }),
+    buildMatch(sales[5], bankLines[4]),
+    buildSuggestedMatch(sales[6], bankLines[5]),
   ];
   return {
     customers: [company, lina],
     sales,
     bankLines: [...bankLines],
     matches,
-    payments: [buildPayment(sales[5]!)],
+    payments: [buildPayment(sales[5])],
   };
 }
 

@@ -35,7 +35,7 @@ export async function captureScreen({ page }: Phone, name: string): Promise<void
       await page.screenshot({ path: `screenshots/${name}.${viewport.width}.${colorScheme}.png` });
     }
   }
-  await page.setViewportSize(VIEWPORTS[0]!);
+  await page.setViewportSize(VIEWPORTS[0]);
   await page.emulateMedia({ colorScheme: 'light' });
   const style = await page.addStyleTag({
     content: await page.evaluate(buildLargeFontCss, MAXIMUM_FONT_SCALE),
