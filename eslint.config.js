@@ -43,6 +43,18 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'server/', 'android/', 'ios/', '**/*.generated.ts'] },
   expoConfig,
   {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  {
     files: ['**/*.ts', '**/*.tsx'],
     ignores: TEST_FILES,
     languageOptions: { parserOptions: { projectService: true } },

@@ -3,7 +3,7 @@ import { createTestContext } from '@/dev/testing/testStore';
 import { forEachYielding, sortYielding } from './iteration';
 
 describe('sortYielding', () => {
-  it('sorts a list that needs merging as the native sort does', async () => {
+  test('sorts a list that needs merging as the native sort does', async () => {
     const items = Array.from({ length: 9001 }, (_, index) => ({ index, value: (index * 7919) % 1000 }));
     const compare = (first, second) => first.value - second.value;
 

@@ -1,6 +1,6 @@
 import { buildBankLine, buildCustomer, buildLedger, buildMatch, buildSale } from '@/dev/testing/builders';
-import type { ChangeSet } from '@/domain/ledger/ledger';
 import { createTestContext } from '@/dev/testing/testStore';
+import type { ChangeSet } from '@/domain/ledger/ledger';
 import { updateSettings } from '@/domain/ledger/merchant';
 import { formatAmount } from '@/domain/money';
 

@@ -40,7 +40,7 @@ const pressButton = (name, index = 0) => fireEvent.press(screen.getAllByRole('bu
 const findTab = (name) => screen.findByRole('tab', { name });
 
 describe('suggestions', () => {
-  it('opens on them, with a score and the reasons that this release knows', async () => {
+  test('opens on them, with a score and the reasons that this release knows', async () => {
     await renderResults();
     expect(await findTab('مقترحة 2')).toBeSelected();
     for (const text of ['قوي · ثقة 80', 'الاسم بالإنجليزية', 'ثقة 67', 'العائلة نفسها']) {
@@ -48,14 +48,14 @@ describe('suggestions', () => {
     }
   });
 
-  it('confirming one pays its sale', async () => {
+  test('confirming one pays its sale', async () => {
     const { readStoredLedger } = await renderResults();
     pressButton('تأكيد');
     await findTab('مطابَقة 2');
     expect(getSaleStatus(await readStoredLedger(), strongSale)).toBe('Paid');
   });
 
-  it('undo in the toast brings a confirmed one back', async () => {
+  test('undo in the toast brings a confirmed one back', async () => {
     await renderResults();
     pressButton('تأكيد');
     fireEvent.press(await screen.findByRole('button', { name: 'تراجع' }));
@@ -63,20 +63,20 @@ describe('suggestions', () => {
     expect(await findTab('مقترحة 2')).toBeOnTheScreen();
   });
 
-  it('rejecting one moves its line to the unmatched lines', async () => {
+  test('rejecting one moves its line to the unmatched lines', async () => {
     await renderResults();
     pressButton('رفض');
     expect(await findTab('حوالات معلّقة 2')).toBeOnTheScreen();
   });
 
-  it('confirming all strong ones leaves the weak one', async () => {
+  test('confirming all strong ones leaves the weak one', async () => {
     await renderResults();
     pressButton('أكّد الاقتراحات القوية (1)');
     await findTab('مقترحة 1');
     expect(screen.getByText(/رامي صالح/)).toBeOnTheScreen();
   });
 
-  it('a failed write is reported and keeps the card', async () => {
+  test('a failed write is reported and keeps the card', async () => {
     const storage = new MemoryStorage();
     await renderResults({ adapters: { storage } });
     storage.writeLimit = storage.writeCount;
@@ -85,13 +85,13 @@ describe('suggestions', () => {
     expect(await findTab('مقترحة 2')).toBeOnTheScreen();
   });
 
-  it('those of another month are one tap away', async () => {
+  test('those of another month are one tap away', async () => {
     await renderResults({ changes: { bankLines: [{ ...weakLine, date: '2026-04-02' }] } });
     pressButton('اقتراح في نيسان (4) 2026');
     expect(await screen.findByText(/رامي صالح/)).toBeOnTheScreen();
   });
 
-  it('the search narrows them', async () => {
+  test('the search narrows them', async () => {
     await renderResults();
     pressButton('بحث');
     fireEvent.changeText(screen.getByLabelText('ابحث بالاسم أو المبلغ'), 'رامي');
@@ -101,19 +101,19 @@ describe('suggestions', () => {
 });
 
 describe('matches', () => {
-  it('unlinking one reopens its sale', async () => {
+  test('unlinking one reopens its sale', async () => {
     await renderResults({ tab: 'matched' });
     pressButton('فك الربط');
     expect(await findTab('فواتير معلّقة 2')).toBeOnTheScreen();
   });
 
-  it('a leftover opens the manual link with that amount', async () => {
+  test('a leftover opens the manual link with that amount', async () => {
     await renderResults({ tab: 'matched', changes: { bankLines: [{ ...matchedLine, amount: 13_000 }] } });
     pressButton('ربط الفائض');
     expect(await screen.findByText(/0\.00.* من .*30\.00/)).toBeOnTheScreen();
   });
 
-  it('a conflict is shown until it is acknowledged', async () => {
+  test('a conflict is shown until it is acknowledged', async () => {
     await renderResults({ changes: { payments: [buildPayment(paidSale)] } });
     pressButton('راجعها (1)');
     expect(await screen.findByText(/لم يُحتسب لهذه الفاتورة .*100\.00/)).toBeOnTheScreen();
@@ -124,7 +124,7 @@ describe('matches', () => {
 });
 
 describe('unmatched sales', () => {
-  it.each([
+  test.each([
     ['نقدي، استلمت المبلغ', 'Cash', 'Paid'],
     ['محفظة، لم أستلمه بعد', 'Wallet', 'Open'],
     ['ملغاة', 'Bank', 'Cancelled'],
@@ -138,7 +138,7 @@ describe('unmatched sales', () => {
     expect([sale.method, getSaleStatus(ledger, sale)]).toEqual([method, status]);
   });
 
-  it('cancelling a partly paid one asks first', async () => {
+  test('cancelling a partly paid one asks first', async () => {
     await renderResults({
       tab: 'unmatchedSales',
       changes: { payments: [buildPayment(openSale, { amount: 1_000 })] },
@@ -158,34 +158,34 @@ test('the unmatched sales lead to the reminders', async () => {
 });
 
 describe('unmatched lines', () => {
-  it('a period with nothing matched yet starts its run with one tap', async () => {
+  test('a period with nothing matched yet starts its run with one tap', async () => {
     await renderApp({ records: { bankLines }, route: { name: 'Results', params: { period } } });
     pressButton('طابِق');
     expect(screen.getByRole('progressbar')).toBeOnTheScreen();
     expect(await screen.findByText('نتائج المطابقة')).toBeOnTheScreen();
   });
 
-  it('a card opens the whole description', async () => {
+  test('a card opens the whole description', async () => {
     await renderResults({ tab: 'unmatchedLines' });
     pressButton(/^حوالة /);
     expect(await screen.findByText('البيان كما ورد في كشف البنك')).toBeOnTheScreen();
     expect(screen.getByText(DESCRIPTION)).toBeOnTheScreen();
   });
 
-  it('ignoring one moves it to the ignored lines', async () => {
+  test('ignoring one moves it to the ignored lines', async () => {
     await renderResults({ tab: 'unmatchedLines' });
     pressButton('تجاهل');
     expect(await screen.findByRole('button', { name: 'متجاهلة 1' })).toBeOnTheScreen();
   });
 
-  it('an ignored one can be restored', async () => {
+  test('an ignored one can be restored', async () => {
     await renderResults({ tab: 'unmatchedLines', changes: { bankLines: [{ ...openLine, ignored: true }] } });
     pressButton('متجاهلة 1');
     pressButton('استرجاع');
     expect(await findTab('حوالات معلّقة 1')).toBeOnTheScreen();
   });
 
-  it('all that a search finds can be ignored at once', async () => {
+  test('all that a search finds can be ignored at once', async () => {
     await renderResults({
       tab: 'unmatchedLines',
       changes: { bankLines: [buildBankLine('إيداع نقدي'), buildBankLine('إيداع نقدي')] },

@@ -8,10 +8,10 @@ import { useShowToast } from '@/core/feedback/ToastProvider';
 import { t } from '@/core/i18n/translate';
 import { CODE_LENGTH, formatIdentity, getIdentityKind } from '@/domain/sync/identity';
 import { describeSignInError } from '@/hooks/account/signInErrors';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useCodeRequest, type SentCode } from '@/hooks/account/useCodeRequest';
 import { useCodeVerification } from '@/hooks/account/useCodeVerification';
 import { useCountdown } from '@/hooks/account/useCountdown';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { hasApiErrorCode } from '@/services/api/apiError';
 
 import { CodeInput } from './CodeInput';

@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { t } from '@/core/i18n/translate';
 import type { CustomerSummary } from '@/domain/customers/customerSummaries';
-import { useReminderMessage } from '@/hooks/reminders/useReminderMessage';
 import { useCopyMessage } from '@/hooks/reminders/useCopyMessage';
+import { useReminderMessage } from '@/hooks/reminders/useReminderMessage';
 
 import { MessagePreview } from './MessagePreview';
 

@@ -40,24 +40,24 @@ describe.each([
   }
 
   describe('sign-in', () => {
-    it('treats the +970 and +972 forms of a number as one identity', async () => {
+    test('treats the +970 and +972 forms of a number as one identity', async () => {
       await api.requestCode('+972599000001');
       const session = await api.verifyCode('0599000001', await server.readCode('+970599000001'));
       expect(session.identity).toBe('+970599000001');
     });
 
-    it('refuses an identity that is neither an address nor a mobile number', async () => {
+    test('refuses an identity that is neither an address nor a mobile number', async () => {
       await expect(api.requestCode('022345678')).rejects.toMatchObject({ code: 'invalid_identity' });
     });
 
-    it('accepts a code only once', async () => {
+    test('accepts a code only once', async () => {
       const identity = createIdentity();
       const code = await requestCode(identity);
       await api.verifyCode(identity, code);
       await expect(api.verifyCode(identity, code)).rejects.toMatchObject({ code: 'code_expired' });
     });
 
-    it('refuses the correct code after five wrong ones', async () => {
+    test('refuses the correct code after five wrong ones', async () => {
       const identity = createIdentity();
       const code = await requestCode(identity);
       for (let attempt = 0; attempt < 5; attempt += 1) {
@@ -66,20 +66,20 @@ describe.each([
       await expect(api.verifyCode(identity, code)).rejects.toMatchObject({ code: 'too_many_attempts' });
     });
 
-    it('reports whether the account has data', async () => {
+    test('reports whether the account has data', async () => {
       const first = await signIn();
       await first.push({ customers: [buildApiCustomer()] });
       const second = await signIn(first.identity);
       expect([first.hasData, second.hasData, second.merchantId]).toEqual([false, true, first.merchantId]);
     });
 
-    it('refuses an unknown token', async () => {
+    test('refuses an unknown token', async () => {
       await expect(api.pullRecords('unknown', null, 1)).rejects.toMatchObject({ code: 'unauthorized' });
     });
   });
 
   describe('push', () => {
-    it('stores records exactly', async () => {
+    test('stores records exactly', async () => {
       const account = await signIn();
       const sale = omitSyncState(buildSale(buildCustomer(), { note: 'طلب 7', deleted: true, importUndone: true }));
       const records = { customers: [buildApiCustomer()], sales: [sale] };
@@ -87,14 +87,14 @@ describe.each([
       expect((await account.pull()).records).toEqual(records);
     });
 
-    it('accepts a repeated push and stores nothing new', async () => {
+    test('accepts a repeated push and stores nothing new', async () => {
       const account = await signIn();
       const records = { customers: [buildApiCustomer()] };
       const { cursor } = await account.push(records);
       expect(await account.push(records, cursor)).toMatchObject({ results: [{ status: 'accepted' }], cursor });
     });
 
-    it.each([
+    test.each([
       ['a later version', { updatedAt: 1000 }, { updatedAt: 1001 }, 'accepted'],
       ['an earlier version', { updatedAt: 1000 }, { updatedAt: 999 }, 'superseded'],
       ['a tie', { updatedAt: 1000 }, { updatedAt: 1000 }, 'superseded'],
@@ -109,7 +109,7 @@ describe.each([
       expect(response.records).toEqual(status === 'superseded' ? { customers: [stored] } : {});
     });
 
-    it('ranks a tombstone above the deletion that it came from', async () => {
+    test('ranks a tombstone above the deletion that it came from', async () => {
       const account = await signIn();
       const customer = buildApiCustomer({ deleted: true });
       const tombstone = omitSyncState(toTombstone(customer));
@@ -118,20 +118,20 @@ describe.each([
       expect((await account.pull()).records).toEqual({ customers: [tombstone] });
     });
 
-    it('clamps a time in the future', async () => {
+    test('clamps a time in the future', async () => {
       const account = await signIn();
       const response = await account.push({ customers: [buildApiCustomer({ updatedAt: Date.now() + 3_600_000 })] });
       expect(response.results[0].status).toBe('clamped');
       expect(response.records.customers[0].updatedAt).toBeLessThanOrEqual(response.serverTime);
     });
 
-    it('rejects an invalid record and stores the others', async () => {
+    test('rejects an invalid record and stores the others', async () => {
       const account = await signIn();
       const { results } = await account.push({ customers: [buildApiCustomer({ name: '' }), buildApiCustomer()] });
       expect(results).toMatchObject([{ status: 'rejected', invalidFields: ['name'] }, { status: 'accepted' }]);
     });
 
-    it('refuses more than 1,000 records', async () => {
+    test('refuses more than 1,000 records', async () => {
       const account = await signIn();
       const customers = Array.from({ length: 1001 }, () => buildApiCustomer());
       await expect(account.push({ customers })).rejects.toMatchObject({ code: 'request_too_large' });
@@ -139,7 +139,7 @@ describe.each([
   });
 
   describe('pull', () => {
-    it('returns pages in the order of storing', async () => {
+    test('returns pages in the order of storing', async () => {
       const account = await signIn();
       const customers = [buildApiCustomer(), buildApiCustomer(), buildApiCustomer()];
       await account.push({ customers });
@@ -149,13 +149,13 @@ describe.each([
       expect(secondPage).toMatchObject({ records: { customers: customers.slice(2) }, hasMore: false });
     });
 
-    it("omits an up-to-date phone's own push", async () => {
+    test("omits an up-to-date phone's own push", async () => {
       const account = await signIn();
       const { cursor } = await account.push({ customers: [buildApiCustomer()] });
       expect((await account.pull(cursor)).records).toEqual({});
     });
 
-    it("keeps another phone's earlier push ahead of the cursor", async () => {
+    test("keeps another phone's earlier push ahead of the cursor", async () => {
       const account = await signIn();
       const otherCustomer = buildApiCustomer();
       await account.push({ customers: [otherCustomer] });
@@ -163,31 +163,31 @@ describe.each([
       expect((await account.pull(cursor)).records.customers).toContainEqual(otherCustomer);
     });
 
-    it("omits another merchant's records", async () => {
+    test("omits another merchant's records", async () => {
       await (await signIn()).push({ customers: [buildApiCustomer()] });
       expect((await (await signIn()).pull()).records).toEqual({});
     });
 
-    it("does not know another account's cursor", async () => {
+    test("does not know another account's cursor", async () => {
       const { cursor } = await (await signIn()).push({ customers: [buildApiCustomer()] });
       await expect((await signIn()).pull(cursor)).rejects.toMatchObject({ code: 'unknown_cursor' });
     });
   });
 
   describe('deletion', () => {
-    it("answers the account's tokens with account_deleted", async () => {
+    test("answers the account's tokens with account_deleted", async () => {
       const account = await signIn();
       await api.deleteAccount(account.token);
       await expect(account.push({})).rejects.toMatchObject({ code: 'account_deleted' });
     });
 
-    it('can be repeated', async () => {
+    test('can be repeated', async () => {
       const { token } = await signIn();
       await api.deleteAccount(token);
       await expect(api.deleteAccount(token)).resolves.toBeUndefined();
     });
 
-    it('gives the identity a new, empty account', async () => {
+    test('gives the identity a new, empty account', async () => {
       const deleted = await signIn();
       await deleted.push({ customers: [buildApiCustomer()] });
       await api.deleteAccount(deleted.token);

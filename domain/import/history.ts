@@ -1,10 +1,10 @@
+import { forEachYielding, type Yielder } from '../iteration';
 import { markDeleted, mergeChanges } from '../ledger/changes';
 import type { ChangeSet, Ledger } from '../ledger/ledger';
 import type { BankLine, ImportBatch, Sale } from '../ledger/records';
 import { releaseBankLineMatches, releaseSaleMatches, removeSalePayments } from '../ledger/release';
 
 import { removeUnsupportedAliases } from '../review/payerAliases';
-import { forEachYielding, type Yielder } from '../iteration';
 
 /** What undoing a batch would remove. */
 export interface UndoImpact {

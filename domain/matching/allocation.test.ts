@@ -9,7 +9,7 @@ const DEBTS = [
 ];
 
 describe('allocateAmount', () => {
-  it.each([
+  test.each([
     [
       'settles both sales with their sum',
       15_000,

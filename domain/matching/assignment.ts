@@ -1,9 +1,9 @@
 import { appendToGroup } from '../collections';
+import { forEachYielding, type Yielder } from '../iteration';
 import { sumAllocation } from '../ledger/conflicts';
 import type { Agorot } from '../ledger/records';
 import { allocateAmount, sumDebts, type SaleAllocation } from './allocation';
 import type { OpenDebt } from './debtIndex';
-import { forEachYielding, type Yielder } from '../iteration';
 import type { MatchReason } from './reasons';
 import type { Transfer } from './transfers';
 

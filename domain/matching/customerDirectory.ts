@@ -1,11 +1,11 @@
 import { appendToGroup, memoize } from '../collections';
+import { forEachYielding, type Yielder } from '../iteration';
 import { resolveCustomerId } from '../ledger/customerIdentity';
 import type { Ledger } from '../ledger/ledger';
 import type { Customer } from '../ledger/records';
 import { parseCustomerName, type CustomerName } from '../names/compareNames';
 import { NameIndex } from '../names/nameIndex';
 import { getNationalNumber } from '../phones';
-import { forEachYielding, type Yielder } from '../iteration';
 
 /** The customers' names and phone numbers. A merged customer's also identify the survivor. */
 interface CustomerDirectory {

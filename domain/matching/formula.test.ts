@@ -27,7 +27,7 @@ function matchSales(sales, lineFields = {}, otherRecords = {}) {
 }
 
 describe('a certain payer', () => {
-  it('pays the sale of the day before', async () => {
+  test('pays the sale of the day before', async () => {
     const sale = buildSale(ahmad, { amount: 20_000 });
     const line = buildBankLine('حوالة من احمد خليل', { amount: 20_000 });
     const ledger = buildLedger({ customers: [ahmad], sales: [sale], bankLines: [line] });
@@ -40,7 +40,7 @@ describe('a certain payer', () => {
     expect(getSaleStatus(ledger, sale)).toBe('Paid');
   });
 
-  it.each([
+  test.each([
     ['a four-part name', 'حوالة من أحمد سعيد حسن خليل', 'same_name'],
     ['a phone number under the other country code', 'حوالة من 00972599000001', 'same_phone'],
     ['an alias', 'Transfer from SAMI YOUSEF', 'known_payer'],
@@ -52,7 +52,7 @@ describe('a certain payer', () => {
     expect(matches).toMatchObject([{ state: 'Confirmed', reasons: expect.arrayContaining([reason]) }]);
   });
 
-  it('is recognized by the name of a customer who was merged away', async () => {
+  test('is recognized by the name of a customer who was merged away', async () => {
     const duplicate = buildCustomer('أحمد النابلسي', { mergedIntoId: ahmad.id });
 
     expect(await matchPayer('حوالة من أحمد النابلسي', [ahmad, duplicate])).toMatchObject([
@@ -60,7 +60,7 @@ describe('a certain payer', () => {
     ]);
   });
 
-  it('is told from a namesake by the phone number', async () => {
+  test('is told from a namesake by the phone number', async () => {
     const matches = await matchPayer('أحمد خليل 0599000001', [ahmad, buildCustomer('أحمد خليل')]);
 
     expect(matches).toMatchObject([{ state: 'Confirmed' }]);
@@ -68,7 +68,7 @@ describe('a certain payer', () => {
 });
 
 describe('an uncertain payer', () => {
-  it.each([
+  test.each([
     ['a similar given name', 'حوالة من محمود خليل', ['محمد خليل']],
     ['a similar given name in Latin letters', 'MAHMOUD KHALIL', ['محمد خليل']],
     ['a customer with only a given name', 'حوالة من محمد سعيد حسن خليل', ['محمد']],
@@ -95,7 +95,7 @@ describe('an uncertain payer', () => {
     expect(matches.filter((match) => match.state === 'Confirmed' || isStrongSuggestion(match))).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['latin_spelling', 'AHMAD SAID HASAN KHALIL', 84],
     ['similar_name', 'أحمد سعيد حسن خليفل', expect.any(Number)],
   ])('is a strong suggestion for %s', async (reason, description, score) => {
@@ -105,7 +105,7 @@ describe('an uncertain payer', () => {
     expect(isStrongSuggestion(match)).toBe(true);
   });
 
-  it('is only suggested when two customers share its alias', async () => {
+  test('is only suggested when two customers share its alias', async () => {
     const heba = buildCustomer('هبة منصور');
     const payerAliases = [ahmad, heba].map((customer) => buildPayerAlias(customer, 'sami yousef'));
 
@@ -116,7 +116,7 @@ describe('an uncertain payer', () => {
     ]);
   });
 
-  it('is only suggested when its alias belongs to one customer and its name to another', async () => {
+  test('is only suggested when its alias belongs to one customer and its name to another', async () => {
     const payerAliases = [buildPayerAlias(ahmad, 'هبه منصور')];
 
     const matches = await matchPayer('هبة منصور', [ahmad, buildCustomer('هبة منصور')], { payerAliases });
@@ -126,14 +126,14 @@ describe('an uncertain payer', () => {
 });
 
 describe('the formula', () => {
-  it.each([
+  test.each([
     ['2026-03-10', 'Confirmed'],
     ['2026-03-11', 'Suggested'],
   ])('leaves a transfer of %s for a sale of 3 March %s', async (date, state) => {
     expect(await matchSales([buildSale(ahmad)], { date })).toMatchObject([{ state }]);
   });
 
-  it('awards the date points in a window of 0', async () => {
+  test('awards the date points in a window of 0', async () => {
     const matches = await matchSales(
       [buildSale(ahmad)],
       { date: '2026-03-03' },
@@ -143,31 +143,31 @@ describe('the formula', () => {
     expect(matches).toMatchObject([{ state: 'Confirmed', score: 100 }]);
   });
 
-  it('takes a sale of the previous month', async () => {
+  test('takes a sale of the previous month', async () => {
     const matches = await matchSales([buildSale(ahmad, { date: '2026-02-27' })], { date: '2026-03-02' });
 
     expect(matches).toMatchObject([{ state: 'Confirmed' }]);
   });
 
-  it('prefers the nearer sale', async () => {
+  test('prefers the nearer sale', async () => {
     const sales = [buildSale(ahmad, { date: '2026-03-01' }), buildSale(ahmad, { date: '2026-03-04' })];
 
     expect(await matchSales(sales)).toMatchObject([{ saleId: sales[1].id }]);
   });
 
-  it('gives a tie to the older sale', async () => {
+  test('gives a tie to the older sale', async () => {
     const sales = [buildSale(ahmad, { date: '2026-03-05' }), buildSale(ahmad, { date: '2026-03-03' })];
 
     expect(await matchSales(sales)).toMatchObject([{ saleId: sales[1].id }]);
   });
 
-  it('gives a tie among many sales of one day to the first recorded', async () => {
+  test('gives a tie among many sales of one day to the first recorded', async () => {
     const sales = Array.from({ length: 20 }, (_, createdAt) => buildSale(ahmad, { createdAt }));
 
     expect(await matchSales(sales)).toMatchObject([{ saleId: sales[0].id }]);
   });
 
-  it('gives a sale to the nearer of two transfers', async () => {
+  test('gives a sale to the nearer of two transfers', async () => {
     const nearLine = buildBankLine('حوالة من احمد خليل', { date: '2026-03-03' });
 
     expect(await matchSales([buildSale(ahmad)], {}, { bankLines: [nearLine] })).toMatchObject([
@@ -175,7 +175,7 @@ describe('the formula', () => {
     ]);
   });
 
-  it('compares the remaining amount', async () => {
+  test('compares the remaining amount', async () => {
     const sale = buildSale(ahmad, { amount: 15_000 });
 
     const matches = await matchSales([sale], {}, { payments: [buildPayment(sale, { amount: 5000 })] });
@@ -183,7 +183,7 @@ describe('the formula', () => {
     expect(matches).toMatchObject([{ state: 'Confirmed', allocatedAmount: 10_000 }]);
   });
 
-  it('only suggests an amount within the tolerance', async () => {
+  test('only suggests an amount within the tolerance', async () => {
     const matches = await matchSales(
       [buildSale(ahmad)],
       { amount: 9900 },
@@ -195,7 +195,7 @@ describe('the formula', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['a Cash sale', { method: 'Cash' }, {}],
     ['a cancelled sale', { cancelled: true }, {}],
     ['an ignored line', {}, { ignored: true }],
@@ -215,11 +215,11 @@ describe('after a rejection', () => {
     matches: [buildMatch(sale, line, { state: 'Rejected', allocatedAmount: 0 })],
   };
 
-  it('the pair does not return', async () => {
+  test('the pair does not return', async () => {
     expect(await listMatchesAfterRun(records)).toEqual([]);
   });
 
-  it('the customer’s other sale is only suggested for the line', async () => {
+  test('the customer’s other sale is only suggested for the line', async () => {
     const otherSale = buildSale(ahmad);
 
     const matches = await listMatchesAfterRun(records, { sales: [otherSale] });

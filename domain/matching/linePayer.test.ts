@@ -33,7 +33,7 @@ function readNames(descriptions) {
 }
 
 describe('the payer of a one-line statement', () => {
-  it.each([
+  test.each([
     ['حوالة من أحمد خليل', 'أحمد خليل'],
     ['حوالة من منصور خليل', 'منصور خليل'],
     ['حوالة فورية واردة رقم ٤٤١٢ بواسطة: عبد الله أبو زيد', 'عبد الله أبو زيد'],
@@ -51,7 +51,7 @@ describe('the payer of a one-line statement', () => {
     expect(readNames([description])).toEqual([name]);
   });
 
-  it.each([
+  test.each([
     'إيداع نقدي',
     'إيداع نقدي فرع رام الله',
     'ATM CASH DEPOSIT 4412 MAIN STREET',
@@ -62,28 +62,28 @@ describe('the payer of a one-line statement', () => {
     expect(readPayers([description])[0].key).toBeNull();
   });
 
-  it('is the phone number if there is no name', () => {
+  test('is the phone number if there is no name', () => {
     const payers = readPayers(['استلام حوالة من 00970599000001', 'اشعار لحظي ٠٥٩٩٠٠٠٠٠١']);
 
     expect(payers.map((payer) => payer.key)).toEqual(['0599000001', '0599000001']);
   });
 
-  it('is not the business name', () => {
+  test('is not the business name', () => {
     const { ledger, bankLines } = buildStatement(['TX88/AHMAD KHALIL/SAMI YOUSEF']);
     applyChanges(ledger, updateSettings(ledger, { businessName: 'أحمد خليل' }, createTestContext()));
 
     expect(getLinePayer(ledger, bankLines[0]).displayText).toBe('SAMI YOUSEF');
   });
 
-  it('is learned with both names if either could be the merchant', () => {
+  test('is learned with both names if either could be the merchant', () => {
     expect(readPayers(['TX88/AHMAD KHALIL/SAMI YOUSEF'])[0].key).toBe('ahmad khalil sami yousef');
   });
 
-  it('is learned with both names if the first could be a bank’s', () => {
+  test('is learned with both names if the first could be a bank’s', () => {
     expect(readPayers(['من صندوق منصور: سامي الخطيب'])[0].key).toBe('صندوق منصور سامي الخطيب');
   });
 
-  it('has a storable key, whatever the text', () => {
+  test('has a storable key, whatever the text', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'grapheme', maxLength: 100 }), (text) => {
         expect(readPayers([text])[0].key?.length ?? 0).toBeLessThanOrEqual(LIMITS.normalizedTextLength);
@@ -91,7 +91,7 @@ describe('the payer of a one-line statement', () => {
     );
   });
 
-  it('has a storable key if normalization expands the text', () => {
+  test('has a storable key if normalization expands the text', () => {
     const { key } = readPayers([`من ${'ﷺ'.repeat(200)} ${'ﷺ'.repeat(200)}`])[0];
 
     expect(key).toHaveLength(LIMITS.normalizedTextLength);
@@ -99,7 +99,7 @@ describe('the payer of a one-line statement', () => {
 });
 
 describe('wording that the statement teaches', () => {
-  it.each([
+  test.each([
     'اشعار اضافة لحظي {payer}',
     '{payer} قناة الويب',
     'من صندوق خليل منصور: {payer}',
@@ -111,13 +111,13 @@ describe('wording that the statement teaches', () => {
     expect(readNames(PAYERS.map((payer) => template.replace('{payer}', payer)))).toEqual(PAYERS);
   });
 
-  it('does not include a given name that many payers share', () => {
+  test('does not include a given name that many payers share', () => {
     const names = PAYERS.map((payer) => payer.replace(/^\S+/, 'أحمد'));
 
     expect(readNames(names.map((name) => `اشعار لحظي ${name}`))).toEqual(names);
   });
 
-  it.each([
+  test.each([
     ['', 'a given name', (name) => `دعاء ${name}`],
     ['اشعار لحظي ', 'a given name', (name) => `دعاء ${name}`],
     ['', 'a family name', (name) => `${name.split(' ')[0]} خليل حلس`],
@@ -130,39 +130,39 @@ describe('wording that the statement teaches', () => {
     expect(readNames(descriptions).slice(0, 4)).toEqual(relatives);
   });
 
-  it('does not include such a given name when wording follows the payer', () => {
+  test('does not include such a given name when wording follows the payer', () => {
     const relatives = CUSTOMERS.slice(0, 4).map(({ name }) => `دعاء ${name.replace(' ', ' عمر ')}`);
     const others = PAYERS.flatMap((first) => CUSTOMERS.map(({ name }) => `${first.split(' ')[0]} ${name}`));
     const descriptions = [...relatives, ...others].map((name) => `اشعار لحظي ${name} سند`);
     expect(readNames(descriptions).slice(0, 4)).toEqual(relatives);
   });
 
-  it('does not include the given name of two sons in a two-line statement', () => {
+  test('does not include the given name of two sons in a two-line statement', () => {
     const names = ['زيد أحمد سعيد خليل', 'زيد باسل جميل الخطيب'];
 
     expect(readNames(names.map((name) => `حوالة من ${name}`))).toEqual(names);
   });
 
-  it('does not include a family name that many payers share', () => {
+  test('does not include a family name that many payers share', () => {
     const names = PAYERS.map((payer) => payer.replace(/\S+$/, 'الخطيب'));
 
     expect(readNames(names.map((name) => `اشعار لحظي ${name}`))).toEqual(names);
   });
 
-  it('does not include the name of a payer who sends most transfers', () => {
+  test('does not include the name of a payer who sends most transfers', () => {
     const memos = ['قمصان', 'أحذية', 'توصيل', 'هدية', 'قسط', 'طرد'];
     const names = readNames([...memos.map((memo) => `تحويل ${PAYERS[0]} - ${memo}`), `تحويل ${PAYERS[1]}`]);
 
     expect(names).toEqual([...memos.map(() => PAYERS[0]), PAYERS[1]]);
   });
 
-  it("includes the merchant's phone number", () => {
+  test("includes the merchant's phone number", () => {
     const descriptions = [...PAYERS.map((payer) => `${payer} 0599000009`), 'حوالة 0599000009'];
 
     expect(readPayers(descriptions).at(-1).key).toBeNull();
   });
 
-  it('serves a short statement of the next month', () => {
+  test('serves a short statement of the next month', () => {
     const { ledger } = buildStatement(PAYERS.map((payer) => `اشعار لحظي ${payer}`));
     const line = buildBankLine('اشعار لحظي سامي يوسف', { date: '2026-04-02' });
     applyChanges(ledger, { bankLines: [line] });
@@ -172,7 +172,7 @@ describe('wording that the statement teaches', () => {
 });
 
 describe('aliases', () => {
-  it.each([
+  test.each([
     'تحويل من محفظة بال باي',
     'حوالة واردة من البنك الإسلامي الفلسطيني',
     'Transfer from Arab Islamic Bank',
@@ -182,7 +182,7 @@ describe('aliases', () => {
     expect(readPayers([description])[0].key).toBeNull();
   });
 
-  it.each(['اشعار لحظي {payer}', 'سامي عادل ماهر يوسف | {payer}'])(
+  test.each(['اشعار لحظي {payer}', 'سامي عادل ماهر يوسف | {payer}'])(
     'are still found once %s is known to be wording',
     (template) => {
       const [firstText, ...otherTexts] = PAYERS.map((payer) => template.replace('{payer}', payer));
@@ -200,13 +200,13 @@ describe('aliases', () => {
     },
   );
 
-  it('have one key for the spacings and cases of a name', () => {
+  test('have one key for the spacings and cases of a name', () => {
     const payers = readPayers(['from SAMI AL-MASRI', 'Transfer 12 Sami Al Masri', 'by sami almasri']);
 
     expect(new Set(payers.map((payer) => payer.key)).size).toBe(1);
   });
 
-  it.each([
+  test.each([
     ['sami yousef', 'SAMI YOUSEF'],
     ['عبدالله ابوزيد', 'عبد الله ابو زيد'],
   ])('show %s as %s', (normalizedPayer, text) => {

@@ -1,3 +1,4 @@
+import { forEachYielding } from '../iteration';
 import { getBankLineStatus } from '../ledger/balances';
 import { createMetadata, markDeleted, type ActionContext } from '../ledger/changes';
 import { sumAllocation } from '../ledger/conflicts';
@@ -7,7 +8,6 @@ import type { Match, Timestamp } from '../ledger/records';
 import type { Debt } from './allocation';
 import type { Assigner, Assignment } from './assignment';
 import { CONFIRMATION_SCORE } from './formula';
-import { forEachYielding } from '../iteration';
 import type { Transfer } from './transfers';
 
 export function listStoredSuggestions(ledger: Ledger, bankLineId: string): Match[] {

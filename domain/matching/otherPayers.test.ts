@@ -14,7 +14,7 @@ async function isSettledWithoutReview(customerName, description) {
   return matches.some((match) => match.state === 'Confirmed' || isStrongSuggestion(match));
 }
 
-it.each([
+test.each([
   ['أحمد خليل', 'حوالة من سامي يوسف - أحمد خليل'],
   ['أحمد خليل', 'سامي النجار - أحمد خليل'],
   ['أحمد خليل', 'حوالة الى حساب أحمد خليل من سامي النجار'],
@@ -30,7 +30,7 @@ it.each([
   expect(await isSettledWithoutReview(customerName, description)).toBe(false);
 });
 
-it.each([
+test.each([
   ['أحمد خليل', 'حوالة من البنك الإسلامي العربي - أحمد خليل'],
   ['أحمد خليل', 'حوالة من بنك فلسطين - أحمد خليل'],
   ['أحمد خليل', 'حوالة من أحمد خليل - سامي النجار'],

@@ -6,7 +6,7 @@ const customers = ['أحمد خليل', 'رامي خليل', 'هبة منصور'
 const [ahmad, rami, heba] = customers;
 
 describe('rankSalesForLine', () => {
-  it('orders the Open sales by payer, then amount, then date', () => {
+  test('orders the Open sales by payer, then amount, then date', () => {
     const sales = [
       buildSale(ahmad),
       buildSale(ahmad, { amount: 7000, date: '2024-05-01', method: 'Cash' }),
@@ -32,14 +32,14 @@ describe('rankSalesForLine', () => {
 describe('rankLinesForSale', () => {
   const sale = buildSale(ahmad);
 
-  it('puts the customer’s own transfer first', () => {
+  test('puts the customer’s own transfer first', () => {
     const bankLines = [buildBankLine('هبة منصور'), buildBankLine('AHMAD KHALIL', { date: '2026-04-20' })];
     const ledger = buildLedger({ customers, sales: [sale], bankLines });
 
     expect(rankLinesForSale(ledger, sale).map(({ line }) => line)).toEqual([bankLines[1], bankLines[0]]);
   });
 
-  it('offers every line that has money left and is not ignored', () => {
+  test('offers every line that has money left and is not ignored', () => {
     const paidSales = [buildSale(heba), buildSale(heba)];
     const partlyUsedLine = buildBankLine('هبة منصور', { amount: 30_000 });
     const distantLine = buildBankLine('هبة منصور', { amount: 100, date: '2026-12-01' });

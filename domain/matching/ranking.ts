@@ -1,5 +1,6 @@
 import { memoize } from '../collections';
 import { getMonth } from '../dates';
+import { forEachYielding, type Yielder } from '../iteration';
 import {
   getRemainingAmount,
   getUnallocatedAmount,
@@ -15,7 +16,6 @@ import { getCustomerName } from './customerDirectory';
 import { getDayNumber } from './debtIndex';
 import { computeScore } from './formula';
 import { identifyPayer, REASONS_BY_RELATION, type Identification } from './identifyPayer';
-import { forEachYielding, type Yielder } from '../iteration';
 import { listCustomerAliases } from './linePayer';
 import { createPayerReader, preparePayerReaders, readPayer, type Payer } from './payer/payerReader';
 import type { MatchReason } from './reasons';

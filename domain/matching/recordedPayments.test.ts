@@ -13,18 +13,24 @@ async function matchAfterPayments(payments, openSale = buildSale(ahmad)) {
   return match;
 }
 
-it.each(['Bank', 'Wallet'])('only suggests a transfer that repeats a recorded %s payment', async (method) => {
-  const match = await matchAfterPayments([buildPayment(paidSale, { method })]);
-  expect(match).toMatchObject({ state: 'Suggested', reasons: expect.arrayContaining(['recorded_payment']) });
-});
+test.each(['Bank', 'Wallet'])(
+  'only suggests a transfer that repeats a recorded %s payment',
+  async (method) => {
+    const match = await matchAfterPayments([buildPayment(paidSale, { method })]);
+    expect(match).toMatchObject({
+      state: 'Suggested',
+      reasons: expect.arrayContaining(['recorded_payment']),
+    });
+  },
+);
 
-it('leaves such a transfer out of the strong suggestions', async () => {
+test('leaves such a transfer out of the strong suggestions', async () => {
   const largerSale = buildSale(ahmad, { amount: 25_000 });
   const match = await matchAfterPayments([buildPayment(paidSale, { method: 'Bank' })], largerSale);
   expect(isStrongSuggestion(match)).toBe(false);
 });
 
-it('compares the sum of a payment that was split over sales', async () => {
+test('compares the sum of a payment that was split over sales', async () => {
   const openSale = buildSale(ahmad, { amount: 14_000 });
   const payments = [
     buildPayment(paidSale, { method: 'Bank', amount: 6000, date: '2026-03-04' }),
@@ -33,7 +39,7 @@ it('compares the sum of a payment that was split over sales', async () => {
   expect((await matchAfterPayments(payments, openSale)).state).toBe('Suggested');
 });
 
-it.each([
+test.each([
   ['in cash', { method: 'Cash' }],
   ['outside the window', { method: 'Bank', date: '2026-02-20' }],
   ['of another amount', { method: 'Bank', amount: 9000 }],

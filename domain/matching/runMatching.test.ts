@@ -26,7 +26,7 @@ const MARCH = getMonthPeriod('2026-03');
 const ahmad = buildCustomer('أحمد خليل');
 
 describe('a later run', () => {
-  it('replaces a suggestion when a better sale is recorded', async () => {
+  test('replaces a suggestion when a better sale is recorded', async () => {
     const ledger = buildLedger({
       customers: [ahmad],
       sales: [buildSale(ahmad, { amount: 25_000 })],
@@ -41,7 +41,7 @@ describe('a later run', () => {
     expect(ledger.matches.list()).toMatchObject([{ saleId: betterSale.id, state: 'Confirmed' }]);
   });
 
-  it('removes the suggestion of a line that is now ignored', async () => {
+  test('removes the suggestion of a line that is now ignored', async () => {
     const line = buildBankLine('AHMAD KHALIL');
     const ledger = buildLedger({ customers: [ahmad], sales: [buildSale(ahmad)], bankLines: [line] });
     await applyMatching(ledger);
@@ -52,7 +52,7 @@ describe('a later run', () => {
     expect(ledger.matches.list()).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['leaves a sale to another month’s suggestion', '2026-04-20', 0],
     ['takes a sale from another month’s suggestion to confirm it', '2026-04-01', 1],
   ])('%s', async (_, aprilDate, expectedIndex) => {
@@ -77,15 +77,15 @@ describe('a generated month', () => {
   const shop = generateShop({ seed: 7, period: MARCH, customerCount: 150, saleCount: 500 });
   const records = buildShopRecords(shop, MARCH.startDate);
 
-  it('has no transfer confirmed for the wrong customer', async () => {
+  test('has no transfer confirmed for the wrong customer', async () => {
     expect((await measureAccuracy(shop)).wrongConfirmations).toBe(0);
   });
 
-  it('has nearly every payment confirmed or suggested', async () => {
+  test('has nearly every payment confirmed or suggested', async () => {
     expect((await measureAccuracy(shop)).confirmedOrSuggestedCorrectly).toBeGreaterThan(97);
   });
 
-  it('reports rising progress that ends at 1', async () => {
+  test('reports rising progress that ends at 1', async () => {
     const fractions = [];
 
     await runMatching(buildLedger(records), MARCH, createTestContext(), (fraction) =>
@@ -188,12 +188,12 @@ function checkProperty(check) {
 }
 
 describe('for any ledger', () => {
-  it('a second run changes nothing', () =>
+  test('a second run changes nothing', () =>
     checkProperty(async (records) => {
       expect(await applyMatching(await reconcileBothMonths(records))).toEqual({});
     }));
 
-  it('the order of the records does not matter', () =>
+  test('the order of the records does not matter', () =>
     checkProperty(async (records) => {
       const reversedRecords = mapChanges(records, (rows) => [...rows].reverse());
 
@@ -202,7 +202,7 @@ describe('for any ledger', () => {
       );
     }));
 
-  it('confirmations and suggestions together never exceed a sale or a line', () =>
+  test('confirmations and suggestions together never exceed a sale or a line', () =>
     checkProperty(async (records) => {
       const { matches, payments } = await reconcileBothMonths(records);
 
@@ -222,7 +222,7 @@ describe('for any ledger', () => {
       }
     }));
 
-  it('rejected pairs stay rejected', () =>
+  test('rejected pairs stay rejected', () =>
     checkProperty(async (records) => {
       const { matches } = await reconcileBothMonths(records);
 

@@ -1,5 +1,6 @@
 import { memoize } from '../collections';
 import { getMonth, type Period } from '../dates';
+import { forEachYielding, sortYielding } from '../iteration';
 import { compareSalesByAge, getBankLineStatus, getRemainingAmount, listOpenSales } from '../ledger/balances';
 import type { ActionContext } from '../ledger/changes';
 import type { ChangeSet, Ledger } from '../ledger/ledger';
@@ -12,7 +13,6 @@ import { getCustomerDirectory, getCustomerName } from './customerDirectory';
 import { createOpenDebt, CustomerDebts, isPayableByTransfer } from './debtIndex';
 import { createPaymentRater } from './evidence';
 import { CONFIRMATION_SCORE, proposeByFormula, SUGGESTION_SCORE } from './formula';
-import { forEachYielding, sortYielding } from '../iteration';
 import { listCustomerAliases } from './linePayer';
 import { listAssignedMatches, reserveSuggestion } from './matchChanges';
 import { preparePayerReaders } from './payer/payerReader';

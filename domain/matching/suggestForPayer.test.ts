@@ -18,7 +18,7 @@ async function suggestAfterConfirmation(records) {
 }
 
 describe('suggestForPayer', () => {
-  it('suggests, and does not confirm, the payer’s line of the next month', async () => {
+  test('suggests, and does not confirm, the payer’s line of the next month', async () => {
     const sale = buildSale(ahmad, { date: '2026-04-02' });
     const line = buildBankLine(PAYER, { date: '2026-04-02' });
 
@@ -32,7 +32,7 @@ describe('suggestForPayer', () => {
     ]);
   });
 
-  it('suggests a part payment', async () => {
+  test('suggests a part payment', async () => {
     const records = { sales: [buildSale(ahmad, { amount: 30_000 })], bankLines: [buildBankLine(PAYER)] };
 
     expect(await suggestAfterConfirmation(records)).toMatchObject([
@@ -40,11 +40,11 @@ describe('suggestForPayer', () => {
     ]);
   });
 
-  it('does not offer the sale that the confirmation settles', async () => {
+  test('does not offer the sale that the confirmation settles', async () => {
     expect(await suggestAfterConfirmation({ bankLines: [buildBankLine(PAYER)] })).toEqual([]);
   });
 
-  it('does not offer a sale that another line’s suggestion holds', async () => {
+  test('does not offer a sale that another line’s suggestion holds', async () => {
     const sale = buildSale(ahmad);
     const otherLine = buildBankLine('AHMAD KHALIL');
     const matches = [buildMatch(sale, otherLine, { state: 'Suggested' })];
@@ -58,7 +58,7 @@ describe('suggestForPayer', () => {
     ).toEqual([]);
   });
 
-  it('suggests nothing for another payer’s line', async () => {
+  test('suggests nothing for another payer’s line', async () => {
     const records = { sales: [buildSale(ahmad)], bankLines: [buildBankLine('حوالة من هبة منصور')] };
 
     expect(await suggestAfterConfirmation(records)).toEqual([]);

@@ -1,5 +1,6 @@
 import { addToTotal, appendToGroup, sumBy } from '../collections';
 import { addMonths, getMonth } from '../dates';
+import { forEachYielding, sortYielding } from '../iteration';
 import { compareSalesByAge, getAllocation, getBankLineStatus, getRemainingAmount } from '../ledger/balances';
 import type { ActionContext } from '../ledger/changes';
 import { sumAllocation } from '../ledger/conflicts';
@@ -12,7 +13,6 @@ import { createOpenDebt, CustomerDebts, isPayableByTransfer } from './debtIndex'
 import { createPaymentRater } from './evidence';
 import { proposeByFormula, SUGGESTION_SCORE } from './formula';
 import { removeCertainty } from './identifyPayer';
-import { forEachYielding, sortYielding } from '../iteration';
 import { listAssignedMatches, listStoredSuggestions } from './matchChanges';
 import { getMatchCustomerId } from './matchCustomer';
 import { listPayerLines, readPayer } from './payer/payerReader';

@@ -15,7 +15,7 @@ function listSuggestedMatches(sales, bankLines, otherRecords = {}) {
 }
 
 describe('the suggestion pass', () => {
-  it.each([
+  test.each([
     ['a late payment', { date: '2026-01-20' }, AHMAD, ['same_name', 'same_amount', 'late_payment']],
     ['a part payment', { amount: 25_000 }, AHMAD, ['same_name', 'part_payment']],
     ['an overpayment', { amount: 7000 }, AHMAD, ['same_name', 'overpayment']],
@@ -29,7 +29,7 @@ describe('the suggestion pass', () => {
     expect(match.score).toBeLessThanOrEqual(84);
   });
 
-  it('suggests a customer saved under a given name for a Latin payer', async () => {
+  test('suggests a customer saved under a given name for a Latin payer', async () => {
     const sami = buildCustomer('سامي');
 
     const matches = await listSuggestedMatches([buildSale(sami)], [buildBankLine('SAMI YOUSEF')], {
@@ -39,7 +39,7 @@ describe('the suggestion pass', () => {
     expect(matches).toMatchObject([{ state: 'Suggested', reasons: ['same_given_name', 'same_amount'] }]);
   });
 
-  it('finds the sales that add up to the transfer', async () => {
+  test('finds the sales that add up to the transfer', async () => {
     const sales = [3500, 4200, 6500].map((amount) => buildSale(ahmad, { amount }));
 
     const matches = await listSuggestedMatches(sales, [buildBankLine(AHMAD)]);
@@ -47,7 +47,7 @@ describe('the suggestion pass', () => {
     expect(matches.map((match) => match.saleId).sort()).toEqual([sales[0].id, sales[2].id].sort());
   });
 
-  it('finds a transfer that clears the whole account', async () => {
+  test('finds a transfer that clears the whole account', async () => {
     const sales = Array.from({ length: 12 }, (_, index) => buildSale(ahmad, { amount: 1100 + index * 100 }));
 
     const matches = await listSuggestedMatches(sales, [
@@ -57,7 +57,7 @@ describe('the suggestion pass', () => {
     expect(matches.map((match) => match.reasons)).toEqual(sales.map(() => ['same_name', 'sum_of_sales']));
   });
 
-  it('gives two parts to the sale that they add up to', async () => {
+  test('gives two parts to the sale that they add up to', async () => {
     const sales = [
       buildSale(ahmad, { amount: 17_350, date: '2026-03-01' }),
       buildSale(ahmad, { amount: 90_000, date: '2026-03-01' }),
@@ -70,13 +70,13 @@ describe('the suggestion pass', () => {
     ]);
   });
 
-  it('does not count an overpayment as strong', async () => {
+  test('does not count an overpayment as strong', async () => {
     const [match] = await listSuggestedMatches([buildSale(ahmad, { amount: 7000 })], [buildBankLine(AHMAD)]);
 
     expect(isStrongSuggestion(match)).toBe(false);
   });
 
-  it('scores the customer’s own name above a relative’s', async () => {
+  test('scores the customer’s own name above a relative’s', async () => {
     const sales = [buildSale(ahmad, { method: 'Wallet' })];
     const [ownMatch] = await listSuggestedMatches(sales, [buildBankLine(AHMAD)]);
     const [relativeMatch] = await listSuggestedMatches(sales, [buildBankLine(BROTHER)]);
@@ -84,13 +84,13 @@ describe('the suggestion pass', () => {
     expect(ownMatch.score).toBeGreaterThan(relativeMatch.score);
   });
 
-  it('does not suggest a sale made long after the transfer', async () => {
+  test('does not suggest a sale made long after the transfer', async () => {
     expect(
       await listSuggestedMatches([buildSale(ahmad, { date: '2026-03-25' })], [buildBankLine(AHMAD)]),
     ).toEqual([]);
   });
 
-  it('does not repeat a rejected guess with the customer’s next sale', async () => {
+  test('does not repeat a rejected guess with the customer’s next sale', async () => {
     const sales = [buildSale(ahmad), buildSale(ahmad)];
     const line = buildBankLine(BROTHER);
     const rejection = buildMatch(sales[0], line, { state: 'Rejected', allocatedAmount: 0 });
@@ -100,13 +100,13 @@ describe('the suggestion pass', () => {
 });
 
 describe('a payer with an unrelated name', () => {
-  it('is not suggested for a round amount', async () => {
+  test('is not suggested for a round amount', async () => {
     expect(
       await listSuggestedMatches([buildSale(ahmad)], [buildBankLine(STRANGER, { date: '2026-03-03' })]),
     ).toEqual([]);
   });
 
-  it('is suggested for an amount that is rare', async () => {
+  test('is suggested for an amount that is rare', async () => {
     const matches = await listSuggestedMatches(
       [buildSale(ahmad, { amount: 23_750 })],
       [buildBankLine(STRANGER, { amount: 23_750 })],
@@ -115,7 +115,7 @@ describe('a payer with an unrelated name', () => {
     expect(matches).toMatchObject([{ state: 'Suggested', reasons: ['different_name', 'same_amount'] }]);
   });
 
-  it('is suggested for a round amount if their other transfer fits the same customer', async () => {
+  test('is suggested for a round amount if their other transfer fits the same customer', async () => {
     const rareFields = { amount: 23_750, date: '2026-03-20' };
     const sales = [buildSale(ahmad), buildSale(heba), buildSale(ahmad, rareFields)];
 

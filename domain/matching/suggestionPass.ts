@@ -1,4 +1,5 @@
 import { compareStrings, sumBy } from '../collections';
+import { forEachYielding, type Yielder } from '../iteration';
 import type { Ledger } from '../ledger/ledger';
 import { getSettings } from '../ledger/merchant';
 import type { Assigner, Proposal } from './assignment';
@@ -7,7 +8,6 @@ import type { CustomerDebts } from './debtIndex';
 import { IDENTIFIED_PAYER_BITS, measureNameEvidence, type PaymentRater } from './evidence';
 import { CONFIRMATION_SCORE, SUGGESTION_SCORE } from './formula';
 import { comparePayerName, REASONS_BY_RELATION } from './identifyPayer';
-import { forEachYielding, type Yielder } from '../iteration';
 import { PayerTransfers } from './payerTransfers';
 import { findPaymentOption, listPaymentReasons, type PaymentOption } from './paymentOptions';
 import { listReasons, type PayerReason } from './reasons';

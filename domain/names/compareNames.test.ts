@@ -2,7 +2,7 @@ import { compareNames, parseCustomerName } from './compareNames';
 import { tokenize } from './tokenize';
 
 describe('compareNames', () => {
-  it.each([
+  test.each([
     ['same', 'احمد خليل', 'أحمد خليل'],
     ['same', 'احمد سعيد حسن خليل', 'أحمد خليل'],
     ['same', 'احمد سعيد حسن خليل', 'أحمد سعيد خليل'],

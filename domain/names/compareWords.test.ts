@@ -8,7 +8,7 @@ function compareFirstWords(first, second) {
 }
 
 describe('compareWords', () => {
-  it.each([
+  test.each([
     ['المصري', 'مصري'],
     ['عبد الله', 'عبدالله'],
     ['أبو العبد', 'ابوعبد'],
@@ -19,7 +19,7 @@ describe('compareWords', () => {
     expect(compareFirstWords(first, second)).toBe('same');
   });
 
-  it.each([
+  test.each([
     ['SAMI', 'سامي'],
     ['YOUSEF', 'يوسف'],
     ['Yusuf', 'يوسف'],
@@ -47,7 +47,7 @@ describe('compareWords', () => {
     expect(compareFirstWords(first, second)).toBe('sound');
   });
 
-  it.each([
+  test.each([
     ['محمود', 'محمد'],
     ['MAHMOUD', 'محمد'],
     ['MAHMUD', 'محمد'],
@@ -63,7 +63,7 @@ describe('compareWords', () => {
     expect(compareFirstWords(first, second)).toBe('near');
   });
 
-  it.each([
+  test.each([
     ['خليل', 'منصور'],
     ['KHALIL', 'منصور'],
     ['ABU SALEM', 'سالم'],
@@ -72,7 +72,7 @@ describe('compareWords', () => {
     expect(compareFirstWords(first, second)).toBe('none');
   });
 
-  it('gives the same answer in both directions', () => {
+  test('gives the same answer in both directions', () => {
     const words = fc.oneof(
       fc.stringMatching(/^[abdehilmou]{1,24}$/),
       fc.stringMatching(/^[ابدعلمهوي]{1,24}$/),

@@ -34,7 +34,7 @@ function setTolerance(store, amountTolerance) {
 }
 
 describe('linkBankLines', () => {
-  it('pays the sale with a confirmed manual match', async () => {
+  test('pays the sale with a confirmed manual match', async () => {
     const line = buildBankLine('SAMI YOUSEF');
     const store = await openSeededStore({ ...base, bankLines: [line] });
     await linkLines(store, [line], [olderSale]);
@@ -42,14 +42,14 @@ describe('linkBankLines', () => {
     expect(store.ledger.matches.list()).toMatchObject([{ state: 'Confirmed', matchedBy: 'Manual' }]);
   });
 
-  it('pays the oldest sale first from a smaller transfer', async () => {
+  test('pays the oldest sale first from a smaller transfer', async () => {
     const line = buildBankLine('SAMI YOUSEF', { amount: 13_000 });
     const store = await openSeededStore({ ...base, bankLines: [line] });
     await linkLines(store, [line], [newerSale, olderSale]);
     expect([olderSale, newerSale].map(({ id }) => getRemainingAmount(store.ledger, id))).toEqual([0, 7_000]);
   });
 
-  it('writes off a shortfall within the tolerance', async () => {
+  test('writes off a shortfall within the tolerance', async () => {
     const line = buildBankLine('SAMI YOUSEF', { amount: 19_900 });
     const store = await openSeededStore({ ...base, bankLines: [line] });
     await setTolerance(store, 100);
@@ -60,7 +60,7 @@ describe('linkBankLines', () => {
     });
   });
 
-  it('writes nothing off that a later line of the same action covers', async () => {
+  test('writes nothing off that a later line of the same action covers', async () => {
     const lines = [9_900, 100].map((amount) => buildBankLine('SAMI YOUSEF', { amount }));
     const store = await openSeededStore({ ...base, bankLines: lines });
     await setTolerance(store, 100);
@@ -68,14 +68,14 @@ describe('linkBankLines', () => {
     expect(lines.map(({ id }) => getUnallocatedAmount(store.ledger, id))).toEqual([0, 0]);
   });
 
-  it('leaves the excess of several lines on the last one', async () => {
+  test('leaves the excess of several lines on the last one', async () => {
     const lines = [6_000, 6_000].map((amount) => buildBankLine('SAMI YOUSEF', { amount }));
     const store = await openSeededStore({ ...base, bankLines: lines });
     await linkLines(store, lines, [olderSale]);
     expect(lines.map(({ id }) => getUnallocatedAmount(store.ledger, id))).toEqual([0, 2_000]);
   });
 
-  it('adds a second link of a pair to its allocation', async () => {
+  test('adds a second link of a pair to its allocation', async () => {
     const line = buildBankLine('SAMI YOUSEF');
     const match = buildMatch(olderSale, line, { allocatedAmount: 4_000 });
     const store = await openSeededStore({ ...base, bankLines: [line], matches: [match] });
@@ -83,7 +83,7 @@ describe('linkBankLines', () => {
     expect(store.ledger.matches.list()).toMatchObject([{ id: match.id, allocatedAmount: 10_000 }]);
   });
 
-  it('overrides a rejection', async () => {
+  test('overrides a rejection', async () => {
     const line = buildBankLine('SAMI YOUSEF');
     const matches = [buildMatch(olderSale, line, { state: 'Rejected' })];
     const store = await openSeededStore({ ...base, bankLines: [line], matches });
@@ -91,7 +91,7 @@ describe('linkBankLines', () => {
     expect(getSaleStatus(store.ledger, olderSale)).toBe('Paid');
   });
 
-  it('withdraws the suggestion of a line that is linked to another sale', async () => {
+  test('withdraws the suggestion of a line that is linked to another sale', async () => {
     const line = buildBankLine('SAMI YOUSEF', { amount: 20_000 });
     const matches = [buildSuggestedMatch(olderSale, line)];
     const store = await openSeededStore({ ...base, bankLines: [line], matches });
@@ -99,13 +99,13 @@ describe('linkBankLines', () => {
     expect(getPendingSuggestion(store.ledger, line.id)).toBeNull();
   });
 
-  it('changes nothing when the sale was paid in the meantime', async () => {
+  test('changes nothing when the sale was paid in the meantime', async () => {
     const line = buildBankLine('SAMI YOUSEF');
     const store = await openSeededStore({ ...base, bankLines: [line], payments: [buildPayment(olderSale)] });
     expect((await linkLines(store, [line], [olderSale])).changes).toEqual({});
   });
 
-  it("suggests, and does not confirm, the same payer's other line", async () => {
+  test("suggests, and does not confirm, the same payer's other line", async () => {
     const lines = [buildBankLine('HANI DARWISH'), buildBankLine('HANI DARWISH', { date: '2026-03-05' })];
     const store = await openSeededStore({ ...base, bankLines: lines });
     await linkLines(store, [lines[0]], [olderSale]);
@@ -117,14 +117,14 @@ describe('unlinking', () => {
   const line = buildBankLine('SAMI YOUSEF', { amount: 20_000 });
   const matches = [buildMatch(olderSale, line), buildMatch(newerSale, line)];
 
-  it('reopens every sale of the line and rejects the pairs', async () => {
+  test('reopens every sale of the line and rejects the pairs', async () => {
     const store = await openSeededStore({ ...base, bankLines: [line], matches });
     await store.commit((ledger, context) => unlinkBankLines(ledger, [line.id], context));
     expect(getBankLineStatus(store.ledger, line)).toBe('Unmatched');
     expect(store.ledger.matches.list().map(({ state }) => state)).toEqual(['Rejected', 'Rejected']);
   });
 
-  it("keeps the line's other sales when one match is unlinked", async () => {
+  test("keeps the line's other sales when one match is unlinked", async () => {
     const store = await openSeededStore({ ...base, bankLines: [line], matches });
     await store.commit((ledger, context) => unlinkMatches(ledger, [matches[0].id], context));
     expect([olderSale, newerSale].map((sale) => getSaleStatus(store.ledger, sale))).toEqual(['Open', 'Paid']);

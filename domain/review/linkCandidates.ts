@@ -1,7 +1,7 @@
+import type { Yielder } from '../iteration';
 import { getRemainingAmount, getUnallocatedAmount } from '../ledger/balances';
 import type { Ledger } from '../ledger/ledger';
 import type { Agorot, BankLine, Sale } from '../ledger/records';
-import type { Yielder } from '../iteration';
 import { prepareLineRanking, rankLinesForSale, rankSalesForLine } from '../matching/ranking';
 import type { MatchReason } from '../matching/reasons';
 import type { LinkSource } from './linkSelection';

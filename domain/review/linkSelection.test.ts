@@ -11,7 +11,7 @@ function buildLedgerWithLines(bankLines) {
 }
 
 describe('previewLink', () => {
-  it.each([
+  test.each([
     [20_000, 'exact', 0],
     [19_900, 'writeOff', 100],
     [19_899, 'partPayment', 101],
@@ -27,14 +27,14 @@ describe('previewLink', () => {
     });
   });
 
-  it('names the newer sale when the line covers only the older', () => {
+  test('names the newer sale when the line covers only the older', () => {
     const line = buildBankLine();
     expect(
       previewLink(buildLedgerWithLines([line]), { kind: 'line', id: line.id }, saleIds).unusedIds,
     ).toEqual([saleIds[1]]);
   });
 
-  it('pays a sale from the oldest selected line first', () => {
+  test('pays a sale from the oldest selected line first', () => {
     const lines = [buildBankLine('x', { date: '2026-03-09' }), buildBankLine('x')];
     const preview = previewLink(
       buildLedgerWithLines(lines),

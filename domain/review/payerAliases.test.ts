@@ -27,27 +27,27 @@ function listAliasCustomerIds(store) {
 }
 
 describe('learning an alias', () => {
-  it('stores a payer once for a customer', async () => {
+  test('stores a payer once for a customer', async () => {
     const store = await openStore();
     await linkLine(store, lines[0], sales[0]);
     await linkLine(store, lines[1], sales[1]);
     expect(listAliasCustomerIds(store)).toEqual([customer.id]);
   });
 
-  it('stores a shared payer for each customer', async () => {
+  test('stores a shared payer for each customer', async () => {
     const store = await openStore();
     await linkLine(store, lines[0], sales[0]);
     await linkLine(store, lines[1], sales[2]);
     expect(listAliasCustomerIds(store)).toEqual([customer.id, otherCustomer.id]);
   });
 
-  it('learns nothing from a description with no payer', async () => {
+  test('learns nothing from a description with no payer', async () => {
     const store = await openStore();
     await linkLine(store, cashDeposit, sales[0]);
     expect(listAliasCustomerIds(store)).toEqual([]);
   });
 
-  it('is reverted by undo', async () => {
+  test('is reverted by undo', async () => {
     const store = await openStore();
     await store.undo(await linkLine(store, lines[0], sales[0]));
     expect(listAliasCustomerIds(store)).toEqual([]);
@@ -55,14 +55,14 @@ describe('learning an alias', () => {
 });
 
 describe('removing an alias', () => {
-  it('follows unlinking the only match that supports it', async () => {
+  test('follows unlinking the only match that supports it', async () => {
     const store = await openStore();
     await linkLine(store, lines[0], sales[0]);
     await unlinkLine(store, lines[0]);
     expect(listAliasCustomerIds(store)).toEqual([]);
   });
 
-  it('does not follow an unlink while another confirmed match supports it', async () => {
+  test('does not follow an unlink while another confirmed match supports it', async () => {
     const store = await openStore();
     await linkLine(store, lines[0], sales[0]);
     await linkLine(store, lines[1], sales[1]);
@@ -70,7 +70,7 @@ describe('removing an alias', () => {
     expect(listAliasCustomerIds(store)).toEqual([customer.id]);
   });
 
-  it("keeps another customer's alias for the same payer", async () => {
+  test("keeps another customer's alias for the same payer", async () => {
     const store = await openStore();
     await linkLine(store, lines[0], sales[0]);
     await linkLine(store, lines[1], sales[2]);
@@ -78,7 +78,7 @@ describe('removing an alias', () => {
     expect(listAliasCustomerIds(store)).toEqual([otherCustomer.id]);
   });
 
-  it('follows releasing all of its matches in one action', async () => {
+  test('follows releasing all of its matches in one action', async () => {
     const store = await openStore();
     await linkLine(store, lines[0], sales[0]);
     await linkLine(store, lines[1], sales[1]);
@@ -89,7 +89,7 @@ describe('removing an alias', () => {
     expect(listAliasCustomerIds(store)).toEqual([]);
   });
 
-  it('follows an unlink after the customer was merged into another', async () => {
+  test('follows an unlink after the customer was merged into another', async () => {
     const store = await openStore();
     await linkLine(store, lines[0], sales[0]);
     await store.commit(() => ({ customers: [{ ...customer, mergedIntoId: otherCustomer.id }] }));
@@ -97,7 +97,7 @@ describe('removing an alias', () => {
     expect(listAliasCustomerIds(store)).toEqual([]);
   });
 
-  it('withdraws the suggestions that rest on it', async () => {
+  test('withdraws the suggestions that rest on it', async () => {
     const store = await openStore();
     await linkLine(store, lines[0], sales[0]);
     await store.commit(() => ({
@@ -107,7 +107,7 @@ describe('removing an alias', () => {
     expect(getPendingSuggestions(store.ledger).size).toBe(0);
   });
 
-  it('removes the copy that another phone learned', async () => {
+  test('removes the copy that another phone learned', async () => {
     const store = await openStore();
     await linkLine(store, lines[0], sales[0]);
     const [alias] = store.ledger.payerAliases.list();

@@ -43,7 +43,7 @@ function buildMonth(...changeSets) {
 }
 
 describe('getResults', () => {
-  it("puts each of the period's lines and open Bank sales in one tab", () => {
+  test("puts each of the period's lines and open Bank sales in one tab", () => {
     expect(getResults(buildMonth(), MARCH)).toMatchObject({
       matched: [matchedLine],
       suggested: [{ line: suggestedLine, sales: [suggestedSale] }],
@@ -52,7 +52,7 @@ describe('getResults', () => {
     });
   });
 
-  it('orders suggestions by score', () => {
+  test('orders suggestions by score', () => {
     const ledger = buildMonth({ matches: [buildSuggestedMatch(openSale, unmatchedLine, { score: 84 })] });
     expect(getResults(ledger, MARCH).suggested.map(({ line }) => line)).toEqual([
       unmatchedLine,
@@ -60,7 +60,7 @@ describe('getResults', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     [199, [matchedLine]],
     [200, []],
   ])('lists a leftover of 200 agorot only beyond the tolerance of %i', (amountTolerance, expected) => {
@@ -68,7 +68,7 @@ describe('getResults', () => {
     expect(getResults(ledger, MARCH).leftoverLines).toEqual(expected);
   });
 
-  it('counts the suggestions that wait in other months', () => {
+  test('counts the suggestions that wait in other months', () => {
     expect(countSuggestionsInOtherMonths(buildMonth(), getMonthPeriod('2026-04'))).toEqual([
       { month: '2026-03', count: 1 },
     ]);
@@ -76,7 +76,7 @@ describe('getResults', () => {
 });
 
 describe('ignoring a line', () => {
-  it('moves it to the ignored lines', () => {
+  test('moves it to the ignored lines', () => {
     const ledger = buildMonth();
     applyChanges(ledger, ignoreBankLines(ledger, [unmatchedLine.id]));
     expect(getResults(ledger, MARCH)).toMatchObject({
@@ -85,13 +85,13 @@ describe('ignoring a line', () => {
     });
   });
 
-  it('is reverted by restoring it', () => {
+  test('is reverted by restoring it', () => {
     const ledger = buildMonth({ bankLines: [{ ...unmatchedLine, ignored: true }] });
     applyChanges(ledger, restoreBankLine(ledger, unmatchedLine.id));
     expect(getResults(ledger, MARCH).unmatchedLines).toEqual([unmatchedLine]);
   });
 
-  it('does not apply to a matched line', () => {
+  test('does not apply to a matched line', () => {
     expect(ignoreBankLines(buildMonth(), [matchedLine.id])).toEqual({ bankLines: [] });
   });
 });
@@ -100,19 +100,19 @@ describe('searchResults', () => {
   const ledger = buildMonth();
   const searchMonth = (query) => searchResults(ledger, getResults(ledger, MARCH), query);
 
-  it.each(['احمد', 'mona', 'darwish mona'])('finds a match by either side: %s', (query) => {
+  test.each(['احمد', 'mona', 'darwish mona'])('finds a match by either side: %s', (query) => {
     expect(searchMonth(query)).toMatchObject({ matched: [matchedLine], suggested: [] });
   });
 
-  it.each(['15', '١٥٠', '150.5', '150.50', 'a-1042', '0599000001'])('finds a sale by %s', (query) => {
+  test.each(['15', '١٥٠', '150.5', '150.50', 'a-1042', '0599000001'])('finds a sale by %s', (query) => {
     expect(searchMonth(query).unmatchedSales).toEqual([openSale]);
   });
 
-  it("does not look for a short number in a description's account numbers", () => {
+  test("does not look for a short number in a description's account numbers", () => {
     expect(searchMonth('150').unmatchedLines).toEqual([]);
   });
 
-  it('finds a line by a phone number in its description', () => {
+  test('finds a line by a phone number in its description', () => {
     expect(searchMonth('0599150').unmatchedLines).toEqual([unmatchedLine]);
   });
 });

@@ -92,14 +92,14 @@ function captureState(ledger) {
 }
 
 describe('any sequence of review actions', () => {
-  it('never allocates more than a sale or a line holds', () =>
+  test('never allocates more than a sale or a line holds', () =>
     assertForEachStep(async (store, action) => {
       await store.commit(action);
       const { saleNetAmounts, bankLineNetAmounts } = store.ledger;
       expect([...saleNetAmounts.negativeIds, ...bankLineNetAmounts.negativeIds]).toEqual([]);
     }));
 
-  it('can undo each action, which restores balances, aliases and suggestions', () =>
+  test('can undo each action, which restores balances, aliases and suggestions', () =>
     assertForEachStep(async (store, action) => {
       const expected = captureState(store.ledger);
       const commit = await store.commit(action);
@@ -108,7 +108,7 @@ describe('any sequence of review actions', () => {
       await store.commit(action);
     }));
 
-  it('keeps each line in exactly one list of the results', () =>
+  test('keeps each line in exactly one list of the results', () =>
     assertForEachStep(async (store, action) => {
       await store.commit(action);
       const { matched, suggested, unmatchedLines, ignoredLines } = getResults(store.ledger, MARCH);

@@ -7,7 +7,7 @@ const MARCH = getMonthPeriod('2026-03');
 const customer = buildCustomer();
 
 describe('getRunPreview', () => {
-  it('counts only the unmatched lines of the period', () => {
+  test('counts only the unmatched lines of the period', () => {
     const sale = buildSale(customer);
     const bankLines = [
       buildBankLine(),
@@ -22,7 +22,7 @@ describe('getRunPreview', () => {
     });
   });
 
-  it('counts a suggested line apart from the unmatched ones', () => {
+  test('counts a suggested line apart from the unmatched ones', () => {
     const [sale, line] = [buildSale(customer), buildBankLine()];
     const matches = [buildMatch(sale, line, { state: 'Suggested' })];
     expect(getRunPreview(buildLedger({ sales: [sale], bankLines: [line], matches }), MARCH)).toMatchObject({
@@ -31,7 +31,7 @@ describe('getRunPreview', () => {
     });
   });
 
-  it('counts earlier open sales, but no cash sale and none after the date window', () => {
+  test('counts earlier open sales, but no cash sale and none after the date window', () => {
     const sales = [{ date: '2026-01-15' }, { method: 'Cash' }, { date: '2026-04-08' }].map((fields) =>
       buildSale(customer, fields),
     );
@@ -41,7 +41,7 @@ describe('getRunPreview', () => {
     });
   });
 
-  it('lists the other months that have unmatched lines, newest first', () => {
+  test('lists the other months that have unmatched lines, newest first', () => {
     const bankLines = ['2026-01-02', '2026-02-02', '2026-02-03'].map((date) => buildBankLine('x', { date }));
     expect(getRunPreview(buildLedger({ bankLines }), MARCH).otherMonths).toEqual([
       { month: '2026-02', count: 2 },
@@ -51,7 +51,7 @@ describe('getRunPreview', () => {
 });
 
 describe('extendPeriod', () => {
-  it('covers whole months on both sides', () => {
+  test('covers whole months on both sides', () => {
     const monthCounts = ['2026-04', '2025-12'].map((month) => ({ month, count: 1 }));
     expect(extendPeriod(MARCH, monthCounts)).toEqual({ startDate: '2025-12-01', endDate: '2026-04-30' });
   });

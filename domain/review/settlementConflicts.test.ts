@@ -26,17 +26,17 @@ function buildTwiceSettledLedger(cashAmount) {
 }
 
 describe('settlement conflicts', () => {
-  it('reports the amount that returned to the line', () => {
+  test('reports the amount that returned to the line', () => {
     expect(listSettlementConflicts(buildTwiceSettledLedger(3_000))).toEqual([
       { match, sale, line, returnedAmount: 3_000 },
     ]);
   });
 
-  it('does not report a match whose sale has not arrived yet', () => {
+  test('does not report a match whose sale has not arrived yet', () => {
     expect(countSettlementConflicts(buildLedger({ bankLines: [line], matches: [match] }))).toBe(0);
   });
 
-  it.each([3_000, 10_000])(
+  test.each([3_000, 10_000])(
     'acknowledging %i agorot ends the conflict and keeps the balances',
     (cashAmount) => {
       const ledger = buildTwiceSettledLedger(cashAmount);

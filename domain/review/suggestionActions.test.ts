@@ -39,7 +39,7 @@ function rejectLine(store) {
 }
 
 describe('confirmSuggestions', () => {
-  it('makes the match Manual and keeps its score and reasons', async () => {
+  test('makes the match Manual and keeps its score and reasons', async () => {
     const store = await openSeededStore(base);
     await confirmShown(store);
     expect(store.ledger.matches.get(match.id)).toMatchObject({
@@ -50,7 +50,7 @@ describe('confirmSuggestions', () => {
     });
   });
 
-  it('applies the tolerance of the time of confirmation', async () => {
+  test('applies the tolerance of the time of confirmation', async () => {
     const shortLine = buildBankLine('SAMI YOUSEF', { amount: 9_900 });
     const store = await openSeededStore({
       ...base,
@@ -62,14 +62,14 @@ describe('confirmSuggestions', () => {
     expect(getSaleStatus(store.ledger, sale)).toBe('Paid');
   });
 
-  it('confirms nothing when the suggestion changed after it was shown', async () => {
+  test('confirms nothing when the suggestion changed after it was shown', async () => {
     const store = await openSeededStore(base);
     const shown = listPendingSuggestions(store.ledger);
     await store.commit(() => ({ matches: [buildSuggestedMatch(otherSale, line, { createdAt: 1 })] }));
     expect((await confirmShown(store, shown)).changes).toEqual({});
   });
 
-  it('gives a sale that is suggested for two lines to the first only', async () => {
+  test('gives a sale that is suggested for two lines to the first only', async () => {
     const store = await openSeededStore({ ...base, matches: [match, buildSuggestedMatch(sale, otherLine)] });
     await confirmShown(store);
     expect([line, otherLine].map((row) => getBankLineStatus(store.ledger, row))).toEqual([
@@ -78,7 +78,7 @@ describe('confirmSuggestions', () => {
     ]);
   });
 
-  it('confirms two part payments of one sale together', async () => {
+  test('confirms two part payments of one sale together', async () => {
     const halves = [line, otherLine].map((row) => ({ ...row, amount: 5_000 }));
     const matches = halves.map((half) => buildSuggestedMatch(sale, half));
     const store = await openSeededStore({ ...base, bankLines: halves, matches });
@@ -88,7 +88,7 @@ describe('confirmSuggestions', () => {
 });
 
 describe('selectStrongSuggestions', () => {
-  it('leaves out a suggestion that rests on the family name alone', () => {
+  test('leaves out a suggestion that rests on the family name alone', () => {
     const weakMatch = buildSuggestedMatch(otherSale, otherLine, { reasons: ['same_family', 'same_amount'] });
     const ledger = buildLedger({ ...base, matches: [match, weakMatch] });
     expect(selectStrongSuggestions(ledger, listPendingSuggestions(ledger))).toMatchObject([{ line }]);
@@ -96,7 +96,7 @@ describe('selectStrongSuggestions', () => {
 });
 
 describe('rejectSuggestion', () => {
-  it('keeps the pair from returning in the next run', async () => {
+  test('keeps the pair from returning in the next run', async () => {
     const store = await openSeededStore(base);
     await rejectLine(store);
     await store.commit(
@@ -106,7 +106,7 @@ describe('rejectSuggestion', () => {
     expect(store.ledger.matches.get(match.id)?.state).toBe('Rejected');
   });
 
-  it('does not bring back the suggestion that the rejected one replaced', async () => {
+  test('does not bring back the suggestion that the rejected one replaced', async () => {
     const store = await openSeededStore({
       ...base,
       matches: [match, buildSuggestedMatch(otherSale, line, { createdAt: 1 })],

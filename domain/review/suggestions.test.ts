@@ -30,17 +30,17 @@ describe('pending suggestions', () => {
   );
   const sumBase = { customers: [customer], sales, bankLines: [sumLine], matches: sumMatches };
 
-  it('counts a suggestion of several sales once', () => {
+  test('counts a suggestion of several sales once', () => {
     expect(getPendingSuggestions(buildLedger(sumBase)).size).toBe(1);
   });
 
-  it('leaves out a sum that lost one of its sales', () => {
+  test('leaves out a sum that lost one of its sales', () => {
     expect(getPendingSuggestions(buildLedger(sumBase, { matches: [markDeleted(sumMatches[0])] })).size).toBe(
       0,
     );
   });
 
-  it.each([
+  test.each([
     ['the sale was paid in cash', { payments: [buildPayment(sale)] }],
     ['the sale owes less than was suggested', { payments: [buildPayment(sale, { amount: 1 })] }],
     ['the sale was paid by another line', { matches: [buildMatch(sale, otherLine)] }],
@@ -53,12 +53,12 @@ describe('pending suggestions', () => {
     expect(getPendingSuggestions(buildLedger(base, changes)).size).toBe(0);
   });
 
-  it("prefers another phone's newer suggestion for the line", () => {
+  test("prefers another phone's newer suggestion for the line", () => {
     const ledger = buildLedger(base, { matches: [buildSuggestedMatch(otherSale, line, { createdAt: 1 })] });
     expect(getPendingSuggestion(ledger, line.id)?.sales).toEqual([otherSale]);
   });
 
-  it('names the surviving customer of a merge', () => {
+  test('names the surviving customer of a merge', () => {
     const survivor = buildCustomer('أحمد محمد خليل');
     const ledger = buildLedger(base, { customers: [survivor, { ...customer, mergedIntoId: survivor.id }] });
     expect([...getCustomerIdsWithSuggestions(ledger)]).toEqual([survivor.id]);

@@ -1,7 +1,7 @@
 import { extractCode, parseIdentity } from './identity';
 
 describe('parseIdentity', () => {
-  it.each([
+  test.each([
     ['phone', '٠٥٩٩ ٠٠٠ ٠٠١', '+970599000001'],
     ['phone', '052-1234567', '+972521234567'],
     ['email', ' \u200fShop@Example.com ', 'shop@example.com'],
@@ -9,7 +9,7 @@ describe('parseIdentity', () => {
     expect(parseIdentity(kind, text)).toEqual({ ok: true, value: expected });
   });
 
-  it.each([
+  test.each([
     ['phone', '', 'empty'],
     ['phone', '022345678', 'invalid'],
     ['email', ' ', 'empty'],
@@ -21,7 +21,7 @@ describe('parseIdentity', () => {
 });
 
 describe('extractCode', () => {
-  it.each([
+  test.each([
     ['12', '12'],
     ['١٢٣٤٥٦', '123456'],
     ['123 456', '123456'],

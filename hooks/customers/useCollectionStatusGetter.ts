@@ -3,10 +3,10 @@ import { useCallback } from 'react';
 import { t } from '@/core/i18n/translate';
 import { toCalendarDate } from '@/domain/dates';
 import type { Ledger } from '@/domain/ledger/ledger';
+import type { CalendarDate } from '@/domain/ledger/records';
 import { getLastRemindedAt } from '@/domain/reminders/reminders';
 import { getCustomerIdsWithSuggestions } from '@/domain/review/suggestions';
 import { getAgeInDays } from '@/domain/sales/ageBands';
-import type { CalendarDate } from '@/domain/ledger/records';
 import { useLedgerSelector } from '@/hooks/useLedgerSelector';
 
 export interface CollectionStatus {

@@ -7,8 +7,8 @@ import { isRecentlyReminded, prepareReminder, recordReminder } from '@/domain/re
 import { useCommit } from '@/hooks/useCommit';
 import { openWhatsAppChat } from '@/services/whatsApp';
 
-import { buildReminderMessage } from './useReminderMessage';
 import { useCopyMessage } from './useCopyMessage';
+import { buildReminderMessage } from './useReminderMessage';
 
 /** Opens WhatsApp with the balance as it is at that moment, and then records the reminder. */
 export function useSendReminder(): (customerId: string) => Promise<void> {

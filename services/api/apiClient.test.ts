@@ -44,7 +44,7 @@ describe("with Expo's fetch and React Native's Request, Headers and AbortControl
   });
   afterEach(() => Object.assign(globalThis, { Request, Headers, AbortController }));
 
-  it('sends the method, the token and the body, and reads the response', async () => {
+  test('sends the method, the token and the body, and reads the response', async () => {
     const body = { since: '1.1.a', records: { customers: [{ name: 'سامي' }] } };
     mockNativeRequest.readText.mockResolvedValue('{"cursor":"2.2.b"}');
     expect(await api.pushRecords('token', body)).toEqual({ cursor: '2.2.b' });
@@ -57,13 +57,13 @@ describe("with Expo's fetch and React Native's Request, Headers and AbortControl
     expect(JSON.parse(new TextDecoder().decode(bytes))).toEqual(body);
   });
 
-  it('omits a null cursor from the query', async () => {
+  test('omits a null cursor from the query', async () => {
     mockNativeRequest.readText.mockResolvedValue('{}');
     await api.pullRecords('token', null, 20);
     expect(mockNativeRequest.start.mock.calls[0][0]).toBe(`${SERVER_URL}/sync/pull?limit=20`);
   });
 
-  it('times out, and cancels the request, when the body never arrives', async () => {
+  test('times out, and cancels the request, when the body never arrives', async () => {
     jest.useFakeTimers();
     mockNativeRequest.readText.mockReturnValue(new Promise(() => {}));
     const outcome = api.pullRecords('token', null, 20).catch((error) => error.code);
@@ -76,7 +76,7 @@ describe("with Expo's fetch and React Native's Request, Headers and AbortControl
 describe('errors', () => {
   const createApi = (body, status) => new ApiClient(SERVER_URL, async () => new Response(body, { status }));
 
-  it("carries the server's code and retry delay", async () => {
+  test("carries the server's code and retry delay", async () => {
     const api = createApi('{"code":"rate_limited","message":"","retryAfterSeconds":90}', 429);
     await expect(api.requestCode('shop@example.com')).rejects.toMatchObject({
       code: 'rate_limited',
@@ -84,13 +84,13 @@ describe('errors', () => {
     });
   });
 
-  it('treats a Wi-Fi login page as no connection', async () => {
+  test('treats a Wi-Fi login page as no connection', async () => {
     await expect(createApi('<html>', 200).pullRecords('token', null, 1)).rejects.toMatchObject({
       code: 'network',
     });
   });
 
-  it('counts only a 204 as a deletion', async () => {
+  test('counts only a 204 as a deletion', async () => {
     await expect(createApi('', 200).deleteAccount('token')).rejects.toMatchObject({
       code: 'unexpected_response',
     });

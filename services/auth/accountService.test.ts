@@ -39,23 +39,23 @@ beforeEach(() => {
 });
 
 describe('launch', () => {
-  it('is signed out at first', async () => {
+  test('is signed out at first', async () => {
     expect(getMode(await TestPhone.open(server))).toBe('signedOut');
   });
 
-  it('remembers "use without account"', async () => {
+  test('remembers "use without account"', async () => {
     const phone = await TestPhone.open(server);
     await phone.service.skipSignIn();
     expect(getMode(await phone.restart())).toBe('local');
   });
 
-  it('sends nothing without an account', async () => {
+  test('sends nothing without an account', async () => {
     const phone = await openPhoneWithCustomer('سامي');
     await phone.service.resume();
     expect(phone.requestPaths).toEqual([]);
   });
 
-  it('discards a token that outlived an uninstall', async () => {
+  test('discards a token that outlived an uninstall', async () => {
     const { keychain } = await openSyncedPhone();
     const phone = await TestPhone.open(server, { keychain });
     phone.service.start()();
@@ -63,14 +63,14 @@ describe('launch', () => {
     expect([getMode(phone), keychain.size, phone.requestPaths]).toEqual(['signedOut', 0, []]);
   });
 
-  it('asks for sign-in, and keeps the data, when the keychain has lost the token', async () => {
+  test('asks for sign-in, and keeps the data, when the keychain has lost the token', async () => {
     const { storage } = await openSyncedPhone();
     const phone = await TestPhone.open(server, { storage });
     await phone.sync();
     expect([phone.backupStatus, listNames(phone)]).toEqual(['unauthorized', ['سامي']]);
   });
 
-  it('keeps the token out of storage', async () => {
+  test('keeps the token out of storage', async () => {
     const phone = await TestPhone.open(server);
     const session = await phone.verifyIdentity();
     await phone.service.completeSignIn(session, 'keep');
@@ -79,27 +79,27 @@ describe('launch', () => {
 });
 
 describe('sign-in', () => {
-  it('backs up local data to an empty account without a question', async () => {
+  test('backs up local data to an empty account without a question', async () => {
     const phone = await openPhoneWithCustomer('سامي');
     expect(await phone.signIn()).toBe('keep');
     expect(await listBackedUpNames()).toEqual(['سامي']);
   });
 
-  it('asks before merging local data into an account that has data', async () => {
+  test('asks before merging local data into an account that has data', async () => {
     await openSyncedPhone('رامي');
     const phone = await openPhoneWithCustomer('سامي');
     expect(await phone.signIn()).toBe('merge');
     expect(listNames(phone)).toEqual(['رامي', 'سامي']);
   });
 
-  it("asks before replacing another account's data, and pushes none of it", async () => {
+  test("asks before replacing another account's data, and pushes none of it", async () => {
     const phone = await openSyncedPhone();
     await phone.save({ customers: [buildCustomer('رامي')] });
     expect(await phone.signIn(OTHER_IDENTITY)).toBe('replace');
     expect([listNames(phone), await listBackedUpNames(OTHER_IDENTITY)]).toEqual([[], []]);
   });
 
-  it("never syncs with another account's token", async () => {
+  test("never syncs with another account's token", async () => {
     const { storage } = await openSyncedPhone();
     const { keychain } = await TestPhone.openSignedIn(server, OTHER_IDENTITY);
     const phone = await TestPhone.open(server, { storage, keychain });
@@ -107,7 +107,7 @@ describe('sign-in', () => {
     expect(phone.requestPaths).toEqual([]);
   });
 
-  it('uploads everything to a database that has lost the account', async () => {
+  test('uploads everything to a database that has lost the account', async () => {
     const restoreBackup = server.createBackup();
     const phone = await openSyncedPhone();
     restoreBackup();
@@ -117,7 +117,7 @@ describe('sign-in', () => {
     expect(await listBackedUpNames()).toEqual(['سامي']);
   });
 
-  it('does not upload the data of an account that was deleted meanwhile', async () => {
+  test('does not upload the data of an account that was deleted meanwhile', async () => {
     const phone = await openSyncedPhone();
     await deleteDataAndWait(await TestPhone.openSignedIn(server));
     expect(await phone.signIn()).toBe('discard');
@@ -126,7 +126,7 @@ describe('sign-in', () => {
 });
 
 describe('sign-out', () => {
-  it('empties the phone and keeps the backup', async () => {
+  test('empties the phone and keeps the backup', async () => {
     const phone = await openSyncedPhone();
     await phone.service.signOut();
     expect([getMode(phone), phone.keychain.size, await listBackedUpNames()]).toEqual([
@@ -138,7 +138,7 @@ describe('sign-out', () => {
 });
 
 describe('delete my data', () => {
-  it('removes the ledger and the account keys, and keeps other keys', async () => {
+  test('removes the ledger and the account keys, and keeps other keys', async () => {
     const phone = await openPhoneWithCustomer('سامي');
     await phone.storage.multiSet([
       ['wislat/account/reminderBatch', '[]'],
@@ -149,21 +149,21 @@ describe('delete my data', () => {
     expect(getMode(phone)).toBe('signedOut');
   });
 
-  it('deletes the account and leaves no token', async () => {
+  test('deletes the account and leaves no token', async () => {
     const phone = await openSyncedPhone();
     await deleteDataAndWait(phone);
     expect([server.hasAccount(TEST_IDENTITY), phone.keychain.size]).toEqual([false, 0]);
     expect(getDeletionStatus(phone)).toBe('completed');
   });
 
-  it('wipes the phone at once when offline, and says that the request is pending', async () => {
+  test('wipes the phone at once when offline, and says that the request is pending', async () => {
     const phone = await openSyncedPhone();
     phone.setOnline(false);
     await deleteDataAndWait(phone);
     expect([listNames(phone), getDeletionStatus(phone)]).toEqual([[], 'pending']);
   });
 
-  it('finishes after a restart, with an expired token', async () => {
+  test('finishes after a restart, with an expired token', async () => {
     const phone = await openSyncedPhone();
     phone.setOnline(false);
     await deleteDataAndWait(phone);
@@ -172,7 +172,7 @@ describe('delete my data', () => {
     expect(server.hasAccount(TEST_IDENTITY)).toBe(false);
   });
 
-  it('keeps the pending request through a second deletion without an account', async () => {
+  test('keeps the pending request through a second deletion without an account', async () => {
     const phone = await openSyncedPhone();
     phone.setOnline(false);
     await deleteDataAndWait(phone);
@@ -183,7 +183,7 @@ describe('delete my data', () => {
     expect(server.hasAccount(TEST_IDENTITY)).toBe(false);
   });
 
-  it('allows no sign-in until the server has deleted the account', async () => {
+  test('allows no sign-in until the server has deleted the account', async () => {
     const phone = await openSyncedPhone();
     phone.interceptRequest = async (request, send) =>
       request.method === 'DELETE' ? new Response('', { status: 502 }) : send();
@@ -193,7 +193,7 @@ describe('delete my data', () => {
     });
   });
 
-  it('finishes at the next launch when the wipe was interrupted', async () => {
+  test('finishes at the next launch when the wipe was interrupted', async () => {
     const phone = await openSyncedPhone();
     phone.storage.writeLimit = 0;
     await expect(phone.service.deleteData()).rejects.toMatchObject({ code: 'write_failed' });
@@ -202,7 +202,7 @@ describe('delete my data', () => {
     expect([listNames(restartedPhone), server.hasAccount(TEST_IDENTITY)]).toEqual([[], false]);
   });
 
-  it('says so when the server does not accept the token', async () => {
+  test('says so when the server does not accept the token', async () => {
     const restoreBackup = server.createBackup();
     const phone = await openSyncedPhone();
     restoreBackup();
@@ -210,7 +210,7 @@ describe('delete my data', () => {
     expect(getDeletionStatus(phone)).toBe('refused');
   });
 
-  it("wipes the account's other phone instead of uploading its copy", async () => {
+  test("wipes the account's other phone instead of uploading its copy", async () => {
     const phone = await openSyncedPhone();
     await phone.save({ customers: [buildCustomer('رامي')] });
     await deleteDataAndWait(await TestPhone.openSignedIn(server));
@@ -218,7 +218,7 @@ describe('delete my data', () => {
     expect([getMode(phone), getDeletionStatus(phone)]).toEqual(['signedOut', 'deletedElsewhere']);
   });
 
-  it("does not wipe the phone on a 410 without the server's code", async () => {
+  test("does not wipe the phone on a 410 without the server's code", async () => {
     const phone = await openSyncedPhone();
     phone.interceptRequest = async () => new Response('<h1>Gone</h1>', { status: 410 });
     await phone.sync();

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
 import { IMPORT_LIMITS, refuse, type ImportResult } from '@/domain/import/refusals';
-import type { Yielder } from '@/domain/iteration';
 import type { Row } from '@/domain/import/workbook';
+import type { Yielder } from '@/domain/iteration';
 
 /** In order of preference. Commas come last because amounts and descriptions contain them. */
 const DELIMITERS = ['\t', ';', '|', '؛', ','];

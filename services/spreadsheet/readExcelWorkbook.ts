@@ -3,8 +3,8 @@ import type { CellObject, ParsingOptions, WorkBook, WorkSheet } from 'xlsx';
 import { memoize } from '@/domain/collections';
 import { findCurrency } from '@/domain/import/cells/currency';
 import { IMPORT_LIMITS, refuse, type ImportResult } from '@/domain/import/refusals';
-import { forEachYielding, type Yielder } from '@/domain/iteration';
 import type { Cell, Row, Sheet, Workbook } from '@/domain/import/workbook';
+import { forEachYielding, type Yielder } from '@/domain/iteration';
 
 import { extractWorkbookStream } from './compoundFile';
 import { inflateWorkbook } from './inflateWorkbook';

@@ -1,6 +1,6 @@
 import { IMPORT_LIMITS } from '@/domain/import/refusals';
-import { forEachYielding, type Yielder } from '@/domain/iteration';
 import type { Cell, MergedRange, Sheet } from '@/domain/import/workbook';
+import { forEachYielding, type Yielder } from '@/domain/iteration';
 
 const TAG_NAME = /^\/?[a-z][\w:]*/i;
 const HIDDEN_TAGS = new Set(['script', 'style', 'title', 'xml']);

@@ -1,4 +1,3 @@
-import * as fc from 'fast-check';
 import { unzipSync, Zip, ZipDeflate } from 'fflate';
 
 import {

@@ -1,8 +1,8 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
 import { IMPORT_LIMITS, refuse, type ImportResult } from '@/domain/import/refusals';
-import { forEachYielding, type Yielder } from '@/domain/iteration';
 import { isBlankRow, type Sheet, type Workbook } from '@/domain/import/workbook';
+import { forEachYielding, type Yielder } from '@/domain/iteration';
 import type { PickedFile } from '@/services/adapters/types';
 
 import { readDelimitedText } from './readDelimitedText';

@@ -17,7 +17,7 @@ beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 afterEach(() => jest.useRealTimers());
 
 describe('the purge', () => {
-  it.each([
+  test.each([
     [29, false],
     [30, true],
   ])('after %i days without an account: purged is %s', async (dayCount, expected) => {
@@ -27,7 +27,7 @@ describe('the purge', () => {
     expect(isPurged(phone)).toBe(expected);
   });
 
-  it('removes the content from storage and keeps the metadata', async () => {
+  test('removes the content from storage and keeps the metadata', async () => {
     const phone = await TestPhone.openSignedIn(new MemoryServer());
     await deleteSale(phone);
     const { id, updatedAt } = phone.ledger.sales.getStored(sale.id);
@@ -38,14 +38,14 @@ describe('the purge', () => {
     ]);
   });
 
-  it('keeps a record that is not deleted', async () => {
+  test('keeps a record that is not deleted', async () => {
     const phone = await TestPhone.open(new MemoryServer());
     await phone.save({ sales: [sale] });
     await resumeAfterDays(phone, 400);
     expect(isPurged(phone)).toBe(false);
   });
 
-  it('waits until the server has the deletion', async () => {
+  test('waits until the server has the deletion', async () => {
     const phone = await TestPhone.openSignedIn(new MemoryServer());
     phone.setOnline(false);
     await deleteSale(phone);
@@ -53,7 +53,7 @@ describe('the purge', () => {
     expect(isPurged(phone)).toBe(false);
   });
 
-  it('still delivers the deletion to a phone that returns later', async () => {
+  test('still delivers the deletion to a phone that returns later', async () => {
     const server = new MemoryServer();
     const latePhone = await TestPhone.openSignedIn(server);
     await latePhone.save({ sales: [sale] }, 'automatic');

@@ -28,7 +28,7 @@ afterEach(() => {
 });
 
 describe('scheduling', () => {
-  it('pushes a series of changes in one request, within a second', async () => {
+  test('pushes a series of changes in one request, within a second', async () => {
     await saveCustomer();
     await saveCustomer();
     expect(phone.backupStatus).toBe('pending');
@@ -36,19 +36,19 @@ describe('scheduling', () => {
     expect([phone.backupStatus, countRequests('/sync/push')]).toEqual(['synced', 1]);
   });
 
-  it('sends no request while nothing changes', async () => {
+  test('sends no request while nothing changes', async () => {
     await jest.advanceTimersByTimeAsync(10 * MINUTE);
     expect(phone.requestPaths).toEqual([]);
   });
 
-  it('pushes a change that was made during a run', async () => {
+  test('pushes a change that was made during a run', async () => {
     phone.runDuringRequest('/sync/pull', saveCustomer);
     await phone.sync();
     await jest.advanceTimersByTimeAsync(1000);
     expect(phone.ledger.customers.list()).toMatchObject([{ syncState: 'Synced' }]);
   });
 
-  it('starts no second run while one is in flight', async () => {
+  test('starts no second run while one is in flight', async () => {
     phone.interceptRequest = withholdResponse;
     void phone.sync();
     await jest.advanceTimersByTimeAsync(1000);
@@ -57,7 +57,7 @@ describe('scheduling', () => {
     expect(phone.requestPaths).toHaveLength(1);
   });
 
-  it('saves a change while a request hangs', async () => {
+  test('saves a change while a request hangs', async () => {
     phone.interceptRequest = withholdResponse;
     void phone.sync();
     await jest.advanceTimersByTimeAsync(1000);
@@ -68,7 +68,7 @@ describe('scheduling', () => {
 });
 
 describe('failures', () => {
-  it('backs off while the server fails', async () => {
+  test('backs off while the server fails', async () => {
     phone.interceptRequest = async () => new Response('Bad Gateway', { status: 502 });
     await saveCustomer();
     await jest.advanceTimersByTimeAsync(10 * MINUTE);
@@ -77,7 +77,7 @@ describe('failures', () => {
     expect(countRequests('/sync/push')).toBeLessThanOrEqual(16);
   });
 
-  it('syncs at once on reconnecting, however long the backoff has grown', async () => {
+  test('syncs at once on reconnecting, however long the backoff has grown', async () => {
     phone.setOnline(false);
     await saveCustomer();
     await jest.advanceTimersByTimeAsync(60 * MINUTE);
@@ -87,14 +87,14 @@ describe('failures', () => {
     expect(phone.backupStatus).toBe('synced');
   });
 
-  it('times out a request after 15 seconds and keeps its records Pending', async () => {
+  test('times out a request after 15 seconds and keeps its records Pending', async () => {
     phone.interceptRequest = withholdResponse;
     await saveCustomer();
     await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MILLISECONDS + 600);
     expect([phone.backupStatus, phone.ledger.pendingCount]).toEqual(['network', 1]);
   });
 
-  it('sends smaller batches over a connection too slow for full ones', async () => {
+  test('sends smaller batches over a connection too slow for full ones', async () => {
     phone.interceptRequest = async (request, send) =>
       (await request.clone().text()).length > 10_000 ? withholdResponse() : send();
     await phone.save({ customers: Array.from({ length: 300 }, () => buildCustomer()) });
@@ -102,14 +102,14 @@ describe('failures', () => {
     expect(phone.backupStatus).toBe('synced');
   });
 
-  it('reports a full disk', async () => {
+  test('reports a full disk', async () => {
     await saveCustomer();
     phone.storage.writeLimit = 0;
     await phone.sync();
     expect(phone.backupStatus).toBe('storage');
   });
 
-  it('still shows a complete backup as synced when offline', async () => {
+  test('still shows a complete backup as synced when offline', async () => {
     phone.setOnline(false);
     await phone.sync();
     expect(phone.backupStatus).toBe('synced');
@@ -123,17 +123,17 @@ describe('an expired token', () => {
     await jest.advanceTimersByTimeAsync(10 * MINUTE);
   });
 
-  it('asks for sign-in and is not retried', () => {
+  test('asks for sign-in and is not retried', () => {
     expect([phone.backupStatus, phone.requestPaths]).toEqual(['unauthorized', ['/sync/push']]);
   });
 
-  it('keeps asking when a later run finds no connection', async () => {
+  test('keeps asking when a later run finds no connection', async () => {
     phone.setOnline(false);
     await phone.sync();
     expect(phone.backupStatus).toBe('unauthorized');
   });
 
-  it('leaves the pending records for the next sign-in', async () => {
+  test('leaves the pending records for the next sign-in', async () => {
     await phone.signIn();
     expect(phone.ledger.customers.list()).toMatchObject([{ syncState: 'Synced' }]);
   });
@@ -145,21 +145,21 @@ describe('a record that the server refuses', () => {
     await jest.advanceTimersByTimeAsync(1000);
   });
 
-  it('does not block the other records', () => {
+  test('does not block the other records', () => {
     expect(phone.ledger.customers.list()).toMatchObject([{ syncState: 'Pending' }, { syncState: 'Synced' }]);
   });
 
-  it('shows in the backup status', () => {
+  test('shows in the backup status', () => {
     expect(phone.backupStatus).toBe('rejected');
   });
 
-  it('is not sent again unchanged', async () => {
+  test('is not sent again unchanged', async () => {
     await phone.sync();
     await jest.advanceTimersByTimeAsync(10 * MINUTE);
     expect(countRequests('/sync/push')).toBe(1);
   });
 
-  it('is sent again once corrected', async () => {
+  test('is sent again once corrected', async () => {
     await phone.save({ customers: [{ ...invalidCustomer, name: 'سامي' }] });
     await jest.advanceTimersByTimeAsync(1000);
     expect(phone.backupStatus).toBe('synced');

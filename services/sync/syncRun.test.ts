@@ -25,20 +25,20 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 describe('batches and pages', () => {
-  it('carries more records than one request holds', async () => {
+  test('carries more records than one request holds', async () => {
     await phone.save({ sales: buildSales(1200) });
     await syncPhones(phone, otherPhone);
     expect(phone.ledger.pendingCount).toBe(0);
     expect(otherPhone.getRecords()).toEqual(phone.getRecords());
   });
 
-  it('keeps the ledger revision when there is nothing new', async () => {
+  test('keeps the ledger revision when there is nothing new', async () => {
     const { revision } = phone.ledger;
     await phone.sync();
     expect(phone.ledger.revision).toBe(revision);
   });
 
-  it('completes a push whose response was lost', async () => {
+  test('completes a push whose response was lost', async () => {
     await renameCustomer(phone, 'رامي');
     phone.runDuringRequest('/sync/push', () => Promise.reject(new TypeError('Network request failed')));
     await phone.sync();
@@ -47,7 +47,7 @@ describe('batches and pages', () => {
     expect(phone.ledger.customers.list()).toMatchObject([{ name: 'رامي', syncState: 'Synced' }]);
   });
 
-  it('stores a page and its cursor together, whichever write fails', async () => {
+  test('stores a page and its cursor together, whichever write fails', async () => {
     await otherPhone.save({ customers: [{ ...customer, name: 'رامي' }], sales: buildSales(450) });
     await otherPhone.sync();
     const getStoredState = (target) => [target.store.state.getState().sync.cursor, target.getRecords()];
@@ -70,7 +70,7 @@ describe('batches and pages', () => {
 });
 
 describe('conflicts', () => {
-  it('keeps the later of two edits, whichever phone syncs first', async () => {
+  test('keeps the later of two edits, whichever phone syncs first', async () => {
     await renameCustomer(otherPhone, 'الأقدم');
     advanceTime(1000);
     await renameCustomer(phone, 'الأحدث');
@@ -78,7 +78,7 @@ describe('conflicts', () => {
     expect([getName(phone), getName(otherPhone)]).toEqual(['الأحدث', 'الأحدث']);
   });
 
-  it('gives a tie to the version that reached the server first', async () => {
+  test('gives a tie to the version that reached the server first', async () => {
     const tiedVersion = { ...customer, edited: true, updatedAt: Date.now() + 10 };
     await phone.store.commitUnstamped(() => ({
       changes: { customers: [{ ...tiedVersion, name: 'الأول' }] },
@@ -90,7 +90,7 @@ describe('conflicts', () => {
     expect([getName(phone), getName(otherPhone)]).toEqual(['الأول', 'الأول']);
   });
 
-  it('keeps an edit over a later import of the same row', async () => {
+  test('keeps an edit over a later import of the same row', async () => {
     const sale = buildSale(customer);
     await phone.save({ sales: [{ ...sale, note: 'ملاحظة' }] });
     advanceTime(1000);
@@ -99,7 +99,7 @@ describe('conflicts', () => {
     expect(otherPhone.ledger.sales.list()).toMatchObject([{ note: 'ملاحظة' }]);
   });
 
-  it('pays a sale once, by the manual match, when two phones match it differently', async () => {
+  test('pays a sale once, by the manual match, when two phones match it differently', async () => {
     const sale = buildSale(customer);
     const [manualLine, automaticLine] = [buildBankLine(), buildBankLine()];
     await phone.save({ sales: [sale], bankLines: [manualLine, automaticLine] });
@@ -115,7 +115,7 @@ describe('conflicts', () => {
 });
 
 describe('wrong clocks', () => {
-  it("lets a slow phone's later edit win", async () => {
+  test("lets a slow phone's later edit win", async () => {
     phone.clockError = -365 * MILLISECONDS_PER_DAY;
     await phone.sync();
     await renameCustomer(otherPhone, 'الأقدم');
@@ -125,14 +125,14 @@ describe('wrong clocks', () => {
     expect(getName(otherPhone)).toBe('الأحدث');
   });
 
-  it('lets an edit win over the version that it replaces after the clock is set back', async () => {
+  test('lets an edit win over the version that it replaces after the clock is set back', async () => {
     phone.clockError = -365 * MILLISECONDS_PER_DAY;
     await renameCustomer(phone, 'رامي');
     await syncPhones(phone, otherPhone);
     expect(getName(otherPhone)).toBe('رامي');
   });
 
-  it("does not let a fast phone's edit outrank later ones", async () => {
+  test("does not let a fast phone's edit outrank later ones", async () => {
     phone.clockError = 365 * MILLISECONDS_PER_DAY;
     await renameCustomer(phone, 'الأقدم');
     await phone.sync();
@@ -144,14 +144,14 @@ describe('wrong clocks', () => {
 });
 
 describe('a change during a request', () => {
-  it('stays Pending when the push of its earlier version is accepted', async () => {
+  test('stays Pending when the push of its earlier version is accepted', async () => {
     await renameCustomer(phone, 'الأقدم');
     phone.runDuringRequest('/sync/push', () => renameCustomer(phone, 'الأحدث'));
     await phone.sync();
     expect(phone.ledger.customers.list()).toMatchObject([{ name: 'الأحدث', syncState: 'Pending' }]);
   });
 
-  it('is not overwritten by an older pulled version', async () => {
+  test('is not overwritten by an older pulled version', async () => {
     await renameCustomer(otherPhone, 'الأقدم');
     await otherPhone.sync();
     advanceTime(1000);
@@ -162,7 +162,7 @@ describe('a change during a request', () => {
 });
 
 describe('a run in flight', () => {
-  it.each(['/sync/push', '/sync/pull'])('writes nothing after a wipe during %s', async (path) => {
+  test.each(['/sync/push', '/sync/pull'])('writes nothing after a wipe during %s', async (path) => {
     await otherPhone.save({ sales: buildSales(1) });
     await otherPhone.sync();
     await renameCustomer(phone, 'رامي');
@@ -173,7 +173,7 @@ describe('a run in flight', () => {
     expect(restartedPhone.store.state.getState().sync).toMatchObject({ account: null, cursor: null });
   });
 
-  it('writes nothing into the ledger of an account that signed in meanwhile', async () => {
+  test('writes nothing into the ledger of an account that signed in meanwhile', async () => {
     await otherPhone.save({ sales: buildSales(1) });
     await otherPhone.sync();
     const session = await phone.verifyIdentity('other@example.com');
@@ -183,7 +183,7 @@ describe('a run in flight', () => {
     expect(phone.backupStatus).toBe('synced');
   });
 
-  it('does not wipe a new account over the deletion of the previous one', async () => {
+  test('does not wipe a new account over the deletion of the previous one', async () => {
     await otherPhone.service.deleteData();
     await otherPhone.service.resume();
     const session = await phone.verifyIdentity('other@example.com');
@@ -197,7 +197,7 @@ describe('a run in flight', () => {
 });
 
 describe('a database restored from a backup', () => {
-  it('gets the lost records back, even after another phone has pushed', async () => {
+  test('gets the lost records back, even after another phone has pushed', async () => {
     const restoreBackup = server.createBackup();
     await phone.save({ sales: buildSales(2) });
     await phone.sync();
@@ -208,7 +208,7 @@ describe('a database restored from a backup', () => {
     expect(otherPhone.getRecords()).toEqual(phone.getRecords());
   });
 
-  it('gets them back when the phone is killed at any write of the repeated push', async () => {
+  test('gets them back when the phone is killed at any write of the repeated push', async () => {
     const restoreBackup = server.createBackup();
     await phone.save({ sales: buildSales(1001) });
     await phone.sync();

@@ -38,7 +38,7 @@ beforeEach(async () => {
   phone = await TestPhone.openSignedIn(server);
 });
 
-it("keeps a link that another phone's later link only suggests", async () => {
+test("keeps a link that another phone's later link only suggests", async () => {
   const customer = buildCustomer();
   const sales = [buildSale(customer), buildSale(customer, { amount: 7000 })];
   const bankLines = [buildBankLine('رامي النجار'), buildBankLine('رامي النجار', { amount: 7000 })];
@@ -64,7 +64,7 @@ describe('imports that were undone before the first sign-in', () => {
     await undoImports(newPhone);
   });
 
-  it("leave the account's copy of those rows and their matches", async () => {
+  test("leave the account's copy of those rows and their matches", async () => {
     await importAndMatch(phone);
     await phone.sync();
 
@@ -74,7 +74,7 @@ describe('imports that were undone before the first sign-in', () => {
     expect([phone, newPhone].map(listSaleStatuses)).toEqual([['Paid'], ['Paid']]);
   });
 
-  it('stay undone if the account lacks those rows', async () => {
+  test('stay undone if the account lacks those rows', async () => {
     await phone.save({ customers: [buildCustomer()] });
     await phone.sync();
 

@@ -1,6 +1,7 @@
 import { OTHER_BANK_CODE } from '../../banks/banks';
 import { addToTotal, appendToGroup } from '../../collections';
 import { listPeriodMonths, type Period } from '../../dates';
+import { forEachYielding, type Yielder } from '../../iteration';
 import { resolveCustomerId } from '../../ledger/customerIdentity';
 import { deriveIdFromHash } from '../../ledger/ids';
 import type { Ledger } from '../../ledger/ledger';
@@ -8,7 +9,6 @@ import type { BankLine, RecordMetadata, Sale } from '../../ledger/records';
 import type { Table } from '../../ledger/table';
 import { normalizeReference } from '../cells/texts';
 import type { BankRow, ParsedRow, SaleRow } from '../rows/parsedRows';
-import { forEachYielding, type Yielder } from '../../iteration';
 import { getAmountKey, listReplacedRecords, type ImportedRecord } from './repeatedBatches';
 
 export type DuplicateStatus = 'new' | 'duplicate' | 'probable_duplicate' | 'deleted_earlier';

@@ -1,4 +1,5 @@
 import { OTHER_BANK_CODE, UNKNOWN_BANK, type BankIdentity } from '../../banks/banks';
+import { forEachYielding } from '../../iteration';
 import { createMetadata, type ActionContext } from '../../ledger/changes';
 import type { ChangeSet, Ledger } from '../../ledger/ledger';
 import { LIMITS } from '../../ledger/limits';
@@ -6,7 +7,6 @@ import type { BankLine, Customer, ImportBatch, Sale } from '../../ledger/records
 import { truncateText } from '../../text';
 import type { ParsedTable } from '../parseTable';
 import type { BankRow, SaleRow } from '../rows/parsedRows';
-import { forEachYielding } from '../../iteration';
 import type { CheckedRow } from './duplicates';
 import { isImported, listCustomersGainingPhone, planImport, type ImportPlan } from './planImport';
 

@@ -1,8 +1,8 @@
 import { addToTotal, groupBy, sumBy } from '../../collections';
 import { isInPeriod, type Period } from '../../dates';
+import { forEachYielding, type Yielder } from '../../iteration';
 import type { Sale } from '../../ledger/records';
 import type { ParsedRow } from '../rows/parsedRows';
-import { forEachYielding, type Yielder } from '../../iteration';
 
 export type ImportedRecord = Pick<Sale, 'date' | 'amount' | 'importBatchId'>;
 

@@ -1,4 +1,5 @@
 import { appendToGroup } from '../../collections';
+import { forEachYielding } from '../../iteration';
 import { createMetadata, type ActionContext } from '../../ledger/changes';
 import { getCustomer } from '../../ledger/customerIdentity';
 import { deriveIdFromHash } from '../../ledger/ids';
@@ -6,7 +7,6 @@ import type { Ledger } from '../../ledger/ledger';
 import type { Customer } from '../../ledger/records';
 import { getNationalNumber } from '../../phones';
 import type { SaleRow } from '../rows/parsedRows';
-import { forEachYielding } from '../../iteration';
 import { hashYielding } from './hashYielding';
 
 /** A name with one phone number, or with none. The first row that has both gives the spelling. */

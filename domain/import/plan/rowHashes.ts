@@ -1,10 +1,10 @@
 import { OTHER_BANK_CODE } from '../../banks/banks';
 import { addToTotal } from '../../collections';
+import { forEachYielding } from '../../iteration';
 import type { ActionContext } from '../../ledger/changes';
 import { normalizeName } from '../../names/normalizeName';
 import { normalizeReference } from '../cells/texts';
 import type { ParsedRow } from '../rows/parsedRows';
-import { forEachYielding } from '../../iteration';
 import { hashYielding } from './hashYielding';
 
 /** Stored ids derive from this text, so a change to it makes every imported row look new. */

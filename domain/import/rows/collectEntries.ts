@@ -1,4 +1,5 @@
 import { memoize } from '../../collections';
+import { forEachYielding, type Yielder } from '../../iteration';
 import { LIMITS } from '../../ledger/limits';
 import type { ImportKind } from '../../ledger/records';
 import { normalizeName } from '../../names/normalizeName';
@@ -16,7 +17,6 @@ import {
   findTableCurrency,
   listTitleRows,
 } from '../layout/titles';
-import { forEachYielding, type Yielder } from '../../iteration';
 import {
   getCell,
   getCellText,

@@ -1,8 +1,8 @@
 import { countDaysBetween } from '../../dates';
+import { forEachYielding, type Yielder } from '../../iteration';
 import type { CalendarDate } from '../../ledger/records';
 import { UNDECIDED_STYLE, updateDecimalStyle, type AmountToken, type DecimalStyle } from '../cells/amounts';
 import type { DateOrder, DateReadings } from '../cells/dates';
-import { forEachYielding, type Yielder } from '../../iteration';
 import type { Entry } from './collectEntries';
 
 export interface DateFormat {

@@ -1,10 +1,10 @@
 import { memoize } from '../../collections';
 import type { Period } from '../../dates';
+import { forEachYielding, type Yielder } from '../../iteration';
 import type { Agorot, CalendarDate } from '../../ledger/records';
 import { readAmount, UNDECIDED_STYLE, type DecimalStyle } from '../cells/amounts';
 import { readCurrencyCell } from '../cells/currency';
 import { getAmountColumn, type TableLayout } from '../layout/fields';
-import { forEachYielding, type Yielder } from '../../iteration';
 import { getCell, getCellText, isBlankCell, isBlankRow, type Cell, type Sheet } from '../workbook';
 import type { Entry } from './collectEntries';
 import { readEntryDate, type DateFormat } from './columnFormats';

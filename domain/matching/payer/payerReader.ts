@@ -1,12 +1,12 @@
 import { appendToGroup, memoize } from '../../collections';
 import { addMonths, getMonth } from '../../dates';
+import { forEachYielding, type Yielder } from '../../iteration';
 import type { Ledger } from '../../ledger/ledger';
 import { getSettings } from '../../ledger/merchant';
 import type { BankLine, CalendarDate, CalendarMonth } from '../../ledger/records';
 import { parseCustomerName } from '../../names/compareNames';
 import { getNationalNumber } from '../../phones';
 import { getCustomerDirectory, prepareCustomerDirectory } from '../customerDirectory';
-import { forEachYielding, type Yielder } from '../../iteration';
 import { createTextSplitter, type Description, type SplitText } from './description';
 import { extractName, type PayerName } from './extractName';
 import { learnWording } from './wording';
