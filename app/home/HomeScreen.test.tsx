@@ -78,3 +78,11 @@ test('asks for a bank statement while none is imported', async () => {
   await renderHome({});
   expect(getButton(/استورد كشف البنك/)).toBeOnTheScreen();
 });
+
+test('a payment that another phone also recorded can be moved to the customer’s other sale', async () => {
+  const payments = [buildPayment(januarySale), buildPayment(januarySale)];
+  await renderHome({ sales: [sale, januarySale], payments });
+  fireEvent.press(getButton('اخصمها من فواتيره الأخرى'));
+  await screen.findByText('خُصمت الدفعة من حساب الزبون');
+  expect(getButton(/^المتبقي:/)).toHaveTextContent(/75\.00/);
+});

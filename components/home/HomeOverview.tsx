@@ -18,6 +18,7 @@ import { useLedgerSelector } from '@/hooks/useLedgerSelector';
 
 import { CollectionCard } from './CollectionCard';
 import { HomeActions } from './HomeActions';
+import { ExcessPaymentNotice } from './ExcessPaymentNotice';
 import { MonthTiles } from './MonthTiles';
 import { ReviewRows, StatementRow } from './PendingWorkRows';
 
@@ -33,6 +34,7 @@ export function HomeOverview(): ReactNode {
       </Column>
       {skippedMonth && <Notice message={t('home.earlierMonth', { month: formatMonth(skippedMonth) })} />}
       <HomeActions period={getMonthPeriod(month)} />
+      <ExcessPaymentNotice />
       <ReviewRows {...pendingWork} />
       <SectionTitle title={t('home.collection.title')} />
       <CollectionCard />

@@ -15,6 +15,14 @@ export const home = {
       other: 'لك عند %{count} زبون',
     },
   },
+  excessPayment: {
+    title: 'دفعة لم تُحتسب',
+    message: '%{amount} من دفعة %{name} بتاريخ %{date}. سُدّدت فاتورتها أو أُلغيت من جوال آخر.',
+    move: 'اخصمها من فواتيره الأخرى',
+    moved: 'خُصمت الدفعة من حساب الزبون',
+    discard: 'احذفها: سُجّلت مرتين أو أعدتها له',
+    discarded: 'تم حذف المبلغ الزائد',
+  },
   suggestions: {
     title: {
       zero: 'لا اقتراحات',
