@@ -205,3 +205,10 @@ describe('details', () => {
     expect((await readStoredLedger()).payerAliases.list()).toEqual([]);
   });
 });
+
+test('a debtor’s unlinked leftover leads to its transfer', async () => {
+  const line = buildBankLine(undefined, { amount: 15_000 });
+  await openAhmad({ sales: [buildSale(ahmad)], bankLines: [line], matches: [buildMatch(sale, line)] });
+  await pressButton('راجع الحوالة');
+  expect(await screen.findByText('تفاصيل الحوالة')).toBeOnTheScreen();
+});

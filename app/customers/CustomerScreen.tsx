@@ -6,7 +6,7 @@ import { BalanceCard } from '@/components/customers/BalanceCard';
 import { CustomerActions } from '@/components/customers/CustomerActions';
 import { CustomerMenu } from '@/components/customers/CustomerMenu';
 import { describePhone } from '@/components/customers/describePhone';
-import { SuggestionNotice } from '@/components/customers/SuggestionNotice';
+import { WaitingTransferNotice } from '@/components/customers/WaitingTransferNotice';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -58,7 +58,7 @@ export function CustomerScreen({
       hasList
     >
       <AccountList account={account} onChangePeriod={setPeriod}>
-        <SuggestionNotice customerId={customer.id} />
+        <WaitingTransferNotice customerId={customer.id} />
         <BalanceCard summary={summary} showsName={customer.name.length > HEADER_NAME_LENGTH}>
           <CustomerActions summary={summary} statement={account?.statement} />
         </BalanceCard>

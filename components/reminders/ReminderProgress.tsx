@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { BalanceCard } from '@/components/customers/BalanceCard';
-import { SuggestionNotice } from '@/components/customers/SuggestionNotice';
+import { WaitingTransferNotice } from '@/components/customers/WaitingTransferNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -33,7 +33,7 @@ function NextReminder({ summary }: { summary: CustomerSummary }): ReactNode {
   const message = useReminderMessage(summary);
   return (
     <>
-      <SuggestionNotice customerId={summary.customer.id} />
+      <WaitingTransferNotice customerId={summary.customer.id} />
       <BalanceCard summary={summary} showsName>
         <MessagePreview text={message} />
         <AppText variant="caption" color="muted" isCentered>

@@ -7,7 +7,7 @@ import type { ChangeSet, Ledger } from '../ledger/ledger';
 import { LIMITS } from '../ledger/limits';
 import type { CalendarDate, Timestamp } from '../ledger/records';
 import type { Result } from '../result';
-import { getCustomerIdsWithLeftovers } from '../review/results';
+import { getLeftoverLinesByCustomer } from '../review/results';
 import { getCustomerIdsWithSuggestions } from '../review/suggestions';
 import { getAgeInDays } from '../sales/ageBands';
 import type { ReminderValues } from './reminderTemplate';
@@ -80,6 +80,6 @@ export function getReminderCaution(
 ): ReminderCaution | null {
   if (!customer.phone) return 'no_phone';
   if (getCustomerIdsWithSuggestions(ledger).has(customer.id)) return 'pending_suggestion';
-  if (getCustomerIdsWithLeftovers(ledger).has(customer.id)) return 'leftover_transfer';
+  if (getLeftoverLinesByCustomer(ledger).has(customer.id)) return 'leftover_transfer';
   return isRecentlyReminded(ledger, customer.id, now) ? 'recently_reminded' : null;
 }

@@ -69,16 +69,16 @@ export function listLinkedSales(ledger: Ledger, bankLineId: string): LinkedSale[
     .sort((first, second) => compareSalesByAge(first.sale, second.sale));
 }
 
-/** The ids, after merges, of the customers who have sent more than is linked to their sales. */
-export const getCustomerIdsWithLeftovers = memoizeByRevision(
-  (ledger): ReadonlySet<string> =>
-    new Set(
-      listUnallocatedLines(ledger)
-        .filter((line) => getLeftoverAmount(ledger, line) > 0)
-        .flatMap((line) => listLinkedSales(ledger, line.id))
-        .map(({ sale }) => resolveCustomerId(ledger, sale.customerId)),
-    ),
-);
+/** For each customer, after merges, who has sent more than is linked to their sales: one such line. */
+export const getLeftoverLinesByCustomer = memoizeByRevision((ledger): ReadonlyMap<string, BankLine> => {
+  const lines = new Map<string, BankLine>();
+  for (const line of listUnallocatedLines(ledger)) {
+    if (getLeftoverAmount(ledger, line) === 0) continue;
+    for (const { sale } of listLinkedSales(ledger, line.id))
+      lines.set(resolveCustomerId(ledger, sale.customerId), line);
+  }
+  return lines;
+});
 
 function listUnmatchedSales(ledger: Ledger, period: Period): Sale[] {
   const suggestedSales = new Set<Sale>();

@@ -13,6 +13,15 @@ async function openDemoMerchant(phone: Phone, today?: string) {
   await phone.open({ storage, today });
 }
 
+test('a payment that does not count', async ({ phone }) => {
+  const customer = buildCustomer();
+  const [sale, otherSale] = [buildSale(customer), buildSale(customer)];
+  const payments = [buildPayment(sale), buildPayment(sale)];
+  await phone.open({ records: { customers: [customer], sales: [sale, otherSale], payments } });
+  await phone.getButton(/^احذفها/).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'home-excess-payment');
+});
+
 test('first use', async ({ phone }) => {
   await phone.open();
   await captureScreen(phone, 'home-first-use');

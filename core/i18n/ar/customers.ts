@@ -35,6 +35,8 @@ export const customers = {
     oldestSale: 'أقدم فاتورة %{age}',
     options: 'خيارات الزبون',
     pendingSuggestion: 'وصلت حوالة قد تكون منه، وهي بانتظار تأكيدك.',
+    leftover: 'بقي من إحدى حوالاته فائض لم يُخصم من حسابه.',
+    reviewLeftover: 'راجع الحوالة',
     reviewSuggestion: 'راجع الاقتراح',
     tabs: { statement: 'كشف الحساب', Open: common.saleStatuses.Open, Paid: common.saleStatuses.Paid },
     empty: {
