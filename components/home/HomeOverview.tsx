@@ -17,8 +17,8 @@ import { useHomeMonth } from '@/hooks/home/useHomeMonth';
 import { useLedgerSelector } from '@/hooks/useLedgerSelector';
 
 import { CollectionCard } from './CollectionCard';
-import { HomeActions } from './HomeActions';
 import { ExcessPaymentNotice } from './ExcessPaymentNotice';
+import { HomeActions } from './HomeActions';
 import { MonthTiles } from './MonthTiles';
 import { ReviewRows, StatementRow } from './PendingWorkRows';
 

@@ -1,6 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
+
 import type { FilePicker, FileSharer, FontReader } from '@/services/adapters/types';
 
 export const browserFilePicker: FilePicker = {
