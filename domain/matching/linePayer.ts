@@ -32,5 +32,5 @@ export function listLineAliases(ledger: Ledger, line: BankLine): PayerAlias[] {
 
 /** The alias as text for the customer's screen. */
 export function formatPayerAlias({ normalizedPayer }: PayerAlias): string {
-  return normalizedPayer.toUpperCase().replace(/(^| )(عبد(?=ال)|ابو)/g, '$1$2 ');
+  return normalizedPayer.toUpperCase().replace(/(^| )(عبد(?=ال)|ابو|(?:الشيخ|الحاج)(?=\S{3}))/g, '$1$2 ');
 }

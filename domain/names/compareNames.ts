@@ -1,6 +1,6 @@
 import { compareWords, isSameWord } from './compareWords';
 import { isFamilyShaped, type NameWord } from './nameWord';
-import { tokenize } from './tokenize';
+import { joinFamilyName, tokenize } from './tokenize';
 
 /** A customer's name as the merchant typed it. */
 export interface CustomerName {
@@ -57,7 +57,7 @@ export function removeTitle(words: NameWord[]): NameWord[] {
 }
 
 export function parseCustomerName(name: string): CustomerName {
-  const [first, ...rest] = removeTitle(tokenize(name).map((token) => token.word));
+  const [first, ...rest] = removeTitle(joinFamilyName(tokenize(name)).map((token) => token.word));
   if (!first) return { given: undefined, rest };
   if (MOTHER_KUNYAS.has(first.text)) return { given: undefined, rest: rest.slice(1) };
   // Alone, «ابو سالم» may also be a family name.
@@ -89,6 +89,13 @@ function compareMiddleNames(payerNames: NameWord[], customerNames: NameWord[]): 
   return relation;
 }
 
+/** True if the payer's last word ends a two-word family name, as in «السيد عمر», whose first word `rest` lacks. */
+function hasLongerFamilyName(payer: NameWord[], rest: NameWord[]): boolean {
+  const [first, second] = payer.slice(1).slice(-2);
+  if (!first || !second || !isFamilyShaped(first) || isFamilyShaped(second)) return false;
+  return !rest.some((word) => isSameWord(word, first));
+}
+
 /** `payer` starts with the customer's given name and has at least one more word. */
 function compareAfterGivenName(payer: NameWord[], given: NameWord, rest: NameWord[]): NameComparison {
   const payerFamily = payer.at(-1) ?? given;
@@ -107,7 +114,9 @@ function compareAfterGivenName(payer: NameWord[], given: NameWord, rest: NameWor
   }
 
   const middleRelation = compareMiddleNames(payer.slice(1, -1), rest.slice(0, familyIndex));
-  const isOthersFamily = rest.slice(0, familyIndex).some(({ text }) => RELATION_WORDS.has(text));
+  const isOthersFamily =
+    rest.slice(0, familyIndex).some(({ text }) => RELATION_WORDS.has(text)) ||
+    hasLongerFamilyName(payer, rest);
   if (middleRelation === 'namesake' || isOthersFamily) return { relation: 'family', sharedWords: [family] };
   const sharedWords = [given, family];
   // Only labels, such as a town, follow a family name.

@@ -1,12 +1,14 @@
 import { memoize } from '../collections';
 import { removeInvisibleMarks } from '../text';
-import { getNameWord, type NameWord } from './nameWord';
+import { getNameWord, isFamilyShaped, type NameWord } from './nameWord';
 import { foldText } from './normalizeName';
 
 export interface Token {
   word: NameWord;
   /** The word as the text has it. */
   spelling: string;
+  /** The text between the previous word and this one, including any code. */
+  gap: string;
   /** True if punctuation, a number or a change of script separates it from the previous word. */
   startsSegment: boolean;
 }
@@ -33,6 +35,8 @@ const WORD_WITH_ARTICLE = /^(?:ال|ربه$|[ae]l$|[ae]l.{4})/;
 /** Words that form one name with the previous word, as in «نصر الله» and SALAH EDDIN. */
 const TRAILING_PARTICLE =
   /^(?:الله|الدين|الهدي|الاسلام|[ae]lh[ou]da|[ae]l[ei]slam|allah|ullah|(?:[aeu][ld])?d(?:i|ee)ne?)$/;
+/** Words that start a two-word family name, as in «الشيخ علي». Each is also a title or a whole family name. */
+const FAMILY_PARTICLE = /^(?:(?:ال)?(?:شيخ|حا?ج)|بني|(?:[ae]l)?(?:sh[ae]i?kh|hajj?)|bani)$/;
 /** «بن» and «بنت» stand between the parts of a name and add nothing to it. */
 const LINEAGE_WORD = /^(?:بن|بنت|bin|bint)$/;
 
@@ -56,16 +60,17 @@ function isCompound(firstText: string, secondText: string): boolean {
   return first.isLeadingParticle || (first.isServantParticle && second.hasArticle);
 }
 
-function joinTokens(first: Token, gap: string, second: Token): Token {
+function joinTokens(first: Token, second: Token): Token {
   return {
     word: getNameWord(first.word.text + second.word.text),
-    spelling: first.spelling + (gap.includes('-') ? '-' : ' ') + second.spelling,
+    spelling: first.spelling + (second.gap.includes('-') ? '-' : ' ') + second.spelling,
+    gap: first.gap,
     startsSegment: first.startsSegment,
   };
 }
 
 /** Appends `token`, or joins it to the last of `tokens` if the two form a compound name. */
-function appendToken(tokens: Token[], gap: string, token: Token, canJoin: boolean): void {
+function appendToken(tokens: Token[], token: Token, canJoin: boolean): void {
   const previous = tokens.at(-1);
   if (!previous || !canJoin) {
     tokens.push(token);
@@ -73,33 +78,42 @@ function appendToken(tokens: Token[], gap: string, token: Token, canJoin: boolea
   }
   if (classifyWord(token.word.text).isTrailingParticle || isCompound(previous.word.text, token.word.text)) {
     tokens.pop();
-    const joined = joinTokens(previous, gap, token);
+    const joined = joinTokens(previous, token);
     // In HOSSAM-EL-DIN, the joined ELDIN is itself a trailing particle.
-    appendToken(tokens, ' ', joined, classifyWord(joined.word.text).isTrailingParticle);
+    appendToken(tokens, joined, classifyWord(joined.word.text).isTrailingParticle);
   } else {
     tokens.push(token);
   }
 }
 
+/** Joins the last two words of `name` if they are one family name. Only their position tells it from a title. */
+export function joinFamilyName(name: Token[]): Token[] {
+  const particle = name.at(-2);
+  const last = name.at(-1);
+  if (name.length < 3 || !particle || !last || last.startsSegment) return name;
+  const isCompoundFamily = FAMILY_PARTICLE.test(particle.word.text) && !isFamilyShaped(last.word);
+  return isCompoundFamily ? [...name.slice(0, -2), joinTokens(particle, last)] : name;
+}
+
 /** Splits a name or a bank description into words. Numbers and punctuation only end segments. */
 export function tokenize(text: string): Token[] {
   const tokens: Token[] = [];
-  let isAfterCode = false;
+  let skippedCode = '';
   for (const [, gap = '', spelling = ''] of removeInvisibleMarks(text).matchAll(GAP_AND_WORD)) {
     const foldedText = foldWord(spelling);
     const { isCode, isSkipped } = classifyWord(foldedText);
-    if (isCode) isAfterCode = true;
+    if (isCode) skippedCode += gap + spelling;
     if (isCode || isSkipped) continue;
 
     const word = getNameWord(foldedText);
     const previousWord = tokens.at(-1)?.word;
-    const isContinuous = !isAfterCode && previousWord?.isArabic === word.isArabic;
+    const isContinuous = skippedCode === '' && previousWord?.isArabic === word.isArabic;
     const isSpace = gap === ' ' || SPACE_GAP.test(gap);
     const canJoin = isContinuous && (isSpace || COMPOUND_GAP.test(gap));
     const followsInitial = canJoin && previousWord.text.length === 1 && gap.startsWith('.');
     const startsSegment = !(isContinuous && isSpace) && !followsInitial;
-    appendToken(tokens, gap, { word, spelling, startsSegment }, canJoin);
-    isAfterCode = false;
+    appendToken(tokens, { word, spelling, gap: skippedCode + gap, startsSegment }, canJoin);
+    skippedCode = '';
   }
   return tokens;
 }

@@ -1,6 +1,6 @@
 import { listBankSpellings } from '../../banks/recognizeBank';
 import { LIMITS } from '../../ledger/limits';
-import { compareNames, removeTitle, type CustomerName } from '../../names/compareNames';
+import { compareNames, FULL_NAME_LENGTH, removeTitle, type CustomerName } from '../../names/compareNames';
 import type { NameIndex } from '../../names/nameIndex';
 import { isFamilyShaped, type NameWord } from '../../names/nameWord';
 import type { Token } from '../../names/tokenize';
@@ -53,6 +53,7 @@ function createCandidate(phrase: Phrase, nameIndex: NameIndex): Candidate {
   return {
     tokens: phrase.tokens,
     introduction: phrase.introduction,
+    isGlued: phrase.isGlued,
     words,
     start: phrase.start + phrase.words.length - words.length,
     knownWordCount,
@@ -106,8 +107,9 @@ function isUnknownAlternative(
 }
 
 function hasAlternative(best: Candidate, candidates: Candidate[], guesses: Candidate[]): boolean {
-  if (best.isIntroduced) return false;
   const bestIndex = candidates.indexOf(best);
+  if (candidates[bestIndex - 1]?.isGlued && best.words.length < FULL_NAME_LENGTH) return true;
+  if (best.isIntroduced) return false;
   return candidates.some(
     (other, index) =>
       other !== best &&

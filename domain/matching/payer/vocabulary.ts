@@ -7,9 +7,10 @@ import { foldText } from '../../names/normalizeName';
  * - `recipient`: the merchant or their branch follows.
  * - `memo`: free text follows, which names the payer only if nothing else does.
  * - `cash`: the line may be a deposit that names no payer.
+ * - `reversal`: the line returns the merchant's own money, so whoever it names did not pay.
  * - `filler`: any other word of banking.
  */
-export type WordRole = 'origin' | 'recipient' | 'memo' | 'cash' | 'filler';
+export type WordRole = 'origin' | 'recipient' | 'memo' | 'cash' | 'reversal' | 'filler';
 
 /**
  * Everyday words of banking, for statements too short to learn their wording from. None may be a
@@ -24,16 +25,19 @@ const WORDS_BY_ROLE: Record<WordRole, string> = {
     for note notes memo purpose reason details remarks`,
   cash: `نقدي نقدا نقد كاش صراف شيك شيكات مقاصة فائدة فوائد أرباح
     cash atm cheque check chq clearing interest profit`,
+  reversal: `عكس معكوس معكوسة مرتجع مرتجعة إرجاع ترجيع راجعة إعادة معادة استرداد استرجاع مسترد مستردة
+    مردود مردودة مرفوض مرفوضة إلغاء ملغاة ملغية
+    reversal reversed reverse rev rvsl return returned rtn refund refunded rejected cancelled canceled`,
   filler: `حوالة حوالات تحويل تحويلات محول وارد واردة صادر صادرة إيداع دفع دفعة دفعات استلام قبض قيد دائن سداد تسديد
     إلكتروني إلكترونية فوري فورية داخلي داخلية خارجي خارجية محلي محلية بنكي بنكية بنك مصرف مصرفي مصرفية
     موبايل جوال هاتف إنترنت تطبيق خدمة محفظة حساب حسابك حسابكم حسابات رقم مرجع مبلغ أموال مالية قيمة
-    شيكل شيقل تاريخ عملية حركة عميل زبون تاجر اسم طرف طريق قبل عبر في تم عمولة رسوم عكس رصيد
+    شيكل شيقل تاريخ عملية حركة عميل زبون تاجر اسم طرف طريق قبل عبر في تم عمولة رسوم رصيد
     فاتورة طلبية بضاعة مشتريات لصديق للآخرين
     transfer transfers trf trsf tfr xfer ft remittance payment payments pay pmt paid deposit dep credit cr
     credited incoming inward received receive instant internal external local domestic wire swift
     electronic online internet mobile app bank banking wallet account acct acc iban ref reference no number
     amount ils nis funds fund money transaction txn trx customer merchant friend name via of the your
-    fee fees commission salary reversal refund balance invoice order purchase pos qr ussd sms iburaq buraq`,
+    fee fees commission salary balance invoice order purchase pos qr ussd sms iburaq buraq`,
 };
 
 const ROLES_BY_WORD = new Map(
