@@ -21,6 +21,8 @@ export interface Sheet {
   /** Index 0 is the sheet's row 1, and index 0 of a row is column A. */
   rows: readonly Row[];
   mergedRanges: readonly MergedRange[];
+  /** The Excel formats of numeric cells, other than General, by column index and then row index. */
+  numberFormats?: readonly (readonly (string | undefined)[] | undefined)[];
 }
 
 export interface Workbook {

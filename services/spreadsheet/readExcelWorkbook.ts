@@ -49,21 +49,30 @@ function createCellConverter(): (cell: CellObject | undefined) => Cell {
 }
 
 /** Reads the cells that exist, since the range that a sheet declares can be wrong. */
-async function convertRows(worksheet: WorkSheet, yielder: Yielder): Promise<Row[]> {
+async function convertRows(
+  worksheet: WorkSheet,
+  yielder: Yielder,
+): Promise<Pick<Sheet, 'rows' | 'numberFormats'>> {
   const sourceRows: (CellObject[] | undefined)[] = worksheet['!data'] ?? [];
   if (sourceRows.length > IMPORT_LIMITS.lastRowNumber)
     throw new RangeError(`Row ${sourceRows.length} cannot exist`);
   const convertCell = createCellConverter();
   const rows: Row[] = [];
+  const numberFormats: string[][] = [];
   await forEachYielding(sourceRows, yielder, (sourceRow, rowIndex) => {
     const row: Cell[] = [];
     const columnCount = Math.min(sourceRow?.length ?? 0, IMPORT_LIMITS.columnCount);
-    for (let index = 0; index < columnCount; index++) row.push(convertCell(sourceRow?.[index]));
+    for (let index = 0; index < columnCount; index++) {
+      const cell = sourceRow?.[index];
+      row.push(convertCell(cell));
+      if (cell?.t === 'n' && typeof cell.z === 'string' && cell.z !== 'General')
+        (numberFormats[index] ??= [])[rowIndex] = cell.z;
+    }
     rows.push(sourceRow ? row : BLANK_ROW);
     // Releases SheetJS's cell objects as they are converted.
     if (sourceRow) sourceRows[rowIndex] = undefined;
   });
-  return rows;
+  return { rows, numberFormats };
 }
 
 async function convertWorkbook(workbook: WorkBook, yielder: Yielder): Promise<Workbook> {
@@ -76,7 +85,7 @@ async function convertWorkbook(workbook: WorkBook, yielder: Yielder): Promise<Wo
       name,
       isHidden: Boolean(workbook.Workbook?.Sheets?.[sheetIndex]?.Hidden),
       isDelimited: false,
-      rows: await convertRows(worksheet, yielder),
+      ...(await convertRows(worksheet, yielder)),
       mergedRanges: (worksheet['!merges'] ?? []).map(({ s: start, e: end }) => ({
         startRow: start.r,
         endRow: end.r,

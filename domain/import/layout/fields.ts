@@ -33,6 +33,8 @@ export const FIELDS_BY_KIND = {
 
 export type ImportField = (typeof FIELDS_BY_KIND)[ImportKind][number];
 
+export const AMOUNT_FIELDS: readonly ImportField[] = ['credit', 'debit', 'amount', 'balance'];
+
 /** Field to zero-based column index. */
 export type ColumnMap = Partial<Record<ImportField, number>>;
 

@@ -7,11 +7,10 @@ import { findDirectionMark } from '../cells/direction';
 import { hasDigit } from '../cells/texts';
 import { findPaymentMethod } from '../rows/rowWords';
 import { getCellText, type Cell, type Sheet } from '../workbook';
-import { FIELDS_BY_KIND, getNameColumn, type ColumnMap, type ImportField } from './fields';
+import { AMOUNT_FIELDS, FIELDS_BY_KIND, getNameColumn, type ColumnMap, type ImportField } from './fields';
 import { matchHeader, PRICE_RANK, type HeaderMatch } from './headerWords';
 import { sampleColumns, type ColumnSample } from './samples';
 
-const AMOUNT_FIELDS: readonly ImportField[] = ['credit', 'debit', 'amount', 'balance'];
 const TEXT_FIELDS: readonly ImportField[] = ['payerName', 'customerName'];
 /** «الاسم» outranks «كود الزبون». Among dates and phones, unknown words only decide a tie. */
 const UNKNOWN_WORD_PENALTIES: Partial<Record<ImportField, number>> = {

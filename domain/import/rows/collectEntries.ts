@@ -26,6 +26,7 @@ import {
   type Row,
   type Sheet,
 } from '../workbook';
+import { createRowFormatter } from './formattedAmounts';
 import { createMergedCellFiller } from './mergedCells';
 import { isFooterText, isSummaryText } from './rowWords';
 
@@ -198,8 +199,9 @@ export async function collectEntries(
   yielder: Yielder,
 ): Promise<Entry[]> {
   const collector = new EntryCollector(sheet, layout, options);
+  const formatRow = createRowFormatter(sheet, layout.columnMap, options.isDate1904);
   await forEachYielding(sheet.rows, yielder, (row, rowIndex) => {
-    if (rowIndex > layout.headerRowIndex) collector.addRow(row, rowIndex);
+    if (rowIndex > layout.headerRowIndex) collector.addRow(formatRow(row, rowIndex), rowIndex);
   });
   return collector.entries;
 }
