@@ -14,6 +14,7 @@ import { createDirectionReader } from './rows/directions';
 import type { BankRow, ParsedRow, SaleRow } from './rows/parsedRows';
 import { readEntries, type EntryFormat, type ReadRows } from './rows/readEntries';
 import { skipReversedTransfers } from './rows/reversals';
+import { hasReversedColumns } from './rows/reversedColumns';
 import { createBankRowReader, createSaleRowReader, type RowWarnings } from './rows/rowReaders';
 import type { ImportSettings, ImportSource } from './settings';
 import { getCell, listRowTexts } from './workbook';
@@ -91,6 +92,9 @@ export async function parseTable(
   let table: ParsedTable;
   if (kind === 'Bank') {
     const style = format.decimalStyle;
+    if (hasReversedColumns(entries, settings.columnMap, style)) {
+      for (const entry of entries) entry.defect ??= 'reversed_columns';
+    }
     const readDirection = await createDirectionReader(entries, settings.columnMap, style, yielder);
     const readRow = createBankRowReader({ source, settings, style, readDirection, normalize });
     const rows = await readEntries(entries, format, readRow, yielder);

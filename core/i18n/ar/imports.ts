@@ -227,6 +227,7 @@ export const imports = {
     negative_amount: 'مبلغ سالب',
     amount_too_large: 'مبلغ فوق الحد',
     unknown_direction: 'واردة أم صادرة؟',
+    reversed_columns: 'الوارد والصادر معكوسان؟ راجع الأعمدة',
     debit_and_credit: 'وارد وصادر معًا',
     missing_name: 'بلا اسم',
     name_too_long: 'اسم طويل جدًا',

@@ -42,7 +42,7 @@ export interface Entry {
   /** The account's currency at this row. The row's own cells can still state another. */
   isForeignAccount: boolean;
   /** Set if the row's position in the table already rules it out. */
-  defect: 'summary_row' | 'other_table' | null;
+  defect: 'summary_row' | 'other_table' | 'reversed_columns' | null;
 }
 
 export interface EntryOptions {

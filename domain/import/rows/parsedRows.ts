@@ -45,6 +45,7 @@ type ProblemSkipReason =
   | 'amount_too_large'
   | 'unknown_direction'
   | 'debit_and_credit'
+  | 'reversed_columns'
   | 'missing_name'
   | 'name_too_long'
   | 'not_a_sale'

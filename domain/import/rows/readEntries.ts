@@ -58,7 +58,9 @@ function describeSkippedRow(entry: Entry, reason: SkipReason, format: EntryForma
   const debit = readAmount(entry.debit, format.decimalStyle);
   const isParsed = reason !== 'foreign_currency' && reason !== 'extra_cells';
   const parsedAmount: Agorot | string =
-    reason === 'debit' && !(typeof amount === 'number' && amount) ? debit : amount;
+    (reason === 'debit' || reason === 'reversed_columns') && !(typeof amount === 'number' && amount)
+      ? debit
+      : amount;
   const date = readEntryDate(entry, format.dateFormat);
   return {
     rowNumber: entry.rowNumber,
