@@ -95,7 +95,13 @@ export async function parseTable(
     if (hasReversedColumns(entries, settings.columnMap, style)) {
       for (const entry of entries) entry.defect ??= 'reversed_columns';
     }
-    const readDirection = await createDirectionReader(entries, settings.columnMap, style, yielder);
+    const readDirection = await createDirectionReader(
+      entries,
+      settings.columnMap,
+      headerLabels,
+      style,
+      yielder,
+    );
     const readRow = createBankRowReader({ source, settings, style, readDirection, normalize });
     const rows = await readEntries(entries, format, readRow, yielder);
     table = {

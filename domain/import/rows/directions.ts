@@ -6,6 +6,7 @@ import { findDirectionMark, type Direction } from '../cells/direction';
 import type { ColumnMap } from '../layout/fields';
 import { getCell, getCellText } from '../workbook';
 import type { Entry } from './collectEntries';
+import { createPartyDirectionReader } from './parties';
 import { isOutgoingText } from './rowWords';
 
 /** The direction of an entry whose amount is positive. Null if the file does not show it. */
@@ -65,6 +66,7 @@ async function readBalanceDirections(
 export async function createDirectionReader(
   entries: readonly Entry[],
   columnMap: ColumnMap,
+  headerLabels: readonly string[],
   style: DecimalStyle,
   yielder: Yielder,
 ): Promise<DirectionReader> {
@@ -90,5 +92,10 @@ export async function createDirectionReader(
       return (entry) => directions.get(entry) ?? null;
   }
   // Where only the credits are marked, an amount without a mark may be a debit.
-  return hasCreditMarks ? readMarkOrSign : ({ name }) => (isOutgoingText(name) ? null : 'credit');
+  if (hasCreditMarks) return readMarkOrSign;
+  const readPartyDirection = await createPartyDirectionReader(transactions, headerLabels, yielder);
+  return (entry) => {
+    const direction = readPartyDirection ? readPartyDirection(entry) : 'credit';
+    return direction === 'credit' && isOutgoingText(entry.name) ? null : direction;
+  };
 }
