@@ -229,6 +229,7 @@ export const imports = {
     unknown_direction: 'واردة أم صادرة؟',
     reversed_columns: 'الوارد والصادر معكوسان؟ راجع الأعمدة',
     debit_and_credit: 'وارد وصادر معًا',
+    ambiguous_description: 'سطر بيان بين حوالتين',
     missing_name: 'بلا اسم',
     name_too_long: 'اسم طويل جدًا',
     not_a_sale: 'دفعة أو مرتجع',

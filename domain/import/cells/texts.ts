@@ -9,6 +9,14 @@ const MAXIMUM_EXACT_NUMBER = 1e15;
 const ABSENT_REFERENCE = /^(?:[-–_.0]*|n\/a|null|\d[.,]\d+e\+\d+)$/i;
 const PLAIN_REFERENCE = /^[A-Za-z1-9][\w-]*$/;
 
+export function readText(cell: Cell): string {
+  return truncateText(getCellText(cell), LIMITS.payerTextLength);
+}
+
+export function joinTexts(first: string, separator: string, second: string): string {
+  return readText(first === '' || second === '' ? first + second : first + separator + second);
+}
+
 export function readOptionalText(cell: Cell, maximumLength: number): string | null {
   return cell === undefined ? null : truncateText(getCellText(cell), maximumLength) || null;
 }

@@ -1,12 +1,11 @@
 import { memoize } from '../../collections';
 import { forEachYielding, type Yielder } from '../../iteration';
-import { LIMITS } from '../../ledger/limits';
 import type { ImportKind } from '../../ledger/records';
 import { normalizeName } from '../../names/normalizeName';
-import { truncateText } from '../../text';
 import { createAmountTokenizer, type AmountToken } from '../cells/amounts';
 import type { Currency } from '../cells/currency';
 import { hasReading, readDateCell, removeTime, type DateReadings } from '../cells/dates';
+import { joinTexts, readText } from '../cells/texts';
 import { getAmountColumn, getNameColumn, type ColumnMap, type TableLayout } from '../layout/fields';
 import { countHeaderRoles, hasDataCell, listHeaderLabels } from '../layout/header';
 import { matchHeader } from '../layout/headerWords';
@@ -26,15 +25,18 @@ import {
   type Row,
   type Sheet,
 } from '../workbook';
+import { joinDescriptionLines, type DescriptionLines } from './descriptionLines';
 import { createRowFormatter } from './formattedAmounts';
 import { createMergedCellFiller } from './mergedCells';
 import { isFooterText, isSummaryText } from './rowWords';
 
-/** A row of the table that holds a date or an amount, with the wrapped lines below it joined. */
+/** A row of the table that holds a date or an amount, with the other lines of its description joined. */
 export interface Entry {
   rowNumber: number;
   row: Row;
   name: string;
+  /** True if an adjacent description line can belong to this entry or to its neighbor. */
+  hasAmbiguousName: boolean;
   dateCell: Cell;
   dateReadings: DateReadings;
   amount: AmountToken;
@@ -56,14 +58,6 @@ export interface EntryOptions {
 /** A name this short is a dash or two. */
 const PLACEHOLDER_LENGTH = 2;
 
-function readText(cell: Cell): string {
-  return truncateText(getCellText(cell), LIMITS.payerTextLength);
-}
-
-function joinTexts(first: string, separator: string, second: string): string {
-  return readText(first === '' || second === '' ? first + second : first + separator + second);
-}
-
 /** A statement can have both a payer column and a description, and a sales sheet a family name column. */
 function readName(row: Row, columnMap: ColumnMap): string {
   const name = readText(getCell(row, getNameColumn(columnMap)));
@@ -84,6 +78,9 @@ function isSummaryRow(row: Row): boolean {
 /** Walks a table from top to bottom, telling transactions from the rows between them. */
 class EntryCollector {
   readonly entries: Entry[] = [];
+  readonly lineGroups: DescriptionLines[] = [];
+  /** The description lines since the last entry. */
+  private openLines: DescriptionLines | null = null;
   /** The entry that a wrapped line would continue. */
   private openEntry: Entry | null = null;
   private isForeignAccount: boolean;
@@ -132,6 +129,7 @@ class EntryCollector {
       rowNumber: rowIndex + 1,
       row,
       name,
+      hasAmbiguousName: false,
       dateCell,
       dateReadings,
       amount,
@@ -140,7 +138,18 @@ class EntryCollector {
       defect: isSummary ? 'summary_row' : this.isOtherTable ? 'other_table' : null,
     };
     this.entries.push(entry);
-    this.openEntry = isSummary ? null : entry;
+    // A merged cell that starts in the row above has already given its text to this row.
+    if (row !== ownRow && name === this.openLines?.text && readName(ownRow, columnMap) === '')
+      this.openLines = null;
+    this.closeLines(isSummary ? null : entry);
+  }
+
+  /** Ends the open description lines at `entry`. Null stands for a blank row, a summary or the table's end. */
+  closeLines(entry: Entry | null): void {
+    if (this.openLines && (this.openEntry || entry))
+      this.lineGroups.push({ ...this.openLines, entryBelow: entry });
+    this.openLines = null;
+    this.openEntry = entry;
   }
 
   /** Handles a row that is not a transaction. Returns false if it must be listed as skipped. */
@@ -148,7 +157,7 @@ class EntryCollector {
     const { kind } = this.options;
     const texts = listRowTexts(row);
     if (texts.length === 0) {
-      this.openEntry = null;
+      this.closeLines(null);
       return true;
     }
     const labelledCurrency = findLabelledCurrency(row);
@@ -163,13 +172,17 @@ class EntryCollector {
     const text = texts.join(' ');
     if (this.titleTexts.has(text) || isFooterText(text)) return true;
     if (isSummaryRow(row)) {
-      this.openEntry = null;
+      this.closeLines(null);
       return true;
     }
     if (name !== '' && (kind === 'Sales' || amount === 'invalid')) return false;
-    if (isWrappedLine && this.openEntry) {
-      this.openEntry.name = joinTexts(this.openEntry.name, ' ', name);
-    } else if (kind === 'Bank') this.updateCurrency(findMentionedCurrency(row));
+    const canNameCurrency = kind === 'Bank' && !(isWrappedLine && this.openEntry);
+    const mentionedCurrency = canNameCurrency ? findMentionedCurrency(row) : null;
+    this.updateCurrency(mentionedCurrency);
+    if (isWrappedLine && !mentionedCurrency) {
+      this.openLines ??= { text: '', entryAbove: this.openEntry, entryBelow: null };
+      this.openLines.text = joinTexts(this.openLines.text, ' ', name);
+    }
     return true;
   }
 
@@ -203,5 +216,7 @@ export async function collectEntries(
   await forEachYielding(sheet.rows, yielder, (row, rowIndex) => {
     if (rowIndex > layout.headerRowIndex) collector.addRow(formatRow(row, rowIndex), rowIndex);
   });
+  collector.closeLines(null);
+  await joinDescriptionLines(collector.lineGroups, collector.entries, yielder);
   return collector.entries;
 }

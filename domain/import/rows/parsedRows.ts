@@ -46,6 +46,7 @@ type ProblemSkipReason =
   | 'unknown_direction'
   | 'debit_and_credit'
   | 'reversed_columns'
+  | 'ambiguous_description'
   | 'missing_name'
   | 'name_too_long'
   | 'not_a_sale'

@@ -55,6 +55,7 @@ export function createBankRowReader(options: BankReaderOptions): RowReader<BankR
     if (direction !== 'credit') return direction ?? 'unknown_direction';
     if (isIncomplete(getCell(row, columnMap.status))) return 'not_completed';
     if (amount > LIMITS.storedAmount) return 'amount_too_large';
+    if (entry.hasAmbiguousName) return 'ambiguous_description';
 
     const { bankCode, bankName } = readBank(getCell(row, columnMap.bank));
     const reference = readReference(getCell(row, columnMap.reference));
