@@ -37,7 +37,7 @@ function findAccountHolder(
 
 /**
  * Reads a direction from the side on which a row names the account holder, who can be a blank cell.
- * Resolves to null if the table lacks a sender or a recipient column.
+ * Resolves to null if the table lacks a sender or a recipient column, or has one recipient throughout.
  */
 export async function createPartyDirectionReader(
   entries: readonly Entry[],
@@ -49,6 +49,7 @@ export async function createPartyDirectionReader(
 
   const readParty = memoize((cell: Cell) => toPhrase(getCellText(cell)));
   const readParties = ({ row }: Entry): string[] => columns.map((index) => readParty(row[index]));
+  if (new Set(entries.map(({ row }) => row[columns[1] ?? -1])).size === 1) return null;
   const rowCounts = new Map<string, number>();
   await forEachYielding(entries, yielder, (entry) => {
     for (const party of new Set(readParties(entry))) rowCounts.set(party, (rowCounts.get(party) ?? 0) + 1);
