@@ -105,6 +105,18 @@ describe('an uncertain payer', () => {
     expect(isStrongSuggestion(match)).toBe(true);
   });
 
+  test.each(['KHALIL, AHMAD', 'FROM KHALIL, AHMAD SAID HASAN', 'حوالة من خليل، أحمد سعيد'])(
+    'is suggested by full name when %p puts the family name first',
+    async (description) => {
+      expect(await matchPayer(description, [ahmad])).toMatchObject([
+        {
+          state: 'Suggested',
+          reasons: expect.arrayContaining([expect.stringMatching(/^(same_name|latin_spelling)$/)]),
+        },
+      ]);
+    },
+  );
+
   test('is only suggested when two customers share its alias', async () => {
     const heba = buildCustomer('هبة منصور');
     const payerAliases = [ahmad, heba].map((customer) => buildPayerAlias(customer, 'sami yousef'));

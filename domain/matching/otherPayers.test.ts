@@ -154,3 +154,13 @@ describe('a phone number', () => {
     expect(await isSettledWithoutReview(customerName, description)).toBe(true);
   });
 });
+
+describe('a comma', () => {
+  test('does not make the father’s name the family name', async () => {
+    expect(await isSettledWithoutReview('Ahmad Said', 'ALNAJJAR, AHMAD SAID')).toBe(false);
+  });
+
+  test('after an unknown word leaves a full name certain', async () => {
+    expect(await isSettledWithoutReview('Ahmad Khalil', 'THANKS, AHMAD KHALIL')).toBe(true);
+  });
+});

@@ -15,6 +15,8 @@ export interface Phrase {
   start: number;
   /** True if only digits that touch it separate it from the next phrase, whose given name it may be. */
   isGlued: boolean;
+  /** True if its last word stood first, before a comma. That word may also be a town or another person. */
+  isReordered: boolean;
 }
 
 export interface Description {
@@ -50,7 +52,14 @@ function maskNumbers(text: string): string {
 }
 
 function createPhrase({ tokens, introduction, isGlued }: WordRun): Phrase {
-  return { tokens, introduction, isGlued, words: tokens.map((token) => token.word), start: 0 };
+  return {
+    tokens,
+    introduction,
+    isGlued,
+    isReordered: false,
+    words: tokens.map((token) => token.word),
+    start: 0,
+  };
 }
 
 /** A name ends with its family name, so what follows one is a memo or another name. */

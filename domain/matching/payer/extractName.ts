@@ -6,13 +6,14 @@ import { isFamilyShaped, type NameWord } from '../../names/nameWord';
 import type { Token } from '../../names/tokenize';
 import { listPhrases, toPhrase } from '../../words';
 import type { Description, Phrase } from './description';
+import { reorderFamilyFirstNames } from './familyFirst';
 import { removeWording, type Wording } from './wording';
 
 export interface PayerName {
   words: NameWord[];
   /** In the statement's own spelling. */
   spelling: string;
-  /** True if another phrase of the description could be the payer instead. */
+  /** True if another phrase of the description could be the payer instead, or the word order is a guess. */
   hasAlternative: boolean;
   /** True if it follows «من» or the like, or holds a word of some customer's name. Otherwise it may be wording. */
   isLikelyName: boolean;
@@ -54,6 +55,7 @@ function createCandidate(phrase: Phrase, nameIndex: NameIndex): Candidate {
     tokens: phrase.tokens,
     introduction: phrase.introduction,
     isGlued: phrase.isGlued,
+    isReordered: phrase.isReordered,
     words,
     start: phrase.start + phrase.words.length - words.length,
     knownWordCount,
@@ -174,7 +176,7 @@ export function extractName(
   model: ExtractionModel,
 ): PayerName | null {
   const candidates = removeMemos(
-    removeWording(phrases, model.wording)
+    reorderFamilyFirstNames(removeWording(phrases, model.wording), model.nameIndex)
       .filter((phrase) => !isMerchant(phrase, model.businessName))
       .map((phrase) => createCandidate(phrase, model.nameIndex)),
   );
@@ -186,7 +188,7 @@ export function extractName(
   return {
     words: best.words,
     spelling: best.isCustomerName ? getSpelling(best) : guesses.map(getSpelling).join(' / '),
-    hasAlternative: hasAlternative(best, candidates, guesses),
+    hasAlternative: best.isReordered || hasAlternative(best, candidates, guesses),
     isLikelyName: best.introduction === 'origin' || best.knownWordCount > 0,
     keys: listKeys(best, guesses, phrases),
   };
