@@ -59,7 +59,7 @@ describe('a date in the amount column', () => {
   );
 
   test.each(['xlsx', 'xlsb', 'biff8', 'xlml', 'ods'])('lists it in the %s format', async (bookType) => {
-    const rows = [HEADER, ['13/04/2026', 'منى', { t: 'n', v: 46_154, z: 'd-mmm' }]];
+    const rows = [HEADER, ['13/04/2026', 'منى', { t: 'n', v: 46_154, z: 'dd/mm' }]];
     const table = await parseBytes(writeStatement(bookType, { rows }));
     expect(describeTable(table)).toEqual({ rows: [], skipped: ['2 invalid_amount'] });
   });

@@ -97,12 +97,6 @@ async function convertWorkbook(workbook: WorkBook, yielder: Yielder): Promise<Wo
   return { sheets, isDate1904: Boolean(workbook.Workbook?.WBProps?.date1904) };
 }
 
-async function parseWorkbook(data: Uint8Array | string, { yieldThread }: Yielder): Promise<WorkBook> {
-  const sheetJs = loadSheetJs();
-  await yieldThread();
-  return sheetJs.read(data, { ...PARSING_OPTIONS, type: typeof data === 'string' ? 'string' : 'array' });
-}
-
 /** `zip` holds .xlsx, .xlsb and .ods, `compound` and `records` hold .xls, and `xml` is XML Spreadsheet 2003. */
 type ExcelFile =
   { container: 'zip' | 'compound' | 'records'; data: Uint8Array } | { container: 'xml'; data: string };
@@ -115,11 +109,20 @@ async function openContainer(file: ExcelFile, yielder: Yielder): Promise<ImportR
   return stream.ok ? keepCellRecords(stream.value) : stream;
 }
 
+/** The inflated archive is local to this function, so it can be collected before the cells are converted. */
+async function parseWorkbook(file: ExcelFile, yielder: Yielder): Promise<ImportResult<WorkBook>> {
+  const content = await openContainer(file, yielder);
+  if (!content.ok) return content;
+  const sheetJs = loadSheetJs();
+  await yielder.yieldThread();
+  const type = typeof content.value === 'string' ? 'string' : 'array';
+  return { ok: true, value: sheetJs.read(content.value, { ...PARSING_OPTIONS, type }) };
+}
+
 export async function readExcelWorkbook(file: ExcelFile, yielder: Yielder): Promise<ImportResult<Workbook>> {
   try {
-    const content = await openContainer(file, yielder);
-    if (!content.ok) return content;
-    return { ok: true, value: await convertWorkbook(await parseWorkbook(content.value, yielder), yielder) };
+    const workbook = await parseWorkbook(file, yielder);
+    return workbook.ok ? { ok: true, value: await convertWorkbook(workbook.value, yielder) } : workbook;
   } catch (error) {
     return refuse(/password|encrypt/i.test(String(error)) ? 'password_protected' : 'unreadable_file');
   }
