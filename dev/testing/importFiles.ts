@@ -67,3 +67,8 @@ export function describeTable({ rows, skippedRows }: ParsedTable): { rows: strin
 export async function describeStatement(...lines: string[]): Promise<ReturnType<typeof describeTable>> {
   return describeTable(await parseBytes(buildTextFile(...lines)));
 }
+
+/** `imported` for each imported row, then the reason of each skipped row. */
+export function listOutcomes({ importedRows, skippedRows }: ImportSummary): string[] {
+  return [...importedRows.map(() => 'imported'), ...skippedRows.map(({ reason }) => reason)];
+}

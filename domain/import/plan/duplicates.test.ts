@@ -1,5 +1,5 @@
 import { buildCustomer, buildSale } from '@/dev/testing/builders';
-import { buildTextFile, importBytes } from '@/dev/testing/importFiles';
+import { buildTextFile, importBytes, listOutcomes } from '@/dev/testing/importFiles';
 import { openTestStore } from '@/dev/testing/testStore';
 
 import { markDeleted } from '../../ledger/changes';
@@ -13,10 +13,6 @@ let store;
 beforeEach(async () => {
   store = await openTestStore();
 });
-
-function listOutcomes({ importedRows, skippedRows }) {
-  return [...importedRows.map(() => 'imported'), ...skippedRows.map(({ reason }) => reason)];
-}
 
 async function importStatement(...lines) {
   return listOutcomes(await importBytes(store, buildTextFile(...lines)));

@@ -1,5 +1,5 @@
 import { MemoryStorage } from '@/dev/standIns/memoryStorage';
-import { buildTextFile, importBytes, parseBytes } from '@/dev/testing/importFiles';
+import { buildTextFile, importBytes, listOutcomes, parseBytes } from '@/dev/testing/importFiles';
 import { openTestStore } from '@/dev/testing/testStore';
 import { commitImport } from '@/services/spreadsheet/commitImport';
 
@@ -13,10 +13,6 @@ let store;
 beforeEach(async () => {
   store = await openTestStore();
 });
-
-function listOutcomes({ importedRows, skippedRows }) {
-  return [...importedRows.map(() => 'imported'), ...skippedRows.map(({ reason }) => reason)];
-}
 
 async function importStatement(...lines) {
   return listOutcomes(await importBytes(store, buildTextFile(...lines)));

@@ -1,5 +1,5 @@
 import { buildCustomer } from '@/dev/testing/builders';
-import { buildTextFile, importBytes } from '@/dev/testing/importFiles';
+import { buildTextFile, importBytes, listOutcomes } from '@/dev/testing/importFiles';
 import { openTestStore } from '@/dev/testing/testStore';
 
 const SALES_HEADER = 'الاسم,المبلغ,التاريخ,الجوال,المرجع';
@@ -9,10 +9,6 @@ let store;
 beforeEach(async () => {
   store = await openTestStore();
 });
-
-function listOutcomes({ importedRows, skippedRows }) {
-  return [...importedRows.map(() => 'imported'), ...skippedRows.map(({ reason }) => reason)];
-}
 
 async function importSales(...rows) {
   return listOutcomes(await importBytes(store, buildTextFile(SALES_HEADER, ...rows), 'Sales'));
